@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { idSchema, instantSchema } from './fields';
+import { workoutSchema } from './workout';
+
+/** What an import changed, so that it can be removed whole. Its workouts carry its id. */
+export const importRecordSchema = z.object({
+  id: idSchema,
+  importedAt: instantSchema,
+  fileNames: z.array(z.string()),
+  createdExerciseIds: z.array(idSchema),
+  /** Planned workouts that the import completed, as they were before. */
+  completedPlans: z.array(workoutSchema),
+});
+export type ImportRecord = z.infer<typeof importRecordSchema>;
+
+export const lastBackupSchema = z.object({ at: instantSchema });
+export type LastBackup = z.infer<typeof lastBackupSchema>;

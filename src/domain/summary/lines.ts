@@ -1,0 +1,96 @@
+import type { Entry, SetRecord, Workout } from '../model';
+import { isWorkingSet, NO_AMOUNTS } from '../workout/sets';
+import { bestsOf, type Bests } from './bests';
+
+export interface Totals {
+  sets: number;
+  workingSets: number;
+  volumeKg: number;
+  distanceM: number;
+  durationSec: number;
+  /** Warm-ups included, unlike a record. */
+  maxKg: number;
+}
+
+/** One exercise of a workout: what was done once it is completed, and until then what is planned. */
+export interface ExerciseLine extends Totals {
+  exerciseId: string;
+  bests?: Bests;
+}
+
+/** What questions about history need to know of a workout, so that they never load its sets. */
+export interface WorkoutLine extends Pick<
+  Workout,
+  | 'id'
+  | 'date'
+  | 'name'
+  | 'typeId'
+  | 'categoryId'
+  | 'status'
+  | 'finishedAt'
+  | 'effort'
+  | 'durationSec'
+  | 'planId'
+  | 'importId'
+> {
+  /** The notes of the workout and of its exercises, for search. */
+  notes?: string;
+  exercises: ExerciseLine[];
+}
+
+export function totalsOf(sets: readonly SetRecord[]): Totals {
+  const totals = { sets: sets.length, workingSets: 0, volumeKg: 0, distanceM: 0, durationSec: 0, maxKg: 0 };
+  for (const set of sets) {
+    if (isWorkingSet(set)) totals.workingSets += 1;
+    totals.volumeKg += (set.reps ?? 0) * (set.weightKg ?? 0);
+    totals.distanceM += set.distanceM ?? 0;
+    totals.durationSec += set.durationSec ?? 0;
+    if (set.reps !== 0) totals.maxKg = Math.max(totals.maxKg, set.weightKg ?? 0);
+  }
+  return totals;
+}
+
+/** An entry's sets as they were planned, whatever has been logged since. */
+export function plannedSets(entry: Entry, { status }: Pick<Workout, 'status'>): SetRecord[] {
+  if (status === 'planned' || status === 'skipped') return entry.sets;
+  return entry.sets.filter((set) => set.planned).map((set) => ({ ...set, ...NO_AMOUNTS, ...set.planned }));
+}
+
+/** An entry's sets that count: the ticked ones of a completed workout. */
+export function doneSets(entry: Entry, { status }: Pick<Workout, 'status'>): SetRecord[] {
+  return status === 'completed' ? entry.sets.filter((set) => set.done) : [];
+}
+
+function exerciseLines(workout: Workout): ExerciseLine[] {
+  const isCompleted = workout.status === 'completed';
+  const setsByExercise = new Map<string, SetRecord[]>();
+  for (const entry of workout.entries) {
+    const sets = isCompleted ? doneSets(entry, workout) : plannedSets(entry, workout);
+    const earlier = setsByExercise.get(entry.exerciseId);
+    setsByExercise.set(entry.exerciseId, earlier ? earlier.concat(sets) : sets);
+  }
+  return Array.from(setsByExercise, ([exerciseId, sets]) => ({
+    exerciseId,
+    ...totalsOf(sets),
+    bests: isCompleted ? bestsOf(sets) : undefined,
+  }));
+}
+
+export function lineOf(workout: Workout): WorkoutLine {
+  const notes = [workout.notes, ...workout.entries.map((entry) => entry.notes)].filter(Boolean).join('\n');
+  return {
+    id: workout.id,
+    date: workout.date,
+    name: workout.name,
+    typeId: workout.typeId,
+    categoryId: workout.categoryId,
+    status: workout.status,
+    finishedAt: workout.finishedAt,
+    effort: workout.effort,
+    durationSec: workout.durationSec,
+    planId: workout.planId,
+    importId: workout.importId,
+    notes: notes || undefined,
+    exercises: exerciseLines(workout),
+  };
+}

@@ -1,0 +1,71 @@
+import { sortBy, sumBy } from 'remeda';
+import { secondsBetween } from '../calendar';
+import { LIMITS, type Instant, type Workout } from '../model';
+import { allSets, mapSets } from './entries';
+import { withPlanKept } from './sets';
+
+/** A longer silence than this, beyond a set's own time, means that the workout was left running. */
+const LONGEST_PAUSE_SEC = 30 * 60;
+const USUAL_PAUSE_SEC = 2 * 60;
+
+function withPlansKept(workout: Workout): Workout {
+  const hasBegun = workout.status === 'in_progress' || workout.status === 'completed';
+  return hasBegun ? workout : { ...workout, entries: mapSets(workout.entries, withPlanKept) };
+}
+
+/** Starts a workout, or reopens a completed one, which keeps its first times. */
+export function start(workout: Workout, now: Instant): Workout {
+  const startedAt = workout.status === 'completed' ? workout.startedAt : (workout.startedAt ?? now);
+  return { ...withPlansKept(workout), status: 'in_progress', startedAt };
+}
+
+/** Ticks the sets that are left. They get no time, as nobody knows when they were done. */
+export function tickRemaining(workout: Workout): Workout {
+  return { ...workout, entries: mapSets(workout.entries, (set) => ({ ...set, done: true })) };
+}
+
+/** The time from Start to `now` less the long silences, and never less than the done sets themselves took. */
+export function activeSeconds(workout: Workout, now: Instant): number {
+  const doneSets = allSets(workout.entries).filter((set) => set.done);
+  const ticks = doneSets.flatMap((set) =>
+    set.doneAt ? [{ at: set.doneAt, workSec: set.durationSec ?? 0 }] : [],
+  );
+  let previous = workout.startedAt ?? now;
+  let clockSec = 0;
+  for (const { at, workSec } of [...sortBy(ticks, (tick) => tick.at), { at: now, workSec: 0 }]) {
+    const gap = Math.max(0, secondsBetween(previous, at));
+    clockSec += gap > workSec + LONGEST_PAUSE_SEC ? workSec + USUAL_PAUSE_SEC : gap;
+    previous = at;
+  }
+  const setsSec = sumBy(doneSets, (set) => set.durationSec ?? 0);
+  return Math.min(Math.round(Math.max(clockSec, setsSec)), LIMITS.durationSec);
+}
+
+export function finish(workout: Workout, now: Instant): Workout {
+  if (workout.finishedAt) return { ...workout, status: 'completed' };
+  return { ...workout, status: 'completed', finishedAt: now, durationSec: activeSeconds(workout, now) };
+}
+
+/** Completes a workout just as it was planned, with no timer. */
+export function logAsDone(workout: Workout, now: Instant): Workout {
+  return {
+    ...tickRemaining(withPlansKept(workout)),
+    status: 'completed',
+    finishedAt: workout.finishedAt ?? now,
+  };
+}
+
+export function skip(workout: Workout): Workout {
+  return { ...workout, status: 'skipped' };
+}
+
+/** Returns a skipped or started workout to the plan. What is on screen becomes the plan, and no set stays ticked. */
+export function returnToPlanned(workout: Workout): Workout {
+  const { durationSec: _durationSec, ...rest } = workout;
+  const entries = mapSets(workout.entries, ({ planned: _planned, ...set }) => ({
+    ...set,
+    done: false,
+    doneAt: null,
+  }));
+  return { ...rest, status: 'planned', startedAt: null, finishedAt: null, entries };
+}

@@ -1,0 +1,57 @@
+import { DEFAULT_TYPE_ID } from '../library/builtIn';
+import type { NewId } from '../lists';
+import type { Entry, ExerciseLookup, IsoDate, Workout, WorkoutTemplate } from '../model';
+import { freshEntries } from './entries';
+import type { CopyBasis } from './sets';
+
+export function newWorkout(values: Pick<Workout, 'id' | 'date' | 'name'> & Partial<Workout>): Workout {
+  return {
+    typeId: DEFAULT_TYPE_ID,
+    categoryId: null,
+    status: 'planned',
+    startedAt: null,
+    finishedAt: null,
+    notes: '',
+    templateId: null,
+    entries: [],
+    ...values,
+  };
+}
+
+/** A planned copy on `date`: the plan and the notes, and nothing of how it went. */
+export function plannedCopy(workout: Workout, date: IsoDate, newId: NewId, basis?: CopyBasis): Workout {
+  const { name, typeId, categoryId, notes, templateId, typeChosen } = workout;
+  return newWorkout({
+    id: newId(),
+    date,
+    name,
+    typeId,
+    categoryId,
+    notes,
+    templateId,
+    entries: freshEntries(workout.entries, newId, basis),
+    ...(typeChosen && { typeChosen }),
+  });
+}
+
+export function workoutFromTemplate(template: WorkoutTemplate, date: IsoDate, newId: NewId): Workout {
+  const { name, typeId, categoryId, notes } = template;
+  return newWorkout({
+    id: newId(),
+    date,
+    name,
+    typeId,
+    categoryId,
+    notes,
+    templateId: template.id,
+    entries: freshEntries(template.entries, newId),
+    typeChosen: true,
+  });
+}
+
+/** Replaces the entries. Until a type is chosen, it follows a change of the first exercise. */
+export function withEntries(workout: Workout, entries: Entry[], exerciseOf: ExerciseLookup): Workout {
+  const firstId = entries[0]?.exerciseId;
+  const follows = !workout.typeChosen && firstId && firstId !== workout.entries[0]?.exerciseId;
+  return { ...workout, entries, typeId: follows ? exerciseOf(firstId).typeId : workout.typeId };
+}
