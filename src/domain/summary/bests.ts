@@ -18,6 +18,11 @@ export function fastestAt(distanceM: number): BestKind {
   return `fastest:${distanceM}`;
 }
 
+/** The distance that a `fastest` kind is kept at; null for the other kinds. */
+export function distanceOf(kind: BestKind): number | null {
+  return kind.startsWith('fastest:') ? Number(kind.slice('fastest:'.length)) : null;
+}
+
 /** Epley's estimate. It is not to be trusted above ten reps. */
 export function estimateOneRepMax({ weightKg, reps }: Pick<Amounts, 'weightKg' | 'reps'>): number | null {
   if (!weightKg || !reps || reps > 10) return null;
@@ -61,4 +66,18 @@ export function bestsOf(sets: readonly SetRecord[]): Bests {
     }
   }
   return bests;
+}
+
+const DISTANCE_NAMES: Record<number, string> = {
+  1609.344: 'mile',
+  16_093.44: '10 miles',
+  21_097.5: 'half marathon',
+  42_195: 'marathon',
+  160_934.4: '100 miles',
+};
+
+/** "400 m", "5 km", "half marathon". A race distance has one name, whatever units the athlete uses. */
+export function nameOfDistance(distanceM: number): string {
+  const inKm = distanceM === 1000 || distanceM >= 5000;
+  return DISTANCE_NAMES[distanceM] ?? (inKm ? `${distanceM / 1000} km` : `${distanceM} m`);
 }

@@ -15,6 +15,8 @@ export interface Totals {
 /** One exercise of a workout: what was done once it is completed, and until then what is planned. */
 export interface ExerciseLine extends Totals {
   exerciseId: string;
+  /** The rest that this workout sets for it, if any. */
+  restSec?: number;
   bests?: Bests;
 }
 
@@ -37,6 +39,9 @@ export interface WorkoutLine extends Pick<
   notes?: string;
   exercises: ExerciseLine[];
 }
+
+/** One month's lines in order of date. The array is replaced only when its month changes, so it can key a cache. */
+export type MonthLines = readonly WorkoutLine[];
 
 export function totalsOf(sets: readonly SetRecord[]): Totals {
   const totals = { sets: sets.length, workingSets: 0, volumeKg: 0, distanceM: 0, durationSec: 0, maxKg: 0 };
@@ -72,6 +77,7 @@ function exerciseLines(workout: Workout): ExerciseLine[] {
   return Array.from(setsByExercise, ([exerciseId, sets]) => ({
     exerciseId,
     ...totalsOf(sets),
+    restSec: workout.entries.find((entry) => entry.exerciseId === exerciseId)?.restSec ?? undefined,
     bests: isCompleted ? bestsOf(sets) : undefined,
   }));
 }
