@@ -1,0 +1,21 @@
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import type { AddressInfo } from 'node:net';
+
+import sirv from 'sirv';
+
+export interface StaticServer {
+  url: string;
+  close(): void;
+}
+
+/** Serves a folder to this computer only. Port 0 takes any free one. */
+export async function serveFolder(folder: string, port = 0): Promise<StaticServer> {
+  // `dev` reads the folder at each request, so a new build needs no restart.
+  const server = createServer(sirv(folder, { dev: true, etag: true })).listen(port, '127.0.0.1');
+  await once(server, 'listening');
+  return {
+    url: `http://127.0.0.1:${(server.address() as AddressInfo).port}/`,
+    close: () => server.close().closeAllConnections(),
+  };
+}

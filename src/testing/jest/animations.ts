@@ -1,0 +1,4 @@
+// Reanimated runs its real JavaScript implementation under Jest, on timers.
+import { setUpTests } from 'react-native-reanimated';
+
+setUpTests();
