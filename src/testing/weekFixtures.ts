@@ -1,0 +1,36 @@
+import type { Entry, Exercise, SetRecord, Workout } from '@/domain/model';
+import { putWorkouts } from '@/domain/workout/days';
+import { newSet } from '@/domain/workout/sets';
+import { newWorkout } from '@/domain/workout/workouts';
+
+let lastId = 0;
+export const newId = () => `id-${(lastId += 1)}`;
+
+const EXERCISES: Record<string, Partial<Exercise>> = {
+  squat: { name: 'Squat', typeId: 'strength', measure: 'strength' },
+  lunge: { name: 'Lunge', typeId: 'strength', measure: 'strength' },
+  plank: { name: 'Plank', typeId: 'strength', measure: 'time' },
+  sled: { name: 'Sled Push', typeId: 'strength', loading: 'carried', distanceScale: 'short' },
+  run: { name: 'Run', typeId: 'running' },
+  track: { name: 'Track Repeats', typeId: 'running', distanceScale: 'track' },
+  swim: { name: 'Freestyle', typeId: 'swimming', distanceScale: 'short' },
+  flow: { name: 'Flow', typeId: 'yoga', measure: 'time' },
+};
+
+export const exerciseOf = (id: string) =>
+  ({ id, measure: 'endurance', unitOverride: 'inherit', ...EXERCISES[id] }) as Exercise;
+
+export function entry(
+  exerciseId: string,
+  sets: Partial<SetRecord>[] = [{}],
+  rest: Partial<Entry> = {},
+): Entry {
+  const records = sets.map((set) => newSet(newId, set));
+  return { id: newId(), exerciseId, notes: '', restSec: null, sets: records, ...rest };
+}
+
+export function workout(name: string, date: string, rest: Partial<Workout> = {}): Workout {
+  return newWorkout({ id: newId(), name, date, ...rest });
+}
+
+export const daysOf = (...workouts: Workout[]) => putWorkouts({}, workouts);
