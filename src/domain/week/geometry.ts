@@ -51,3 +51,34 @@ export function edgeScrollSpeed(viewport: Rect, y: number): number {
   const depth = intoTop > 0 ? -intoTop : Math.max(intoBottom, 0);
   return Math.max(-1, Math.min(depth / EDGE_DEPTH, 1)) * FASTEST_SCROLL_PER_SEC;
 }
+
+/** The screen as it was measured when the drag began, or when its layout last changed. */
+export interface DragMap {
+  /** In the scrolling content's own coordinates, so that they hold at any scroll offset. */
+  zones: Zone[];
+  viewport: Rect;
+  maxScroll: number;
+  arrows: { weeks: number; rect: Rect }[];
+}
+
+/** What is under the finger: a place to land, an arrow that turns the week, or nothing. */
+export interface Hover {
+  landing: Landing | null;
+  weeks: number;
+}
+
+export function hoverAt({ zones, viewport, arrows }: DragMap, finger: Point, scrollY: number): Hover {
+  'worklet';
+  const inContent = { x: finger.x - viewport.x, y: finger.y - viewport.y + scrollY };
+  return {
+    landing: contains(viewport, finger) ? landingAt(zones, inContent) : null,
+    weeks: arrows.find(({ rect }) => contains(rect, finger))?.weeks ?? 0,
+  };
+}
+
+export function isSameHover(a: Hover | null, b: Hover | null): boolean {
+  'worklet';
+  return (
+    a?.weeks === b?.weeks && a?.landing?.zone === b?.landing?.zone && a?.landing?.index === b?.landing?.index
+  );
+}
