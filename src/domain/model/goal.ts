@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { dateSchema, distanceSchema, idSchema, nameSchema } from './fields';
 
-export const goalMetricSchema = z.enum([
+const goalMetricSchema = z.enum([
   'sessions_count',
   'total_distance',
   'total_duration',
@@ -11,7 +11,7 @@ export const goalMetricSchema = z.enum([
 ]);
 export type GoalMetric = z.infer<typeof goalMetricSchema>;
 
-export const goalUnitSchema = z.enum(['sessions', 'km', 'mi', 'm', 'yd', 'h', 'min', 'kg', 'lb', 'clock']);
+const goalUnitSchema = z.enum(['sessions', 'km', 'mi', 'm', 'yd', 'h', 'min', 'kg', 'lb', 'clock']);
 export type GoalUnit = z.infer<typeof goalUnitSchema>;
 
 /** Status and the moment of achievement are derived from the workouts, so they cannot fall out of step. */
@@ -22,7 +22,7 @@ export const goalSchema = z.object({
   exerciseId: idSchema.nullable(),
   typeId: idSchema.nullable(),
   /** In sessions, metres, seconds or kilograms, whatever `unit` it is shown in. */
-  target: z.number('Enter a target.').positive('Enter more than 0.'),
+  target: z.number('Enter a target.').positive('Enter more than 0.').max(1e10, 'Enter a smaller target.'),
   unit: goalUnitSchema,
   startDate: dateSchema,
   endDate: dateSchema.nullable(),

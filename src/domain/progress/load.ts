@@ -50,10 +50,8 @@ export function habitsOf(lines: readonly WorkoutLine[]): Habits {
   for (const line of lines) {
     if (line.status !== 'completed') continue;
     if (line.effort) addTo(efforts, line.typeId, line.effort, 1);
-    for (const done of line.exercises) {
-      if (done.distanceM && done.durationSec) {
-        addTo(paces, done.exerciseId, done.durationSec, done.distanceM / 1000);
-      }
+    for (const { exerciseId, paceSecPerKm, distanceM } of line.exercises) {
+      if (paceSecPerKm) addTo(paces, exerciseId, paceSecPerKm * distanceM, distanceM);
     }
   }
   return {

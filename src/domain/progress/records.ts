@@ -1,8 +1,8 @@
-import { sortBy } from 'remeda';
+import { firstBy, sortBy } from 'remeda';
 import { formatClock, formatDuration } from '../duration';
-import type { Exercise, UnitSystem } from '../model';
+import type { Exercise, ExerciseLookup, IsoDate, UnitSystem } from '../model';
 import { beats, bestEntries, distanceOf, nameOfDistance, type BestKind, type Bests } from '../summary/bests';
-import type { DatedBest, ExerciseSummary } from '../summary/exerciseSummaries';
+import type { DatedBest, ExerciseSummaries, ExerciseSummary } from '../summary/exerciseSummaries';
 import { countOf } from '../text';
 import { formatQuantity, unitsFor } from '../units';
 
@@ -14,6 +14,10 @@ export interface NewRecord {
 
 export interface StandingRecord extends DatedBest {
   kind: BestKind;
+}
+
+export interface RecentRecord extends StandingRecord {
+  exercise: Exercise;
 }
 
 type Measured = Pick<Exercise, 'measure' | 'loading'>;
@@ -56,6 +60,23 @@ export function recordsAmong(
 /** An exercise's all-time bests. */
 export function standingRecords(exercise: Measured, summary: ExerciseSummary | undefined): StandingRecord[] {
   return suitable(exercise, summary?.bests ?? {}).map(([kind, best]) => ({ kind, ...best }));
+}
+
+/** Each exercise's latest standing record from `from` on, newest first. */
+export function recentRecords(
+  summaries: ExerciseSummaries,
+  exerciseOf: ExerciseLookup,
+  from: IsoDate,
+): RecentRecord[] {
+  const records = Object.entries(summaries).flatMap(([id, summary]) => {
+    const exercise = exerciseOf(id);
+    const beaten = standingRecords(exercise, summary).filter(
+      ({ date, since }) => date > since && date >= from,
+    );
+    const latest = firstBy(beaten, [(record) => record.date, 'desc']);
+    return latest ? [{ ...latest, exercise }] : [];
+  });
+  return sortBy(records, [(record) => record.date, 'desc']);
 }
 
 /** A record in words: "Heaviest" and "102.5 kg", or "Fastest 5 km" and "24:31". */

@@ -6,6 +6,8 @@ export interface DatedBest {
   value: number;
   /** The first day on which it was reached. */
   date: IsoDate;
+  /** The first day with any figure of this kind. A best from that day beat nothing. */
+  since: IsoDate;
 }
 
 export interface ExerciseSummary {
@@ -15,6 +17,14 @@ export interface ExerciseSummary {
 
 /** By exercise id, for each exercise with a done set in a completed workout. */
 export type ExerciseSummaries = Readonly<Record<string, ExerciseSummary>>;
+
+function withEntry(best: DatedBest | undefined, kind: BestKind, value: number, date: IsoDate): DatedBest {
+  if (!best) return { value, date, since: date };
+  const since = date < best.since ? date : best.since;
+  const takesIt = beats(kind, value, best.value) || (date < best.date && !beats(kind, best.value, value));
+  if (takesIt) return { value, date, since };
+  return since === best.since ? best : { ...best, since };
+}
 
 /** Counts more workouts in. They may come in any order. */
 export function withLines(summaries: ExerciseSummaries, lines: readonly WorkoutLine[]): ExerciseSummaries {
@@ -28,10 +38,7 @@ export function withLines(summaries: ExerciseSummaries, lines: readonly WorkoutL
       });
       if (date > summary.lastDate) summary.lastDate = date;
       for (const [kind, value] of bestEntries(bests)) {
-        const best = summary.bests[kind];
-        const takesIt =
-          !best || beats(kind, value, best.value) || (date < best.date && !beats(kind, best.value, value));
-        if (takesIt) summary.bests[kind] = { value, date };
+        summary.bests[kind] = withEntry(summary.bests[kind], kind, value, date);
       }
     }
   }
@@ -44,7 +51,8 @@ export function restsOn(summaries: ExerciseSummaries, { date, exercises }: Worko
     const summary = bests && summaries[exerciseId];
     return (
       summary &&
-      (summary.lastDate === date || bestEntries(summary.bests).some(([, best]) => best.date === date))
+      (summary.lastDate === date ||
+        bestEntries(summary.bests).some(([, best]) => best.date === date || best.since === date))
     );
   });
 }

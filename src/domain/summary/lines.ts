@@ -1,4 +1,5 @@
-import type { Entry, SetRecord, Workout } from '../model';
+import type { Entry, IsoDate, SetRecord, Workout } from '../model';
+import { paceOf } from '../pace';
 import { isWorkingSet, NO_AMOUNTS } from '../workout/sets';
 import { bestsOf, type Bests } from './bests';
 
@@ -18,6 +19,8 @@ export interface ExerciseLine extends Totals {
   /** The rest that this workout sets for it, if any. */
   restSec?: number;
   bests?: Bests;
+  /** Over the done working sets that have both a distance and a time. */
+  paceSecPerKm?: number;
 }
 
 /** What questions about history need to know of a workout, so that they never load its sets. */
@@ -43,6 +46,11 @@ export interface WorkoutLine extends Pick<
 /** One month's lines in order of date. The array is replaced only when its month changes, so it can key a cache. */
 export type MonthLines = readonly WorkoutLine[];
 
+/** Whether the workout is still to come: being trained now, or planned for today or later. */
+export function isAhead({ status, date }: WorkoutLine, today: IsoDate): boolean {
+  return status === 'in_progress' || (status === 'planned' && date >= today);
+}
+
 export function totalsOf(sets: readonly SetRecord[]): Totals {
   const totals = { sets: sets.length, workingSets: 0, volumeKg: 0, distanceM: 0, durationSec: 0, maxKg: 0 };
   for (const set of sets) {
@@ -66,6 +74,11 @@ export function doneSets(entry: Entry, { status }: Pick<Workout, 'status'>): Set
   return status === 'completed' ? entry.sets.filter((set) => set.done) : [];
 }
 
+function meanPace(sets: readonly SetRecord[]): number | undefined {
+  const timed = sets.filter((set) => set.distanceM && set.durationSec && isWorkingSet(set));
+  return paceOf(totalsOf(timed)) ?? undefined;
+}
+
 function exerciseLines(workout: Workout): ExerciseLine[] {
   const isCompleted = workout.status === 'completed';
   const setsByExercise = new Map<string, SetRecord[]>();
@@ -79,6 +92,7 @@ function exerciseLines(workout: Workout): ExerciseLine[] {
     ...totalsOf(sets),
     restSec: workout.entries.find((entry) => entry.exerciseId === exerciseId)?.restSec ?? undefined,
     bests: isCompleted ? bestsOf(sets) : undefined,
+    paceSecPerKm: isCompleted ? meanPace(sets) : undefined,
   }));
 }
 

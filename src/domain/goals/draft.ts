@@ -1,0 +1,68 @@
+import { startOfMonth, startOfWeek } from '../calendar';
+import { goalSchema, problemWith, weightSchema, type Goal, type IsoDate } from '../model';
+import { problemWithName } from '../text';
+import { toGoalStored, typedTarget } from './metrics';
+
+/** A goal being edited. Its target is the number in the field, so it stays put when the unit changes. */
+export interface GoalDraft extends Omit<Goal, 'target'> {
+  typedTarget: number | null;
+}
+
+export type GoalProblems = Partial<Record<'title' | 'target' | 'scope' | 'endDate', string>>;
+
+export const DEFAULT_RACE_DISTANCE_M = 5000;
+
+/** A new goal starts with this month, or with this week if that began earlier. */
+export function newGoalDraft(id: string, today: IsoDate, weekStart: number): GoalDraft {
+  const [month, week] = [startOfMonth(today), startOfWeek(today, weekStart)];
+  return {
+    id,
+    title: '',
+    metric: 'sessions_count',
+    exerciseId: null,
+    typeId: null,
+    typedTarget: null,
+    unit: 'sessions',
+    startDate: week < month ? week : month,
+    endDate: null,
+  };
+}
+
+export function draftOf(goal: Goal): GoalDraft {
+  const { target: _target, ...rest } = goal;
+  return { ...rest, typedTarget: typedTarget(goal) };
+}
+
+/** The goal that a draft describes, whether or not it is fit to save. */
+export function goalOf({ typedTarget: typed, repeat, distanceM, ...rest }: GoalDraft): Goal {
+  return {
+    ...rest,
+    title: rest.title.trim(),
+    target: toGoalStored(typed ?? NaN, rest.unit),
+    ...(repeat && { repeat }),
+    ...(rest.metric === 'best_time' && { distanceM: distanceM ?? DEFAULT_RACE_DISTANCE_M }),
+  };
+}
+
+function problemWithTarget({ metric, target }: Goal): string | null {
+  const problem = problemWith(goalSchema.shape.target, target);
+  if (problem) return problem;
+  if (metric === 'sessions_count' && !Number.isInteger(target)) return 'Enter whole sessions.';
+  return metric === 'max_weight' ? problemWith(weightSchema, target) : null;
+}
+
+/** The message for each field that keeps the goal from being saved. */
+export function problemsWithGoal(goal: Goal, goals: readonly Goal[]): GoalProblems {
+  const otherTitles = goals.filter(({ id }) => id !== goal.id).map(({ title }) => title);
+  const title = goal.title === '' ? 'Enter a title.' : problemWithName(goal.title, otherTitles);
+  const target = problemWithTarget(goal);
+  // Without a sport, any bike ride would beat a running time.
+  const lacksScope = goal.metric === 'best_time' && !goal.exerciseId && !goal.typeId;
+  const endsEarly = goal.endDate !== null && goal.endDate < goal.startDate;
+  return {
+    ...(title && { title }),
+    ...(target && { target }),
+    ...(lacksScope && { scope: 'Choose the sport or exercise that the time is for.' }),
+    ...(endsEarly && { endDate: 'End on or after the start date.' }),
+  };
+}

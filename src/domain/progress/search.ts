@@ -1,0 +1,73 @@
+import type { IsoDate } from '../model';
+import type { MonthLines, WorkoutLine } from '../summary/lines';
+
+/** Gives the name of an exercise or of a type, by its id. */
+export interface Names {
+  exercise: (id: string) => string;
+  type: (id: string) => string;
+}
+
+const EXCERPT_LEAD = 30;
+
+/** Without case or accents. */
+function fold(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase();
+}
+
+function wordsOf(query: string): string[] {
+  return fold(query).split(/\s+/).filter(Boolean);
+}
+
+/** The note that holds a word of the query, from just before that word. Null when no note does. */
+export function excerptOf({ notes }: WorkoutLine, query: string): string | null {
+  const words = wordsOf(query);
+  for (const note of notes?.split('\n') ?? []) {
+    const folded = fold(note);
+    const at = words.map((word) => folded.indexOf(word)).find((index) => index >= 0);
+    if (at === undefined) continue;
+    const start = at > EXCERPT_LEAD ? note.lastIndexOf(' ', at - EXCERPT_LEAD) + 1 : 0;
+    return start > 0 ? `…${note.slice(start)}` : note;
+  }
+  return null;
+}
+
+/**
+ * Finds past workouts by their name, sport, exercises and notes. Ten years of them are a few hundred kilobytes
+ * of text, which takes less time to scan on each keystroke than to index once.
+ */
+export class WorkoutSearch {
+  private readonly texts = new WeakMap<MonthLines, string[]>();
+
+  constructor(private readonly names: Names) {}
+
+  /** The workouts up to today that hold every word of the query, newest first. */
+  find(months: readonly MonthLines[], query: string, today: IsoDate): WorkoutLine[] {
+    const words = wordsOf(query);
+    if (words.length === 0) return [];
+    return months
+      .flatMap((month) => {
+        const texts = this.textsOf(month);
+        return month.filter(
+          (line, index) =>
+            (line.date <= today || line.status === 'completed') &&
+            words.every((word) => texts[index]?.includes(word)),
+        );
+      })
+      .reverse();
+  }
+
+  private textsOf(month: MonthLines): string[] {
+    let texts = this.texts.get(month);
+    if (!texts) {
+      texts = month.map(({ name, typeId, notes, exercises }) => {
+        const exerciseNames = exercises.map(({ exerciseId }) => this.names.exercise(exerciseId));
+        return fold([name, this.names.type(typeId), notes, ...exerciseNames].join('\n'));
+      });
+      this.texts.set(month, texts);
+    }
+    return texts;
+  }
+}
