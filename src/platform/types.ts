@@ -67,3 +67,41 @@ export interface Device {
   unitSystem(): 'metric' | 'imperial';
   lifecycle: Lifecycle;
 }
+
+/** `unknown` is any answer short of a clear one: an error, a timeout, a store that cannot be reached. */
+export type Entitlement = 'entitled' | 'notEntitled' | 'unknown';
+
+/** One way to pay for PRO. */
+export interface Offer {
+  id: string;
+  /** As the store writes it, in the user's currency. */
+  price: string;
+  period: 'month' | 'year';
+}
+
+/** `pending` waits on a parent's approval or a slow payment, and grants nothing yet. */
+export type PurchaseOutcome = 'purchased' | 'pending' | 'cancelled' | 'unavailable';
+
+/** No call rejects, and none but the user's time in the store's own sheet lasts long. */
+export interface PurchaseService {
+  /** The local service takes no payment. Phone release builds do not contain it. */
+  readonly seller: 'appStore' | 'googlePlay' | 'local';
+  /** Empty when the store cannot be reached. */
+  offers(): Promise<Offer[]>;
+  purchase(offerId: string): Promise<PurchaseOutcome>;
+  /** `wasPro` is the last known status, which is the only record that the local service has. */
+  check(wasPro: boolean): Promise<Entitlement>;
+  /** Like `check`, but it may ask the user to sign in, so it runs only on a tap. */
+  restore(): Promise<Entitlement>;
+  /** Takes the user to where the subscription is cancelled. False if that could not be opened. */
+  manage(): Promise<boolean>;
+  /** Reports a purchase, renewal or approval that arrives by itself. Returns a function that stops listening. */
+  onChange(listener: () => void): () => void;
+}
+
+export interface HapticFeedback {
+  /** Something was picked up to be dragged. */
+  lift(): void;
+  tap(): void;
+  success(): void;
+}
