@@ -1,10 +1,16 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from './fields';
+import { durationSchema, idSchema, instantSchema } from './fields';
 
 /** The timed-work player. It runs from stored times, so it is right after a lock or a kill. */
 export const playerSchema = z.object({
   workoutId: idSchema,
+  /** The set being played or, before the work, the one to come. */
+  setId: idSchema,
+  phase: z.enum(['ready', 'rest', 'work']),
+  /** When this phase began, moved later by the length of each pause. */
   startedAt: instantSchema,
+  /** How long this phase lasts. Null is a stopwatch, which runs until a tap. */
+  seconds: durationSchema.nullable(),
   pausedAt: instantSchema.nullable(),
 });
 export type PlayerState = z.infer<typeof playerSchema>;

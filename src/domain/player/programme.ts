@@ -1,0 +1,65 @@
+import type { Entry, ExerciseLookup } from '../model';
+import { stepsOf, type Step } from '../session/order';
+
+const EMOM_DEFAULT_SEC = 60;
+
+/** What the player needs to know beyond the workout's entries. */
+export interface PlayRules {
+  exerciseOf: ExerciseLookup;
+  /** The seconds of rest that follow a round ending with this entry. */
+  restOf: (entry: Entry) => number;
+}
+
+export type PlayMode = 'countdown' | 'stopwatch' | 'emom' | 'amrap';
+
+/** How a set is played. Reps and distances take as long as they take, whatever time was planned for them. */
+export function timingOf({ entry, set }: Step): { mode: PlayMode; seconds: number | null } {
+  const { group } = entry;
+  if (group?.kind === 'emom') return { mode: 'emom', seconds: group.seconds || EMOM_DEFAULT_SEC };
+  if (group?.kind === 'amrap') return { mode: 'amrap', seconds: group.seconds || null };
+  return set.durationSec && !set.distanceM && !set.reps
+    ? { mode: 'countdown', seconds: set.durationSec }
+    : { mode: 'stopwatch', seconds: null };
+}
+
+/** Whether the player starts on a set. Lifts are left to the tick and the rest timer, unless they are on the clock. */
+export function isTimed({ entry }: Step, { exerciseOf }: PlayRules): boolean {
+  const isOnTheClock = entry.group !== undefined && entry.group.kind !== 'superset';
+  return isOnTheClock || exerciseOf(entry.exerciseId).measure !== 'strength';
+}
+
+/** Whether the player carries on into a set: a timed one, or a race's station, which is one set with no rest. */
+export function playsOn(step: Step, rules: PlayRules): boolean {
+  return isTimed(step, rules) || (step.entry.sets.length === 1 && rules.restOf(step.entry) === 0);
+}
+
+export function inSameGroup(one: Entry, other: Entry): boolean {
+  return one.group !== undefined && one.group.id === other.group?.id;
+}
+
+export function findStep(entries: readonly Entry[], setId: string): Step | undefined {
+  return stepsOf(entries).find(({ set }) => set.id === setId);
+}
+
+/** The undone sets from this one on, in the order they are done. */
+export function stepsLeft(entries: readonly Entry[], setId: string): Step[] {
+  const steps = stepsOf(entries);
+  const index = steps.findIndex(({ set }) => set.id === setId);
+  return index < 0 ? [] : steps.slice(index).filter(({ set }) => !set.done);
+}
+
+/** The next undone set. An AMRAP is played as one, so what follows it is outside it. */
+export function stepAfter(entries: readonly Entry[], { entry, set }: Step): Step | undefined {
+  const isAmrap = entry.group?.kind === 'amrap';
+  return stepsLeft(entries, set.id).find(
+    (step) => step.set.id !== set.id && !(isAmrap && inSameGroup(step.entry, entry)),
+  );
+}
+
+/** An EMOM's rest is what is left of each interval, and an AMRAP has none, so theirs comes at the end. */
+export function restBetween(step: Step, next: Step, { restOf }: PlayRules): number {
+  const kind = step.entry.group?.kind;
+  const isPaced = kind === 'emom' || kind === 'amrap';
+  const rests = isPaced ? !inSameGroup(step.entry, next.entry) : step.endsRound;
+  return rests ? restOf(step.entry) : 0;
+}

@@ -1,0 +1,29 @@
+import { upsert, type NewId } from '../lists';
+import type { Entry, Instant } from '../model';
+import { freshSet, newSet } from '../workout/sets';
+
+/** The rounds of a group in which every exercise was done. */
+export function roundsDone(entries: readonly Entry[], groupId: string): number {
+  const counts = entries
+    .filter(({ group }) => group?.id === groupId)
+    .map(({ sets }) => sets.filter((set) => set.done).length);
+  return counts.length > 0 ? Math.min(...counts) : 0;
+}
+
+/** Counts one more round of an AMRAP: each exercise's next set is ticked, or its last one is repeated. */
+export function withRound(
+  entries: readonly Entry[],
+  groupId: string,
+  doneAt: Instant,
+  newId: NewId,
+): Entry[] {
+  const rounds = roundsDone(entries, groupId);
+  return entries.map((entry) => {
+    const isAhead = entry.sets.filter((set) => set.done).length > rounds;
+    if (entry.group?.id !== groupId || isAhead) return entry;
+    const last = entry.sets.at(-1);
+    const next =
+      entry.sets.find((set) => !set.done) ?? (last ? freshSet(last, newId, 'done') : newSet(newId));
+    return { ...entry, sets: upsert(entry.sets, { ...next, done: true, doneAt }) };
+  });
+}

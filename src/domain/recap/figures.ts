@@ -1,0 +1,62 @@
+import { formatClock, formatHours } from '../duration';
+import type { ExerciseLookup, SetRecord, UnitSystem, Workout } from '../model';
+import { formatPace, paceOf, paceStyleOf } from '../pace';
+import { doneSets, plannedSets, totalsOf } from '../summary/lines';
+import { formatQuantity, roundTo, systemUnits, unitsFor, type DistanceUnit } from '../units';
+
+export interface Figure {
+  label: string;
+  value: string;
+  /** What was planned, where that differs from what was done. */
+  planned?: string;
+}
+
+function figure(label: string, done: number, planned: number, format: (value: number) => string): Figure[] {
+  if (done === 0 && planned === 0) return [];
+  const differs = planned > 0 && format(planned) !== format(done);
+  return [{ label, value: format(done), ...(differs && { planned: format(planned) }) }];
+}
+
+/** The unit that all the workout's distances share, or else the app's long one. */
+function distanceUnitOf(workout: Workout, exerciseOf: ExerciseLookup, appSystem: UnitSystem): DistanceUnit {
+  const [unit, ...others] = new Set(
+    workout.entries
+      .filter(({ sets }) => sets.some((set) => set.distanceM))
+      .map(({ exerciseId }) => unitsFor(exerciseOf(exerciseId), appSystem).distance),
+  );
+  return unit && others.length === 0 ? unit : systemUnits(appSystem).distance;
+}
+
+/** An average pace means something only where the workout is all one exercise. */
+function paceFigure(
+  workout: Workout,
+  done: readonly SetRecord[],
+  exerciseOf: ExerciseLookup,
+  appSystem: UnitSystem,
+): Figure[] {
+  const [exerciseId, ...others] = new Set(workout.entries.map((entry) => entry.exerciseId));
+  const pace = paceOf(totalsOf(done.filter((set) => paceOf(set) !== null)));
+  if (!exerciseId || others.length > 0 || pace === null) return [];
+  const exercise = exerciseOf(exerciseId);
+  const style = paceStyleOf(exercise);
+  const value = formatPace(pace, style, unitsFor(exercise, appSystem).system);
+  return [{ label: style === 'speed' ? 'Speed' : 'Pace', value }];
+}
+
+/** A completed workout in a few figures, each beside its plan. Unticked sets count for nothing. */
+export function figuresOf(workout: Workout, exerciseOf: ExerciseLookup, appSystem: UnitSystem): Figure[] {
+  const sets = workout.entries.flatMap((entry) => doneSets(entry, workout));
+  const done = totalsOf(sets);
+  const planned = totalsOf(workout.entries.flatMap((entry) => plannedSets(entry, workout)));
+  const { weight } = systemUnits(appSystem);
+  const distance = distanceUnitOf(workout, exerciseOf, appSystem);
+  const formatTime = done.volumeKg > 0 && (workout.durationSec ?? 0) >= 60 ? formatHours : formatClock;
+  const formatVolume = (kg: number): string => formatQuantity(weight === 'kg' ? roundTo(kg, 1) : kg, weight);
+  return [
+    ...figure('Time', workout.durationSec ?? done.durationSec, 0, formatTime),
+    ...figure('Volume', done.volumeKg, planned.volumeKg, formatVolume),
+    ...figure('Distance', done.distanceM, planned.distanceM, (metres) => formatQuantity(metres, distance)),
+    ...paceFigure(workout, sets, exerciseOf, appSystem),
+    ...(Math.max(done.sets, planned.sets) > 1 ? figure('Sets', done.sets, planned.sets, String) : []),
+  ];
+}
