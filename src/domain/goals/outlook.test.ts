@@ -1,0 +1,61 @@
+import { aGoal, aPlannedRun, aRun, aSquatDay, ledgerOf, monthsOf } from '@/testing/goalFixtures';
+import type { Goal, Workout } from '../model';
+import { describeLead, describeNeed } from './describe';
+import { projectionOf, scheduleOf } from './outlook';
+import { standingOn } from './standing';
+
+/** 10 km a day for four weeks. */
+const GOAL = aGoal({ target: 280_000, endDate: '2027-01-28' });
+
+function outlook(goal: Goal, workouts: Workout[], today: string) {
+  const standing = standingOn(ledgerOf(goal), monthsOf(workouts), today);
+  const schedule = scheduleOf(standing, today);
+  return {
+    words: schedule && [describeLead(goal, schedule), describeNeed(goal, schedule)],
+    projection: projectionOf(standing, today),
+  };
+}
+
+it.each([
+  [171, '2027-01-15', '21 km ahead', '54.5 km a week'],
+  [145, '2027-01-15', 'On track', '67.5 km a week'],
+  [100, '2027-01-15', '40 km behind', '90 km a week'],
+  [250, '2027-01-26', 'On track', '30 km in 3 days'],
+  [275, '2027-01-28', 'On track', '5 km today'],
+])('with %d km done on %s: %s, needing %s', (km, today, lead, need) => {
+  expect(outlook(GOAL, [aRun('2027-01-02', km)], today).words).toEqual([lead, need]);
+});
+
+it('is not behind on the first morning', () => {
+  expect(outlook(GOAL, [], '2027-01-01').words).toEqual(['On track', '70 km a week']);
+});
+
+it('measures a best from its first result', () => {
+  const goal = { ...GOAL, metric: 'max_weight', typeId: null, target: 128, unit: 'kg' } as const;
+  const lifts = [aSquatDay('2027-01-01', 100), aSquatDay('2027-01-14', 120)];
+  expect(outlook(goal, lifts, '2027-01-15').words).toEqual(['5 kg ahead', '4 kg more a week']);
+  expect(outlook(goal, [], '2027-01-15').words).toBeNull();
+});
+
+it('has no schedule without a deadline, before the start or once reached', () => {
+  expect(outlook({ ...GOAL, endDate: null }, [], '2027-01-15').words).toBeNull();
+  expect(outlook(GOAL, [], '2026-12-15').words).toBeNull();
+  expect(outlook(GOAL, [aRun('2027-01-02', 300)], '2027-01-15').words).toBeNull();
+});
+
+it('projects through planned workouts, but not missed, skipped or late ones', () => {
+  const workouts = [
+    aRun('2027-01-02', 200),
+    aPlannedRun('2027-01-14', 500),
+    aPlannedRun('2027-01-15', 50),
+    { ...aPlannedRun('2027-01-16', 500), status: 'skipped' as const },
+    aPlannedRun('2027-01-20', 40),
+    aPlannedRun('2027-01-27', 10),
+    aPlannedRun('2027-01-29', 500),
+  ];
+  expect(outlook(GOAL, workouts, '2027-01-15').projection).toMatchObject({
+    value: 300_000,
+    reachedOn: '2027-01-20',
+  });
+  expect(outlook(GOAL, [], '2027-01-15').projection).toBeNull();
+});
