@@ -4,8 +4,23 @@
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1, viewport-fit=cover" />
     <title>%WEB_TITLE%</title>
-    <link rel="icon" href="data:," />
+    <meta name="description" content="Plan and log a week of mixed sports. Offline, with no account." />
+    <meta name="color-scheme" content="light dark" />
+    <meta name="theme-color" content="#F5F5F3" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#0E0F12" media="(prefers-color-scheme: dark)" />
+    <link rel="icon" href="favicon.png" />
+    <link rel="apple-touch-icon" href="icon-192.png" />
+    <link rel="manifest" href="manifest.webmanifest" />
     <style>
+      /* The app's background, so that nothing flashes before its script runs. */
+      html {
+        background: #f5f5f3;
+      }
+      @media (prefers-color-scheme: dark) {
+        html {
+          background: #0e0f12;
+        }
+      }
       html,
       body,
       #root {

@@ -5,11 +5,14 @@ import { createRequire } from 'node:module';
 import path from 'node:path';
 import { fileURLToPath } from 'node:url';
 
-import { buildSync } from 'esbuild';
+import { installIfNeeded } from './install.mjs';
 
 const root = fileURLToPath(new URL('..', import.meta.url));
 const entry = path.resolve(process.argv[2]);
 const bundle = path.join(root, '.cache/scripts', `${path.parse(entry).name}-${process.pid}.cjs`);
+
+installIfNeeded(root);
+const { buildSync } = await import('esbuild');
 
 mkdirSync(path.dirname(bundle), { recursive: true });
 buildSync({
