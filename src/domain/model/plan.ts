@@ -1,14 +1,18 @@
 import { z } from 'zod';
-import { dateSchema, idSchema, nameSchema } from './fields';
+import { dateSchema, distanceSchema, idSchema, nameSchema } from './fields';
 
-/** A plan that was laid on the calendar. Its workouts are ordinary ones that carry its id. */
+/** A plan or a repeated week on the calendar. Its workouts are ordinary ones that carry its id. */
 export const laidPlanSchema = z.object({
   id: idSchema,
   name: nameSchema,
   startDate: dateSchema,
-  endDate: dateSchema,
+  /** The longest recent run that the plan was built on. Hints count it, whether or not it was logged. */
+  longestRunM: distanceSchema.optional(),
+  /** The workout that the plan leads up to. */
+  raceId: idSchema.optional(),
 });
 export type LaidPlan = z.infer<typeof laidPlanSchema>;
 
+/** The date is that of the hint's workout, so that old dismissals can be forgotten. */
 export const dismissedHintSchema = z.object({ id: z.string(), date: dateSchema });
 export type DismissedHint = z.infer<typeof dismissedHintSchema>;

@@ -1,0 +1,53 @@
+import { unique } from 'remeda';
+import type { ExerciseLookup } from '../model';
+import type { ExerciseLine, WorkoutLine } from '../summary/lines';
+import { lengthOfLine, usualOf } from './demands';
+import type { Longest, PlanStep, TrainingPlan } from './planFormat';
+
+/** A lift is looked for further back than a run, since strength fades more slowly. */
+export const LIFTS_OVER_DAYS = 180;
+
+/** Where an athlete starts from. */
+export interface Athlete {
+  longest: Longest;
+  /** By exercise id. A lift that is missing is planned as a share of a maximum yet to be found. */
+  oneRepMaxKg: Readonly<Record<string, number | undefined>>;
+}
+
+function stepsOf({ days }: Pick<TrainingPlan, 'days'>): PlanStep[] {
+  return days.flatMap(({ sessions }) => sessions.flatMap(({ steps }) => steps));
+}
+
+/** The lifts whose weights the plan works out. */
+export function mainLiftsOf(plan: Pick<TrainingPlan, 'days'>): string[] {
+  return unique(stepsOf(plan).flatMap(({ share, exerciseId }) => (share ? exerciseId : [])));
+}
+
+/** The longest completed outing in each sport that has one. A swim counts as far as it went without a stop. */
+export function longestIn(lines: readonly WorkoutLine[], exerciseOf: ExerciseLookup): Partial<Longest> {
+  const completed = lines.filter(({ status }) => status === 'completed');
+  const usual = usualOf(completed, exerciseOf);
+  const longestBy = (lengthOf: (line: WorkoutLine) => number): number | undefined =>
+    Math.max(0, ...completed.map(lengthOf)) || undefined;
+  const isSwim = ({ exerciseId }: ExerciseLine): boolean => exerciseOf(exerciseId).typeId === 'swimming';
+  return {
+    running: longestBy((line) => lengthOfLine(line, 'running', usual, exerciseOf)),
+    cycling: longestBy((line) => lengthOfLine(line, 'cycling', usual, exerciseOf)),
+    swimming: longestBy((line) =>
+      Math.max(0, ...line.exercises.filter(isSwim).map(({ bests }) => bests?.farthestM ?? 0)),
+    ),
+  };
+}
+
+export function oneRepMaxesIn(lines: readonly WorkoutLine[]): Athlete['oneRepMaxKg'] {
+  const maxes: Record<string, number> = {};
+  for (const { exerciseId, bests } of lines.flatMap((line) => line.exercises)) {
+    if (bests?.oneRepMaxKg) maxes[exerciseId] = Math.max(maxes[exerciseId] ?? 0, bests.oneRepMaxKg);
+  }
+  return maxes;
+}
+
+/** Epley's estimate, turned round: the share of the maximum that can be lifted so many times. */
+export function shareLiftedFor(reps: number): number {
+  return 1 / (1 + reps / 30);
+}

@@ -1,0 +1,137 @@
+import fc from 'fast-check';
+import { range } from 'remeda';
+import { day, exerciseOf, MONDAY, run, sets, tools } from '@/testing/planningFixtures';
+import { workout } from '@/testing/weekFixtures';
+import { weekdayOf } from '../calendar';
+import { workoutSchema, type Workout } from '../model';
+import { lineOf } from '../summary/lines';
+import { longestIn, oneRepMaxesIn } from './athlete';
+import { usualOf } from './demands';
+import { findHints } from './hints';
+import { layPlan, type PlanChoices, type PlanLayout } from './layPlan';
+import { problemWithWeekdays, usualWeekdays } from './planDays';
+import type { TrainingPlan } from './planFormat';
+import { builtInPlans } from './plans';
+import { halfMarathon } from './plans/halfMarathon';
+import { strengthFirst } from './plans/strengthFirst';
+import { sessionsOf } from './sessions';
+
+const everyChoiceOfDays = range(0, 128).map((bits) => range(0, 7).filter((weekday) => bits & (1 << weekday)));
+const allowedDays = (plan: TrainingPlan) =>
+  everyChoiceOfDays.filter((days) => !problemWithWeekdays(plan, days));
+const workoutsOf = ({ weeks }: PlanLayout) => weeks.flatMap(({ workouts }) => workouts);
+
+const usualChoices = (plan: TrainingPlan): PlanChoices => ({
+  weekdays: usualWeekdays(plan),
+  anchor: { kind: 'start', date: MONDAY },
+  athlete: { longest: plan.writtenFor, oneRepMaxKg: {} },
+});
+
+function hintsOf(layout: PlanLayout, { athlete }: PlanChoices, history: Workout[] = []) {
+  const plans = [
+    { id: 'plan', name: 'Plan', startDate: layout.startDate, longestRunM: athlete.longest.running },
+  ];
+  const lines = history.map(lineOf);
+  const sessions = sessionsOf(
+    { workouts: workoutsOf(layout), lines, plans },
+    usualOf(lines, exerciseOf),
+    exerciseOf,
+  );
+  return findHints(sessions, day(0), day(400));
+}
+
+describe.each(builtInPlans)('$name', (plan) => {
+  test('lasts 6 to 16 weeks, mixes sports, and has a figure for every week', () => {
+    const workouts = workoutsOf(layPlan(plan, usualChoices(plan), MONDAY, tools));
+    expect(range(6, 17)).toContain(plan.phases.length);
+    expect(problemWithWeekdays(plan, usualWeekdays(plan))).toBeNull();
+    expect(workouts.map(({ typeId }) => typeId)).toEqual(expect.arrayContaining(['strength', 'running']));
+    const values = plan.days.flatMap(({ sessions }) =>
+      sessions.flatMap(({ steps }) => steps.flatMap(Object.values)),
+    );
+    for (const weekly of values.filter(Array.isArray)) expect(weekly).toHaveLength(plan.phases.length);
+  });
+
+  test('raises no hint as shipped, on any days that it allows', () => {
+    for (const weekdays of allowedDays(plan)) {
+      const choices = { ...usualChoices(plan), weekdays };
+      const layout = layPlan(plan, choices, MONDAY, tools);
+      expect({ weekdays, hints: hintsOf(layout, choices) }).toEqual({ weekdays, hints: [] });
+      expect(new Set(workoutsOf(layout).map(({ date }) => weekdayOf(date)))).toEqual(new Set(weekdays));
+    }
+  });
+
+  test('raises no hint for any athlete, units or date, but on a race that it warned was out of reach', () => {
+    const cases = fc.record({
+      weekdays: fc.constantFrom(...allowedDays(plan)),
+      kind: fc.constantFrom('start' as const, plan.race ? ('race' as const) : ('start' as const)),
+      offset: fc.integer({ min: 14, max: 140 }),
+      km: fc.integer({ min: 2, max: 40 }),
+      maxKg: fc.option(fc.integer({ min: 10, max: 300 }), { nil: undefined }),
+      unitSystem: fc.constantFrom('metric' as const, 'imperial' as const),
+    });
+    fc.assert(
+      fc.property(cases, ({ weekdays, kind, offset, km, maxKg, unitSystem }) => {
+        const longest = { running: km * 1000, cycling: km * 600, swimming: km * 50 };
+        const athlete = { longest, oneRepMaxKg: { squat: maxKg, 'dumbbell-row': maxKg } };
+        const choices = { weekdays, anchor: { kind, date: day(offset) }, athlete };
+        const layout = layPlan(plan, choices, MONDAY, { ...tools, settings: { unitSystem } });
+        const hinted = hintsOf(layout, choices, [run(-40, 2, { status: 'completed' })]);
+        expect(hinted.map(({ session }) => session.id)).toEqual(
+          layout.fallsShortAtM ? [layout.race?.id] : [],
+        );
+        for (const each of workoutsOf(layout)) workoutSchema.parse(each);
+      }),
+      { numRuns: Number(process.env.RUNS ?? 25) },
+    );
+  });
+});
+
+test('a race date ends the plan with the race, pinned, after a day of rest', () => {
+  const anchor = { kind: 'race', date: day(200) } as const;
+  const workouts = workoutsOf(
+    layPlan(halfMarathon, { ...usualChoices(halfMarathon), anchor }, MONDAY, tools),
+  );
+  expect(workouts.at(-1)).toMatchObject({ name: 'Half marathon', date: day(200), pinned: true });
+  expect(workouts.at(-2)!.date < day(199)).toBe(true);
+});
+
+test('a race that is too near leaves out the opening weeks, and says how far the runs get', () => {
+  const anchor = { kind: 'race', date: day(41) } as const;
+  const layout = layPlan(halfMarathon, { ...usualChoices(halfMarathon), anchor }, MONDAY, tools);
+  expect(layout).toMatchObject({ startDate: MONDAY, weeksLeftOut: 10, weeks: { length: 6 } });
+  expect(layout.fallsShortAtM).toBeLessThan(15_000);
+});
+
+test('lifts come from the maximum where it is known, and are a share of it where not', () => {
+  const athlete = {
+    longest: strengthFirst.writtenFor,
+    oneRepMaxKg: { squat: 120, 'romanian-deadlift': 100 },
+  };
+  const workouts = workoutsOf(
+    layPlan(strengthFirst, { ...usualChoices(strengthFirst), athlete }, MONDAY, tools),
+  );
+  const firstSets = (exerciseId: string) =>
+    workouts
+      .flatMap(({ entries }) => entries.filter((each) => each.exerciseId === exerciseId))
+      .map((each) => each.sets[0]!);
+  expect(firstSets('squat').map(({ weightKg }) => weightKg)).toEqual([
+    80, 82.5, 87.5, 80, 92.5, 95, 97.5, 80, 102.5, 107.5, 110, 82.5,
+  ]);
+  expect(firstSets('romanian-deadlift')[0]).toMatchObject({ reps: 8, weightKg: 72.5 });
+  expect(firstSets('bench-press')[0]).toMatchObject({ weightKg: null, shareOfMax: 0.67 });
+});
+
+test('the starting point is read from what was completed', () => {
+  const entries = [
+    sets('squat', 1, { reps: 5, weightKg: 100, done: true }),
+    sets('swim', 3, { distanceM: 300, done: true }),
+  ];
+  const lines = [
+    run(0, 8, { status: 'completed' }),
+    run(1, 20),
+    workout('Gym', day(2), { status: 'completed', entries }),
+  ].map(lineOf);
+  expect(longestIn(lines, exerciseOf)).toEqual({ running: 8000, swimming: 300 });
+  expect(oneRepMaxesIn(lines).squat).toBeCloseTo(116.67);
+});

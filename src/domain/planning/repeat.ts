@@ -1,0 +1,134 @@
+import { range, uniqueBy } from 'remeda';
+import { addDays, dateInWeek, weekdayOf } from '../calendar';
+import type { NewId } from '../lists';
+import type { Entry, Exercise, ExerciseLookup, IsoDate, Workout } from '../model';
+import { isWorkingSet, type CopyBasis } from '../workout/sets';
+import { plannedCopy } from '../workout/workouts';
+import {
+  growsByDefault,
+  growthOf,
+  mapWorkingSets,
+  withLengthScaled,
+  withWeightAdded,
+  withWorkingSets,
+  type Growth,
+} from './progression';
+import type { GymSettings } from './rounding';
+
+const EASY_PERCENT = 60;
+
+export interface RepeatOptions {
+  /** The first day of the first new week. */
+  firstDay: IsoDate;
+  weeks: number;
+  addKg: number;
+  addPercent: number;
+  /** 4 makes every fourth new week easy, and 0 none. */
+  easyEvery: number;
+  basis: CopyBasis;
+  /** By exercise id, where the user overruled whether it takes the steps. */
+  switched: Readonly<Record<string, boolean>>;
+}
+
+export interface PlanningTools {
+  exerciseOf: ExerciseLookup;
+  settings: GymSettings;
+  newId: NewId;
+}
+
+/** One week of a repeat or of a plan. */
+export interface PlannedWeek {
+  firstDay: IsoDate;
+  isEasy: boolean;
+  workouts: Workout[];
+}
+
+interface Stage {
+  steps: number;
+  isEasy: boolean;
+}
+
+/** An easy week takes no step, so it stands where the ordinary week before it did. */
+function stageOf(weekNumber: number, easyEvery: number): Stage {
+  const easyWeeks = easyEvery > 0 ? Math.floor(weekNumber / easyEvery) : 0;
+  return { steps: weekNumber - easyWeeks, isEasy: easyEvery > 0 && weekNumber % easyEvery === 0 };
+}
+
+function entryAt(stage: Stage, entry: Entry, options: RepeatOptions, tools: PlanningTools): Entry {
+  const { settings, newId } = tools;
+  const exercise = tools.exerciseOf(entry.exerciseId);
+  const growth = growthOf(entry, exercise);
+  const grows = growth && (options.switched[exercise.id] ?? growsByDefault(growth, exercise));
+  const steps = grows ? stage.steps : 0;
+  const factor = (1 + options.addPercent / 100) ** steps;
+
+  if (growth === 'length') {
+    return mapWorkingSets(entry, (set) => {
+      const ordinary = withLengthScaled(set, factor, exercise, settings);
+      return stage.isEasy ? withLengthScaled(ordinary, EASY_PERCENT / 100, exercise, settings) : ordinary;
+    });
+  }
+  const sets = Math.round(entry.sets.filter(isWorkingSet).length * (growth === 'repeats' ? factor : 1));
+  const resized = withWorkingSets(entry, stage.isEasy ? Math.ceil((sets * EASY_PERCENT) / 100) : sets, newId);
+  return growth === 'weight'
+    ? mapWorkingSets(resized, (set) => withWeightAdded(set, options.addKg * steps, exercise, settings))
+    : resized;
+}
+
+/** Every week is worked out from the source, so that rounding never adds up. */
+export function repeatWeek(
+  source: readonly Workout[],
+  options: RepeatOptions,
+  tools: PlanningTools,
+): PlannedWeek[] {
+  return range(0, options.weeks).map((index) => {
+    const firstDay = addDays(options.firstDay, index * 7);
+    const stage = stageOf(index + 1, options.easyEvery);
+    const workouts = source.map((workout) => {
+      const copy = plannedCopy(
+        workout,
+        dateInWeek(firstDay, weekdayOf(workout.date)),
+        tools.newId,
+        options.basis,
+      );
+      return { ...copy, entries: copy.entries.map((entry) => entryAt(stage, entry, options, tools)) };
+    });
+    return { firstDay, isEasy: stage.isEasy, workouts };
+  });
+}
+
+/** An exercise that can take steps, with its entry in the source week and at the peak. */
+export interface Progression {
+  exercise: Exercise;
+  growth: Growth;
+  isOn: boolean;
+  from: Entry;
+  to: Entry;
+}
+
+function sizeOf({ sets }: Entry): number {
+  return Math.max(
+    ...sets.filter(isWorkingSet).map((set) => set.weightKg || set.distanceM || set.durationSec || 0),
+  );
+}
+
+/** One line for each exercise. Of several entries, the biggest that grows by default speaks for it. */
+export function progressionsOf(
+  source: readonly Workout[],
+  options: RepeatOptions,
+  tools: PlanningTools,
+): Progression[] {
+  const peak = { steps: stageOf(options.weeks, options.easyEvery).steps, isEasy: false };
+  const all = source
+    .flatMap((workout) => plannedCopy(workout, workout.date, tools.newId, options.basis).entries)
+    .flatMap((from) => {
+      const exercise = tools.exerciseOf(from.exerciseId);
+      const growth = growthOf(from, exercise);
+      if (!growth) return [];
+      const isOn = options.switched[exercise.id] ?? growsByDefault(growth, exercise);
+      return { exercise, growth, isOn, from, to: entryAt(peak, from, options, tools) };
+    });
+  const byDefault = ({ growth, exercise }: Progression): number => Number(growsByDefault(growth, exercise));
+  all.sort((a, b) => byDefault(b) - byDefault(a) || sizeOf(b.from) - sizeOf(a.from));
+  return uniqueBy(all, ({ exercise }) => exercise.id);
+}

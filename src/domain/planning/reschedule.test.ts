@@ -1,0 +1,58 @@
+import fc from 'fast-check';
+import { day, legDay, run, sessionsFrom } from '@/testing/planningFixtures';
+import { daysOf, workout } from '@/testing/weekFixtures';
+import { addDays } from '../calendar';
+import { workoutStatusSchema } from '../model';
+import { workoutsIn } from '../workout/days';
+import { applyMoves } from './moves';
+import { catchUp, shiftWorkouts } from './reschedule';
+
+test('missed workouts go to the quietest coming days on which they raise no hint', () => {
+  const sessions = sessionsFrom([legDay(0), run(1, 5), run(3, 16), workout('Swim', day(4))]);
+  expect(catchUp(sessions.slice(0, 2), sessions, day(2))).toMatchObject([
+    { name: 'Leg day', to: day(5) },
+    { name: 'Run 5', to: day(2) },
+  ]);
+});
+
+test('a pinned race keeps its last week, and what would be pushed into it is skipped', () => {
+  const planId = 'plan';
+  const race = run(20, 10, { planId, pinned: true });
+  const [early, late, raceWeek, own] = [
+    run(9, 5, { planId }),
+    run(10, 6, { planId }),
+    run(14, 3, { planId }),
+    run(13, 4),
+  ];
+  const plans = [{ id: planId, name: 'Plan', startDate: day(0), raceId: race.id }];
+  expect(shiftWorkouts([early, late, own, raceWeek, race], 4, plans)).toMatchObject({
+    moves: [
+      { id: early.id, to: day(13) },
+      { id: own.id, to: day(17) },
+    ],
+    skipped: [late],
+    staying: [raceWeek, race],
+  });
+});
+
+test('a shift moves every planned workout that is not pinned, and changes nothing else', () => {
+  const workouts = fc.array(
+    fc
+      .tuple(
+        fc.nat(10),
+        fc.constantFrom(...workoutStatusSchema.options),
+        fc.constantFrom(undefined, true as const),
+      )
+      .map(([offset, status, pinned]) => legDay(offset, { status, pinned })),
+  );
+  fc.assert(
+    fc.property(workouts, fc.integer({ min: -9, max: 9 }), (before, byDays) => {
+      const after = workoutsIn(applyMoves(daysOf(...before), shiftWorkouts(before, byDays, []).moves));
+      expect(after).toHaveLength(before.length);
+      for (const each of before) {
+        const moves = each.status === 'planned' && !each.pinned;
+        expect(after).toContainEqual({ ...each, date: addDays(each.date, moves ? byDays : 0) });
+      }
+    }),
+  );
+});

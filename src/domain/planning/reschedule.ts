@@ -1,0 +1,61 @@
+import { firstBy } from 'remeda';
+import { addDays, weekDates } from '../calendar';
+import type { IsoDate, LaidPlan, Workout } from '../model';
+import { hintsIfMoved } from './hints';
+import type { Move } from './moves';
+import { movedTo, type Session } from './sessions';
+
+/** Older ones are shown only in their own week. */
+export const MISSED_OVER_DAYS = 28;
+
+/** Fits missed workouts into the seven days from today: each where it raises no hint, on the quietest day. */
+export function catchUp(missed: readonly Session[], sessions: readonly Session[], today: IsoDate): Move[] {
+  const missedIds = new Set(missed.map(({ id }) => id));
+  const placed = sessions.filter(({ id }) => !missedIds.has(id));
+  return missed.map((session) => {
+    const to =
+      firstBy(
+        weekDates(today),
+        (date) => hintsIfMoved(placed, session, date).filter(({ kind }) => kind === 'crowdedLegs').length,
+        (date) => placed.filter((other) => other.date === date && !other.isStated).length,
+      ) ?? today;
+    placed.push(movedTo(session, to));
+    return { id: session.id, name: session.name, date: session.date, to };
+  });
+}
+
+export interface Shift {
+  moves: Move[];
+  /** Pinned workouts, and the week before a pinned race. */
+  staying: Workout[];
+  /** Those that would be pushed into their race's last week, or past it. */
+  skipped: Workout[];
+}
+
+/**
+ * Shifts the planned ones among `workouts` by a number of days. A race does not wait for an illness, so
+ * a plan whose race is pinned keeps its last week, and gives up the training that no longer fits before it.
+ */
+export function shiftWorkouts(
+  workouts: readonly Workout[],
+  byDays: number,
+  plans: readonly LaidPlan[],
+): Shift {
+  const planned = workouts.filter(({ status }) => status === 'planned');
+  const raceIds = new Set(plans.map(({ raceId }) => raceId));
+  const raceWeekStarts = new Map(
+    planned
+      .filter(({ id, pinned }) => pinned && raceIds.has(id))
+      .map((race) => [race.planId, addDays(race.date, -6)]),
+  );
+  const shift: Shift = { moves: [], staying: [], skipped: [] };
+  for (const workout of planned) {
+    const { id, name, date, pinned, planId } = workout;
+    const to = addDays(date, byDays);
+    const raceWeekStart = planId && raceWeekStarts.get(planId);
+    if (pinned || (raceWeekStart && date >= raceWeekStart)) shift.staying.push(workout);
+    else if (raceWeekStart && to >= raceWeekStart) shift.skipped.push(workout);
+    else shift.moves.push({ id, name, date, to });
+  }
+  return shift;
+}

@@ -1,0 +1,73 @@
+import { addDays, dayNumber } from '../calendar';
+import type { ExerciseLookup, IsoDate, LaidPlan, Workout } from '../model';
+import type { WorkoutLine } from '../summary/lines';
+import { demandOf, hasHeavyLegs, lengthOfLine, lengthOfWorkout, type Demand, type Usual } from './demands';
+
+/** All that hints need to know of a workout. */
+export interface Session {
+  id: string;
+  name: string;
+  date: IsoDate;
+  /** The date as a day number. */
+  day: number;
+  isPlanned: boolean;
+  isPinned: boolean;
+  /** A run that the athlete told a plan about, which is on no calendar. */
+  isStated?: true;
+  heavyLegs: boolean;
+  demand: Demand | null;
+  /** All its running, warm-up included. */
+  runM: number;
+}
+
+function plainSession(id: string, name: string, date: IsoDate, runM: number): Session {
+  const day = dayNumber(date);
+  return { id, name, date, day, isPlanned: false, isPinned: false, heavyLegs: false, demand: null, runM };
+}
+
+export function sessionOf(workout: Workout, usual: Usual, exerciseOf: ExerciseLookup): Session {
+  const { id, name, date } = workout;
+  return {
+    ...plainSession(id, name, date, lengthOfWorkout(workout, 'running', usual, exerciseOf)),
+    isPlanned: workout.status === 'planned',
+    isPinned: workout.pinned === true,
+    heavyLegs: hasHeavyLegs(workout, exerciseOf),
+    demand: demandOf(workout, usual, exerciseOf),
+  };
+}
+
+export function movedTo(session: Session, date: IsoDate): Session {
+  return { ...session, date, day: dayNumber(date) };
+}
+
+export interface Surroundings {
+  /** The days in question and one more on each side. */
+  workouts: readonly Workout[];
+  /** The weeks around them, of which only the length of each run matters. */
+  lines: readonly WorkoutLine[];
+  plans: readonly LaidPlan[];
+}
+
+/** Skipped workouts are left out, since they tire nobody. */
+export function sessionsOf(
+  { workouts, lines, plans }: Surroundings,
+  usual: Usual,
+  exerciseOf: ExerciseLookup,
+): Session[] {
+  const nearIds = new Set(workouts.map(({ id }) => id));
+  const near = workouts
+    .filter(({ status }) => status !== 'skipped')
+    .map((workout) => sessionOf(workout, usual, exerciseOf));
+  const farRuns = lines.flatMap((line) => {
+    if (line.status === 'skipped' || nearIds.has(line.id)) return [];
+    const runM = lengthOfLine(line, 'running', usual, exerciseOf);
+    if (runM === 0) return [];
+    return { ...plainSession(line.id, line.name, line.date, runM), isPlanned: line.status === 'planned' };
+  });
+  const statedRuns = plans.flatMap(({ id, name, startDate, longestRunM }) =>
+    longestRunM
+      ? { ...plainSession(id, name, addDays(startDate, -1), longestRunM), isStated: true as const }
+      : [],
+  );
+  return [...near, ...farRuns, ...statedRuns];
+}
