@@ -9,7 +9,7 @@ export const restTimerSchema = z.object({
   setId: idSchema,
   startedAt: instantSchema,
   endsAt: instantSchema,
-  /** Set once the system holds a notification for `endsAt`. */
-  notificationId: z.string().nullable(),
+  /** Chosen by the app, so that a quick Skip can cancel a notification that is still being scheduled. */
+  notificationId: z.string(),
 });
 export type RestTimer = z.infer<typeof restTimerSchema>;

@@ -1,0 +1,5 @@
+import type { Core } from './Core';
+
+export class ClipboardStore {
+  constructor(readonly core: Core) {}
+}

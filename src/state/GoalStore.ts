@@ -1,0 +1,5 @@
+import type { Core } from './Core';
+
+export class GoalStore {
+  constructor(readonly core: Core) {}
+}

@@ -1,0 +1,5 @@
+import type { Core } from './Core';
+
+export class HintStore {
+  constructor(readonly core: Core) {}
+}

@@ -1,0 +1,10 @@
+import type { Core } from './Core';
+import type { RestStore } from './RestStore';
+
+export class PlayerStore {
+  constructor(readonly core: Core, readonly rest: RestStore) {}
+
+  get workoutId(): string | undefined {
+ return this.core.db.get('player')?.workoutId;
+}
+}

@@ -1,0 +1,88 @@
+import { fromKeys } from 'remeda';
+import type { NewId } from '@/domain/lists';
+import type { Days, Entry, IsoDate, SetRecord, Workout } from '@/domain/model';
+import { moveWorkout, putWorkouts, removeWorkouts } from '@/domain/workout/days';
+import { newEntry } from '@/domain/workout/entries';
+import { returnToPlanned, skip } from '@/domain/workout/status';
+import { plannedCopy, withEntries } from '@/domain/workout/workouts';
+import type { Catalog } from './Catalog';
+import type { Change, Commit, Database } from './data/Database';
+
+/** Dated workouts. An action by id needs the workout's day to be loaded, as it is for any workout on screen. */
+export class WorkoutStore {
+  constructor(
+    private readonly db: Database,
+    private readonly catalog: Catalog,
+    private readonly newId: NewId,
+  ) {}
+
+  get(id: string): Workout | undefined {
+    return this.db.workout(id);
+  }
+
+  /** The loaded ones among these days. */
+  days(dates: readonly IsoDate[]): Days {
+    return fromKeys(dates, (date) => this.db.day(date) ?? []) as Days;
+  }
+
+  /** Loads the days, then commits what `change` makes of them, with any collections in `also`. */
+  async changeDays(dates: readonly IsoDate[], change: (days: Days) => Days, also?: Change): Promise<Commit> {
+    await this.db.loadDays(dates);
+    return this.db.commit({ ...also, days: change(this.days(dates)) });
+  }
+
+  add(workouts: readonly Workout[]): Promise<Commit> {
+    return this.changeDays(workouts.map(({ date }) => date), (days) => putWorkouts(days, workouts));
+  }
+
+  /** Changes anything but the date. A workout that is gone is left gone. */
+  update(id: string, change: (workout: Workout) => Workout, also?: Change): Commit {
+    const workout = this.get(id);
+    return this.db.commit(workout ? { ...also, days: putWorkouts(this.days([workout.date]), [change(workout)]) } : {});
+  }
+
+  updateEntries(id: string, change: (entries: Entry[]) => Entry[]): Commit {
+    return this.update(id, (workout) => withEntries(workout, change(workout.entries), this.catalog.exercise));
+  }
+
+  async move(id: string, date: IsoDate, slot?: number): Promise<Commit> {
+    await this.db.loadDays([date]);
+    const workout = this.get(id);
+    return this.db.commit(workout ? { days: moveWorkout(this.days([workout.date, date]), workout, date, slot) } : {});
+  }
+
+  duplicate(workout: Workout, date: IsoDate): Promise<Commit> {
+    return this.add([plannedCopy(workout, date, this.newId)]);
+  }
+
+  skip(id: string): Commit {
+    return this.update(id, skip);
+  }
+
+  returnToPlanned(id: string): Commit {
+    return this.update(id, returnToPlanned);
+  }
+
+  remove(id: string): Commit {
+    const workout = this.get(id);
+    return this.db.commit(workout ? { days: removeWorkouts(this.days([workout.date]), [workout]) } : {});
+  }
+
+  loadLastTimes(exerciseIds: readonly string[]): Promise<void> {
+    return this.db.loadDays(exerciseIds.flatMap((id) => this.db.exerciseSummaries[id]?.lastDate ?? []));
+  }
+
+  /** The done sets of the last completed workout with this exercise, once `loadLastTimes` has it. */
+  lastTime(exerciseId: string): SetRecord[] {
+    const date = this.db.exerciseSummaries[exerciseId]?.lastDate;
+    const doneIn = ({ entries, status }: Workout): SetRecord[] =>
+      entries.flatMap((entry) => (status === 'completed' && entry.exerciseId === exerciseId ? entry.sets : [])).filter((set) => set.done);
+    return (date ? this.db.day(date) : undefined)?.map(doneIn).findLast((sets) => sets.length > 0) ?? [];
+  }
+
+  /** An entry for each exercise, starting from last time's sets. */
+  async newEntries(exerciseIds: readonly string[]): Promise<Entry[]> {
+    await this.loadLastTimes(exerciseIds);
+    return exerciseIds.map((id) => newEntry(id, this.newId, this.lastTime(id)));
+  }
+}

@@ -1,0 +1,76 @@
+import { groupBy, sortBy } from 'remeda';
+import { monthOf, type IsoMonth } from '@/domain/calendar';
+import type { Days, WorkoutRef } from '@/domain/model';
+import { restsOn, withLines, type ExerciseSummaries } from '@/domain/summary/exerciseSummaries';
+import { lineOf, type WorkoutLine } from '@/domain/summary/lines';
+import { workoutsIn } from '@/domain/workout/days';
+
+/** Raise this when the shape or meaning of a summary changes: they are then rebuilt from the days. */
+export const SUMMARY_VERSION = 1;
+
+export type Months = Readonly<Record<IsoMonth, readonly WorkoutLine[]>>;
+
+/** The summary of all history that launch reads. */
+export interface HistoryIndex {
+  exercises: ExerciseSummaries;
+  live: WorkoutRef[];
+  /** A workout that held a best has changed, and `exercises` awaits a recount from the months. */
+  needsRecount?: true;
+}
+
+export interface Summaries {
+  months: Months;
+  index: HistoryIndex;
+}
+
+function liveAmong(lines: readonly WorkoutLine[]): WorkoutRef[] {
+  return lines.filter((line) => line.status === 'in_progress').map(({ id, date }) => ({ id, date }));
+}
+
+export function indexOf(lines: readonly WorkoutLine[]): HistoryIndex {
+  return { exercises: withLines({}, lines), live: liveAmong(lines) };
+}
+
+export function summarise(days: Days): Summaries {
+  const lines = workoutsIn(days).map(lineOf);
+  return { months: groupBy(lines, (line) => monthOf(line.date)), index: indexOf(lines) };
+}
+
+/** Compared as stored, where an undefined field and a missing one are the same. */
+function isSame(a: unknown, b: unknown): boolean {
+  return JSON.stringify(a) === JSON.stringify(b);
+}
+
+/** Whether `line` still counts in the exercise summaries just as it did. */
+function countsAsBefore(line: WorkoutLine, added: readonly WorkoutLine[]): boolean {
+  return added.some(({ id, date, exercises }) => id === line.id && date === line.date && isSame(exercises, line.exercises));
+}
+
+/** The summaries that change with these days, and only those. */
+export function summariseChange(
+  days: Days,
+  index: HistoryIndex,
+  linesOf: (month: IsoMonth) => readonly WorkoutLine[],
+): Partial<Summaries> {
+  const months: Record<IsoMonth, WorkoutLine[]> = {};
+  const removed: WorkoutLine[] = [];
+  const added: WorkoutLine[] = [];
+  for (const [date, workouts] of Object.entries(days)) {
+    const month = monthOf(date);
+    const lines = months[month] ?? linesOf(month);
+    const before = lines.filter((line) => line.date === date);
+    const after = workouts.map(lineOf);
+    if (isSame(before, after)) continue;
+    months[month] = sortBy([...lines.filter((line) => line.date !== date), ...after], (line) => line.date);
+    removed.push(...before);
+    added.push(...after);
+  }
+  if (removed.length + added.length === 0) return {};
+
+  const removedIds = new Set(removed.map((line) => line.id));
+  const live = [...index.live.filter(({ id }) => !removedIds.has(id)), ...liveAmong(added)];
+  const exercises = withLines(index.exercises, added);
+  const needsRecount = removed.some((line) => restsOn(index.exercises, line) && !countsAsBefore(line, added));
+  if (exercises === index.exercises && !needsRecount && isSame(live, index.live)) return { months };
+  return { months, index: { ...index, exercises, live, ...(needsRecount && { needsRecount }) } };
+}
