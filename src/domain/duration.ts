@@ -38,3 +38,12 @@ export function parseClock(text: string): number | null {
     : [trimmed.slice(0, -4), trimmed.slice(-4, -2), trimmed.slice(-2)];
   return parts.reduce((total, part) => total * 60 + Number(part), 0);
 }
+
+/** Puts the colons into digits as they are typed, so that the field always shows how it will be read. */
+export function maskClock(text: string): string {
+  // "0:0" is what deleting the last digit leaves.
+  if (text === '' || text === '0:0') return '';
+  if (/[^\d:.,]/.test(text)) return text;
+  const digits = text.replace(/\D/g, '').replace(/^0+/, '').padStart(3, '0');
+  return [digits.slice(0, -4), digits.slice(-4, -2), digits.slice(-2)].filter(Boolean).join(':');
+}

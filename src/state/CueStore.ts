@@ -1,4 +1,13 @@
-import { action, compareStructural, computed, makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
+import {
+  action,
+  compareStructural,
+  computed,
+  makeObservable,
+  observable,
+  observableRef,
+  reaction,
+  runInAction,
+} from 'mobx';
 import { sortBy } from 'remeda';
 import type { AlertPermission, Alerts, Cue, Device } from '@/platform/types';
 import type { Lifetime } from './Lifetime';
@@ -64,7 +73,13 @@ export class CueStore {
     await this.readPermission();
     if (hasEnded) return;
     this.settleDue(false);
-    this.lifetime.add(reaction(() => this.pending, () => void this.schedule(), { fireImmediately: true }));
+    this.lifetime.add(
+      reaction(
+        () => this.pending,
+        () => void this.schedule(),
+        { fireImmediately: true },
+      ),
+    );
   }
 
   async requestNotifications(): Promise<void> {
@@ -78,7 +93,10 @@ export class CueStore {
   }
 
   private get pending(): Cue[] {
-    return sortBy(this.sources.flatMap((source) => source.cues), (cue) => cue.at);
+    return sortBy(
+      this.sources.flatMap((source) => source.cues),
+      (cue) => cue.at,
+    );
   }
 
   private async refreshPermission(): Promise<void> {
@@ -93,7 +111,10 @@ export class CueStore {
 
   private async schedule(): Promise<void> {
     this.wakeForNext();
-    const failed = await this.alerts.replaceCues(this.pending).then(() => false, () => true);
+    const failed = await this.alerts.replaceCues(this.pending).then(
+      () => false,
+      () => true,
+    );
     runInAction(() => (this.schedulingFailed = failed));
   }
 
@@ -101,12 +122,15 @@ export class CueStore {
     clearTimeout(this.timeout);
     const next = this.pending[0];
     if (!next) return;
-    this.timeout = setTimeout(() => {
-      // In the background the notification must be left to fire. The return to the app settles it.
-      if (!this.device.lifecycle.isForeground()) return;
-      this.settleDue(this.device.now() - next.at < ON_TIME_MS);
-      this.wakeForNext();
-    }, Math.max(0, next.at - this.device.now()));
+    this.timeout = setTimeout(
+      () => {
+        // In the background the notification must be left to fire. The return to the app settles it.
+        if (!this.device.lifecycle.isForeground()) return;
+        this.settleDue(this.device.now() - next.at < ON_TIME_MS);
+        this.wakeForNext();
+      },
+      Math.max(0, next.at - this.device.now()),
+    );
   }
 
   private settleDue(wasWatching: boolean): void {

@@ -7,6 +7,6 @@ export class LibraryStore {
   constructor(readonly core: Core) {}
 
   saveTemplate(template: WorkoutTemplate): Commit {
- return this.core.db.commit({ templates: upsert(this.core.db.get('templates'), template) });
-}
+    return this.core.db.commit({ templates: upsert(this.core.db.get('templates'), template) });
+  }
 }

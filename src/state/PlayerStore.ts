@@ -2,9 +2,14 @@ import type { Core } from './Core';
 import type { RestStore } from './RestStore';
 
 export class PlayerStore {
-  constructor(readonly core: Core, readonly rest: RestStore) {}
+  constructor(
+    readonly core: Core,
+    readonly rest: RestStore,
+  ) {}
 
-  get workoutId(): string | undefined {
- return this.core.db.get('player')?.workoutId;
-}
+  get isActive(): boolean {
+    return this.core.db.get('player') !== null;
+  }
+
+  logStopwatch(): void {}
 }

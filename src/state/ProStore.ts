@@ -2,5 +2,8 @@ import type { Core } from './Core';
 import type { PurchaseService } from '@/platform/types';
 
 export class ProStore {
-  constructor(readonly core: Core, readonly purchases: PurchaseService) {}
+  constructor(
+    readonly core: Core,
+    readonly purchases: PurchaseService,
+  ) {}
 }

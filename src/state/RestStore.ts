@@ -27,7 +27,10 @@ export class RestStore implements CueSource {
         (isOrphaned) => isOrphaned && this.skip(),
         { fireImmediately: true },
       ),
-      reaction(() => core.db.live.length, () => this.dismissEnded()),
+      reaction(
+        () => core.db.live.length,
+        () => this.dismissEnded(),
+      ),
     );
   }
 

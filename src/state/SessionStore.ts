@@ -30,7 +30,12 @@ export class SessionStore {
   withLoads(workout: Workout): Workout {
     const { catalog, db, settings } = this.core;
     const entries = workout.entries.map((entry) =>
-      withLoadsResolved(entry, catalog.exercise(entry.exerciseId), db.exerciseSummaries[entry.exerciseId], settings.current),
+      withLoadsResolved(
+        entry,
+        catalog.exercise(entry.exerciseId),
+        db.exerciseSummaries[entry.exerciseId],
+        settings.current,
+      ),
     );
     return { ...workout, entries };
   }
@@ -44,16 +49,24 @@ export class SessionStore {
 
   /** Logs what the set shows, and in a live workout starts the rest that follows it. */
   tick(workoutId: string, setId: string): void {
-    const { workouts, catalog, settings, clock } = this.core;
+    const { db, workouts, catalog, settings, clock } = this.core;
     const workout = workouts.get(workoutId);
     const step = stepsOf(workout?.entries ?? []).find(({ set }) => set.id === setId);
     if (!workout || !step || step.set.done) return;
 
     const { entry, endsRound } = step;
     const isLive = workout.status === 'in_progress';
-    const seconds = endsRound ? restSecondsOf(entry, catalog.exercise(entry.exerciseId), settings.current) : 0;
+    // While the player runs, it gives the rests itself.
+    const isRestDue = endsRound && db.get('player')?.workoutId !== workoutId;
+    const seconds = isRestDue
+      ? restSecondsOf(entry, catalog.exercise(entry.exerciseId), settings.current)
+      : 0;
     const restTimer = this.rest.timerFor({ workoutId, entryId: entry.id, setId }, seconds);
-    const ticked = updateSet(entry, setId, (set) => ({ ...set, done: true, doneAt: isLive ? clock.now() : null }));
+    const ticked = updateSet(entry, setId, (set) => ({
+      ...set,
+      done: true,
+      doneAt: isLive ? clock.now() : null,
+    }));
     runInAction(() => {
       this.rest.dismissEnded();
       const entries = updateById(workout.entries, entry.id, () => ticked);
@@ -63,7 +76,9 @@ export class SessionStore {
 
   untick(workoutId: string, entryId: string, setId: string): void {
     this.core.workouts.updateEntries(workoutId, (entries) =>
-      updateById(entries, entryId, (entry) => updateSet(entry, setId, (set) => ({ ...set, done: false, doneAt: null }))),
+      updateById(entries, entryId, (entry) =>
+        updateSet(entry, setId, (set) => ({ ...set, done: false, doneAt: null })),
+      ),
     );
   }
 

@@ -32,13 +32,18 @@ export class WorkoutStore {
   }
 
   add(workouts: readonly Workout[]): Promise<Commit> {
-    return this.changeDays(workouts.map(({ date }) => date), (days) => putWorkouts(days, workouts));
+    return this.changeDays(
+      workouts.map(({ date }) => date),
+      (days) => putWorkouts(days, workouts),
+    );
   }
 
   /** Changes anything but the date. A workout that is gone is left gone. */
   update(id: string, change: (workout: Workout) => Workout, also?: Change): Commit {
     const workout = this.get(id);
-    return this.db.commit(workout ? { ...also, days: putWorkouts(this.days([workout.date]), [change(workout)]) } : {});
+    return this.db.commit(
+      workout ? { ...also, days: putWorkouts(this.days([workout.date]), [change(workout)]) } : {},
+    );
   }
 
   updateEntries(id: string, change: (entries: Entry[]) => Entry[]): Commit {
@@ -48,7 +53,9 @@ export class WorkoutStore {
   async move(id: string, date: IsoDate, slot?: number): Promise<Commit> {
     await this.db.loadDays([date]);
     const workout = this.get(id);
-    return this.db.commit(workout ? { days: moveWorkout(this.days([workout.date, date]), workout, date, slot) } : {});
+    return this.db.commit(
+      workout ? { days: moveWorkout(this.days([workout.date, date]), workout, date, slot) } : {},
+    );
   }
 
   duplicate(workout: Workout, date: IsoDate): Promise<Commit> {
@@ -76,7 +83,9 @@ export class WorkoutStore {
   lastTime(exerciseId: string): SetRecord[] {
     const date = this.db.exerciseSummaries[exerciseId]?.lastDate;
     const doneIn = ({ entries, status }: Workout): SetRecord[] =>
-      entries.flatMap((entry) => (status === 'completed' && entry.exerciseId === exerciseId ? entry.sets : [])).filter((set) => set.done);
+      entries
+        .flatMap((entry) => (status === 'completed' && entry.exerciseId === exerciseId ? entry.sets : []))
+        .filter((set) => set.done);
     return (date ? this.db.day(date) : undefined)?.map(doneIn).findLast((sets) => sets.length > 0) ?? [];
   }
 

@@ -45,7 +45,8 @@ export class Repository {
       this.accept(name, texts[position], decodeCollection(name, texts[position], empty[name])),
     ) as Collections;
     // The region gives the units once. Moving abroad later does not change them.
-    if (texts[collectionNames.indexOf('settings')] === undefined) void this.save({ settings: empty.settings });
+    if (texts[collectionNames.indexOf('settings')] === undefined)
+      void this.save({ settings: empty.settings });
 
     const index = parseJson(indexText);
     const isCurrent = meta?.summaries === SUMMARY_VERSION && isIndex(index);
@@ -69,7 +70,9 @@ export class Repository {
   /** The given months, or every month. Null if one of them is damaged. */
   async readMonths(months?: readonly IsoMonth[]): Promise<Months | null> {
     const texts = months
-      ? (await this.store.read(months.map(monthKey))).map((text, at) => [monthKey(months[at] ?? ''), text] as const)
+      ? (await this.store.read(months.map(monthKey))).map(
+          (text, at) => [monthKey(months[at] ?? ''), text] as const,
+        )
       : await this.store.readPrefix(MONTH_PREFIX);
     const result: Record<IsoMonth, WorkoutLine[]> = {};
     for (const [key, text] of texts) {
@@ -85,7 +88,9 @@ export class Repository {
     const oldKeys = (await this.store.readPrefix(MONTH_PREFIX)).keys();
     const summaries = summarise(await this.readAllDays());
     const removals = Array.from(oldKeys, (key) => [key, null] as const);
-    void this.store.write(new Map([...removals, ...encodePatch(summaries), [META_KEY, JSON.stringify(currentMeta)]]));
+    void this.store.write(
+      new Map([...removals, ...encodePatch(summaries), [META_KEY, JSON.stringify(currentMeta)]]),
+    );
     return summaries;
   }
 
@@ -110,7 +115,12 @@ export class Repository {
   private accept<T>(key: string, text: string | undefined, { value, isDamaged }: Decoded<T>): T {
     if (isDamaged && text !== undefined) {
       const asideKey = `${SET_ASIDE_PREFIX}${key}/${this.newId()}`;
-      void this.store.write(new Map([[asideKey, text], [key, JSON.stringify(value)]]));
+      void this.store.write(
+        new Map([
+          [asideKey, text],
+          [key, JSON.stringify(value)],
+        ]),
+      );
       this.listener.onSetAside();
     }
     return value;
@@ -124,5 +134,7 @@ function isIndex(json: unknown): json is HistoryIndex {
 }
 
 function isLines(json: unknown): json is WorkoutLine[] {
-  return Array.isArray(json) && json.every((line: Partial<WorkoutLine> | null) => Array.isArray(line?.exercises));
+  return (
+    Array.isArray(json) && json.every((line: Partial<WorkoutLine> | null) => Array.isArray(line?.exercises))
+  );
 }

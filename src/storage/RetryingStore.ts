@@ -37,7 +37,9 @@ export class RetryingStore {
   /** Stored values as they will be once everything is saved. */
   async read(keys: readonly string[]): Promise<(string | undefined)[]> {
     const texts = await this.store.read(keys);
-    return keys.map((key, index) => (this.unsaved.has(key) ? (this.unsaved.get(key) ?? undefined) : texts[index]));
+    return keys.map((key, index) =>
+      this.unsaved.has(key) ? (this.unsaved.get(key) ?? undefined) : texts[index],
+    );
   }
 
   async readPrefix(prefix: string): Promise<Map<string, string>> {

@@ -10,7 +10,10 @@ export type Change = Partial<Collections> & { days?: Days };
 /** A change with the summaries that follow from it. */
 export type Patch = Change & Partial<Summaries>;
 
-export function collectionsIn({ days: _days, ...collections }: Change): [CollectionName, Collections[CollectionName]][] {
+export function collectionsIn({
+  days: _days,
+  ...collections
+}: Change): [CollectionName, Collections[CollectionName]][] {
   return Object.entries(collections) as [CollectionName, Collections[CollectionName]][];
 }
 
@@ -25,16 +28,21 @@ export function validateChange(change: Change, storedWorkout: (id: string) => Wo
       if (workout.date !== date) throw new Error(`A workout of ${workout.date} cannot be stored on ${date}.`);
       const stored = storedWorkout(workout.id);
       if (stored === workout) continue;
-      workoutSchema.parse({ ...workout, entries: workout.entries.filter((entry) => !stored?.entries.includes(entry)) });
+      workoutSchema.parse({
+        ...workout,
+        entries: workout.entries.filter((entry) => !stored?.entries.includes(entry)),
+      });
     }
   }
 }
 
 export function encodePatch({ months = {}, index, ...change }: Patch): Map<string, string | null> {
   const batch = new Map<string, string | null>();
-  const encodeList = (list: readonly unknown[]): string | null => (list.length > 0 ? JSON.stringify(list) : null);
+  const encodeList = (list: readonly unknown[]): string | null =>
+    list.length > 0 ? JSON.stringify(list) : null;
   for (const [name, value] of collectionsIn(change)) batch.set(name, JSON.stringify(value));
-  for (const [date, workouts] of Object.entries(change.days ?? {})) batch.set(dayKey(date), encodeList(workouts));
+  for (const [date, workouts] of Object.entries(change.days ?? {}))
+    batch.set(dayKey(date), encodeList(workouts));
   for (const [month, lines] of Object.entries(months)) batch.set(monthKey(month), encodeList(lines));
   if (index) batch.set(INDEX_KEY, JSON.stringify(index));
   return batch;

@@ -43,7 +43,9 @@ function isSame(a: unknown, b: unknown): boolean {
 
 /** Whether `line` still counts in the exercise summaries just as it did. */
 function countsAsBefore(line: WorkoutLine, added: readonly WorkoutLine[]): boolean {
-  return added.some(({ id, date, exercises }) => id === line.id && date === line.date && isSame(exercises, line.exercises));
+  return added.some(
+    ({ id, date, exercises }) => id === line.id && date === line.date && isSame(exercises, line.exercises),
+  );
 }
 
 /** The summaries that change with these days, and only those. */

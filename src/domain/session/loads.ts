@@ -12,7 +12,9 @@ export function liftableKg(weightKg: number, exercise: Exercise, settings: Setti
   const unit = unitsFor(exercise, settings.unitSystem).weight;
   const weight = fromStored(weightKg, unit);
   const liftable =
-    exercise.equipment === 'barbell' ? nearestLoadable(weight, barbellFor(settings, unit)) : roundTo(weight, STEPS[unit]);
+    exercise.equipment === 'barbell'
+      ? nearestLoadable(weight, barbellFor(settings, unit))
+      : roundTo(weight, STEPS[unit]);
   return Math.min(toStored(liftable, unit), LIMITS.weightKg);
 }
 
@@ -26,7 +28,9 @@ export function withLoadsResolved(
   const oneRepMaxKg = summary?.bests.oneRepMaxKg?.value;
   if (!oneRepMaxKg || !entry.sets.some((set) => set.shareOfMax)) return entry;
   const sets = entry.sets.map((set) =>
-    set.shareOfMax && !set.done ? { ...set, weightKg: liftableKg(oneRepMaxKg * set.shareOfMax, exercise, settings) } : set,
+    set.shareOfMax && !set.done
+      ? { ...set, weightKg: liftableKg(oneRepMaxKg * set.shareOfMax, exercise, settings) }
+      : set,
   );
   return { ...entry, sets };
 }

@@ -160,7 +160,10 @@ export class Database {
       this.records.apply({
         ...collections,
         days: fromKeys(dates, (date) => days[date] ?? []) as Days,
-        months: { ...(fromKeys([...this.records.months.keys()], () => NO_LINES) as typeof months), ...months },
+        months: {
+          ...(fromKeys([...this.records.months.keys()], () => NO_LINES) as typeof months),
+          ...months,
+        },
         index,
       });
       this.health.acknowledgeSetAside();
@@ -180,7 +183,10 @@ export class Database {
       ...Object.fromEntries(collectionsIn(change).map(([name]) => [name, this.get(name)])),
       days: mapValues(days, (_, date) => this.loadedDay(date)),
     };
-    const patch = { ...after, ...summariseChange(days, this.records.index, (month) => this.month(month) ?? NO_LINES) };
+    const patch = {
+      ...after,
+      ...summariseChange(days, this.records.index, (month) => this.month(month) ?? NO_LINES),
+    };
     this.records.apply(patch);
     const saved = this.repository.save(patch);
     // A failed recount leaves its mark in the index, so the next commit or launch tries again.

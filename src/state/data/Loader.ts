@@ -19,7 +19,10 @@ export class Loader {
   async loadDays(dates: readonly IsoDate[]): Promise<void> {
     const missing = unique(dates).filter((date) => !this.records.days.has(date));
     if (missing.length === 0) return;
-    const [days] = await Promise.all([this.repository.readDays(missing), this.loadMonths(missing.map(monthOf))]);
+    const [days] = await Promise.all([
+      this.repository.readDays(missing),
+      this.loadMonths(missing.map(monthOf)),
+    ]);
     // Memory is newer than storage wherever another load, and then a commit, got there first.
     const fresh = omitBy(days, (_, date) => this.records.days.has(date)) as Days;
     const agrees = this.agreeWithSummaries(fresh);

@@ -1,0 +1,3 @@
+export function useRoomFor(): (kind: 'templates' | 'types' | 'categories' | 'goals') => Promise<boolean> {
+  return () => Promise.resolve(true);
+}

@@ -1,0 +1,67 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { Component, type ReactElement, type ReactNode } from 'react';
+import { saveBackup } from '@/features/transfer';
+import { useStores } from '@/features/useStores';
+import { Button } from '@/ui/Button';
+import { EmptyState } from '@/ui/notices';
+import { Screen } from '@/ui/Screen';
+
+interface CrashBoundaryProps {
+  /** Leaves a pushed screen. Without it, the way back is to today's week. */
+  onLeave?: () => void;
+  children: ReactNode;
+}
+
+function CrashScreen({
+  error,
+  onLeave,
+  onRetry,
+}: {
+  error: Error;
+  onLeave?: () => void;
+  onRetry: () => void;
+}): ReactElement {
+  const stores = useStores();
+  function startOver(): void {
+    stores.week.select(stores.clock.today);
+    onRetry();
+  }
+  return (
+    <Screen title="Something went wrong">
+      <EmptyState
+        icon={TriangleAlert}
+        title="This screen could not be shown. Your training is still saved."
+        message={error.message}
+      >
+        <Button
+          large
+          look="primary"
+          label={onLeave ? 'Go back' : 'Try again'}
+          onPress={onLeave ?? startOver}
+        />
+        <Button large label="Save a backup" onPress={() => saveBackup(stores)} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** Keeps a screen that throws from taking the app with it. No route is stored, so a launch never returns to it. */
+export class CrashBoundary extends Component<CrashBoundaryProps, { error: Error | null }> {
+  override state = { error: null as Error | null };
+
+  static getDerivedStateFromError(error: unknown): { error: Error } {
+    return { error: error instanceof Error ? error : new Error(String(error)) };
+  }
+
+  override render(): ReactNode {
+    const { error } = this.state;
+    if (!error) return this.props.children;
+    return (
+      <CrashScreen
+        error={error}
+        onLeave={this.props.onLeave}
+        onRetry={() => this.setState({ error: null })}
+      />
+    );
+  }
+}

@@ -1,0 +1,30 @@
+import type { ComponentType, ReactElement } from 'react';
+import { useTheme } from './theme';
+import type { Colors } from './tokens';
+
+/** An icon as `lucide-react-native/icons/…` exports it. */
+export type Glyph = ComponentType<{
+  size?: number;
+  color?: string;
+  strokeWidth?: number;
+  'aria-hidden'?: boolean;
+}>;
+
+interface IconProps {
+  glyph: Glyph;
+  size?: number;
+  tone?: keyof Colors;
+  color?: string;
+  strokeWidth?: number;
+}
+
+export function Icon({
+  glyph: Drawing,
+  size = 20,
+  tone = 'text',
+  color,
+  strokeWidth,
+}: IconProps): ReactElement {
+  const { colors } = useTheme();
+  return <Drawing aria-hidden size={size} color={color ?? colors[tone]} strokeWidth={strokeWidth} />;
+}

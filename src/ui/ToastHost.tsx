@@ -1,0 +1,71 @@
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { Row, Stack } from './layout';
+import { Tappable } from './Tappable';
+import { Text } from './Text';
+import { themedStyles } from './theme';
+import { hideToast, type ToastMessage } from './toast';
+import { radius, space, TOUCH_SIZE } from './tokens';
+
+/** Clears the tab bar, and a pushed screen's main button. */
+const ABOVE_BARS = 84;
+
+function ToastView({ title, message, action }: ToastMessage): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row role="status" style={styles.toast}>
+      <Stack grow style={styles.text}>
+        <Text variant="label" tone="inverse">
+          {title}
+        </Text>
+        {message ? (
+          <Text variant="caption" tone="inverse" numberOfLines={4}>
+            {message}
+          </Text>
+        ) : null}
+      </Stack>
+      {action && (
+        <Tappable
+          style={styles.action}
+          onPress={() => {
+            hideToast();
+            return action.onPress();
+          }}
+        >
+          <Text variant="strong" tone="inverse">
+            {action.label}
+          </Text>
+        </Tappable>
+      )}
+    </Row>
+  );
+}
+
+const config: ToastConfig = {
+  message: ({ isVisible, props }: ToastConfigParams<ToastMessage>) =>
+    isVisible ? <ToastView {...props} /> : null,
+};
+
+export function ToastHost(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  return <Toast type="message" config={config} position="bottom" bottomOffset={bottom + ABOVE_BARS} />;
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  toast: {
+    width: '92%',
+    maxWidth: 480,
+    minHeight: 52,
+    paddingLeft: space.lg,
+    borderRadius: 14,
+    backgroundColor: colors.text,
+  },
+  text: { paddingVertical: space.sm },
+  action: {
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: space.lg,
+    borderRadius: radius.md,
+  },
+}));

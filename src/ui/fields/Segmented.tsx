@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Tappable } from '../Tappable';
+import { Text } from '../Text';
+import { themedStyles } from '../theme';
+import { radius, space, TOUCH_SIZE } from '../tokens';
+
+interface SegmentedProps<T> {
+  label: string;
+  options: readonly { value: T; label: string }[];
+  value: T;
+  onChange: (value: T) => unknown;
+  /** Switches between views, and does not set a value. */
+  tabs?: boolean;
+}
+
+export function Segmented<T>({ label, options, value, onChange, tabs }: SegmentedProps<T>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+      {options.map((option) => {
+        const isChosen = option.value === value;
+        return (
+          <Tappable
+            key={option.label}
+            {...(tabs
+              ? { role: 'tab', 'aria-selected': isChosen }
+              : { role: 'radio', 'aria-checked': isChosen })}
+            style={[styles.segment, isChosen && styles.chosen]}
+            onPress={() => onChange(option.value)}
+          >
+            <Text variant="label" tone={isChosen ? 'text' : 'muted'} center>
+              {option.label}
+            </Text>
+          </Tappable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colors.fill },
+  segment: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 0,
+    minHeight: TOUCH_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: space.xxs,
+    borderRadius: radius.md,
+    borderWidth: 3,
+    borderColor: colors.fill,
+  },
+  chosen: { backgroundColor: colors.raised },
+}));

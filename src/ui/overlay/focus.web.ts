@@ -1,0 +1,19 @@
+import { useEffect, useState, type RefObject } from 'react';
+import type { View, ViewProps } from 'react-native';
+
+/** Props that take a view under a sheet away from screen readers and the Tab key. */
+export function coveredProps(isCovered: boolean): ViewProps {
+  return (isCovered ? { 'aria-hidden': true, inert: true } : {}) as ViewProps;
+}
+
+/** Moves focus into a sheet as it opens, and back to its button as it closes. */
+export function useSheetFocus(sheet: RefObject<View | null>, hasOwnFocus: boolean): void {
+  const [opener] = useState(document.activeElement);
+  useEffect(() => {
+    if (!hasOwnFocus) (sheet.current as HTMLElement | null)?.focus({ preventScroll: true });
+    return () => {
+      if (opener instanceof HTMLButtonElement && document.activeElement === document.body)
+        opener.focus({ preventScroll: true });
+    };
+  }, [sheet, hasOwnFocus, opener]);
+}
