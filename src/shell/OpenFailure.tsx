@@ -1,6 +1,7 @@
 import DatabaseIcon from 'lucide-react-native/icons/database';
 import type { ReactElement } from 'react';
 import { restartApp } from '@/platform/restart';
+import { StorageError } from '@/platform/types';
 import { NewerFormatError } from '@/storage/migrations';
 import { Button } from '@/ui/Button';
 import { Stack } from '@/ui/layout';
@@ -18,11 +19,21 @@ const UNAVAILABLE = {
     'Nothing has been changed. Check that this device has free space and, in a browser, that this site may store data.',
 };
 
+const OTHER_TAB = {
+  title: 'Hybrid Planner is open in another tab.',
+  message: 'Close that one, and then try again here.',
+};
+
+function wordsFor(error: unknown): { title: string; message: string } {
+  if (error instanceof NewerFormatError) return NEWER;
+  return error instanceof StorageError && error.reason === 'otherTab' ? OTHER_TAB : UNAVAILABLE;
+}
+
 export function OpenFailure({ error }: { error: unknown }): ReactElement {
   return (
     <Stack grow role="main">
       <Screen title="Hybrid Planner">
-        <EmptyState icon={DatabaseIcon} {...(error instanceof NewerFormatError ? NEWER : UNAVAILABLE)}>
+        <EmptyState icon={DatabaseIcon} {...wordsFor(error)}>
           <Button large look="primary" label="Try again" onPress={restartApp} />
         </EmptyState>
       </Screen>
