@@ -76,6 +76,7 @@ function crowdingRules(pieces: readonly Piece[]): Rule[] {
     );
 }
 
+/** A run that jumps in every arrangement, or in none, needs no rule. */
 function jumpRules(pieces: readonly Piece[], firstDay: IsoDate): Rule[] {
   const runs = pieces.filter(({ session }) => session.runM > 0);
   const fixedRuns = runs.filter((run) => !isMovable(run)).map(({ session }) => session);
@@ -94,6 +95,7 @@ function jumpRules(pieces: readonly Piece[], firstDay: IsoDate): Rule[] {
         (other) =>
           other !== run && isMovable(other) && (baselines.includes(0) || !isJumpAfter(other.session.runM)),
       );
+      if (others.length === 0 && baselines.every(isJumpAfter)) return [];
       const holds = (): boolean => {
         let longestM = fixedLongest.get(run.day) ?? 0;
         for (const { day, session } of others) {
