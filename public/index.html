@@ -6,19 +6,19 @@
     <title>%WEB_TITLE%</title>
     <meta name="description" content="Plan and log a week of mixed sports. Offline, with no account." />
     <meta name="color-scheme" content="light dark" />
-    <meta name="theme-color" content="#F5F5F3" media="(prefers-color-scheme: light)" />
-    <meta name="theme-color" content="#0E0F12" media="(prefers-color-scheme: dark)" />
+    <meta name="theme-color" content="#F6F6F4" media="(prefers-color-scheme: light)" />
+    <meta name="theme-color" content="#0E1013" media="(prefers-color-scheme: dark)" />
     <link rel="icon" href="favicon.png" />
     <link rel="apple-touch-icon" href="icon-192.png" />
     <link rel="manifest" href="manifest.webmanifest" />
     <style>
       /* The app's background, so that nothing flashes before its script runs. */
       html {
-        background: #f5f5f3;
+        background: #f6f6f4;
       }
       @media (prefers-color-scheme: dark) {
         html {
-          background: #0e0f12;
+          background: #0e1013;
         }
       }
       html,

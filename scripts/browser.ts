@@ -21,7 +21,7 @@ function isProgram(file: string): boolean {
 
 /** CHROME_PATH, else a Chrome or Chromium that is installed, else the one that Playwright downloaded. */
 export function findBrowser(): string | undefined {
-  const folders = (process.env.PATH ?? '').split(path.delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(path.delimiter);
   const onPath = COMMANDS.flatMap((command) => folders.map((folder) => path.join(folder, command)));
   return process.env.CHROME_PATH || [...onPath, ...USUAL_PLACES, chromium.executablePath()].find(isProgram);
 }

@@ -9,7 +9,7 @@ import { launchOptions } from './browser';
 /** The colours of the outer left plate, the inner left, the bar, the inner right and the outer right. */
 type Palette = [string, string, string, string, string];
 
-const ON_DARK: Palette = ['#2DC7B4', '#8B78FF', '#F5F5F3', '#FF7A3D', '#3FB0F2'];
+const ON_DARK: Palette = ['#2DC7B4', '#8B78FF', '#F6F6F4', '#FF7A3D', '#3FB0F2'];
 const ON_LIGHT: Palette = ['#0F766E', '#5B45D6', '#16171B', '#C2410C', '#0369A1'];
 const WHITE: Palette = ['#FFF', '#FFF', '#FFF', '#FFF', '#FFF'];
 
