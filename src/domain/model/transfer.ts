@@ -8,8 +8,8 @@ export const importRecordSchema = z.object({
   importedAt: instantSchema,
   fileNames: z.array(z.string()),
   createdExerciseIds: z.array(idSchema),
-  /** Planned workouts that the import completed, as they were before. */
-  completedPlans: z.array(workoutSchema),
+  /** The workouts that the import completed or added to, as they were before. */
+  replaced: z.array(workoutSchema),
 });
 export type ImportRecord = z.infer<typeof importRecordSchema>;
 

@@ -1,0 +1,137 @@
+import { sortBy } from 'remeda';
+import { createNameMatcher } from '../library/matchName';
+import type { NewId } from '../lists';
+import { LIMITS, type Exercise, type Instant, type Measure } from '../model';
+import { nameKey } from '../text';
+import { clipName } from './clip';
+import type { ImportedEntry, Reading } from './imported';
+import { namesNoSport, sportNamed } from './sports';
+
+const OTHER_ACTIVITY = 'other-activity';
+const IMPORTED = ' (imported)';
+
+/** A name in the files, with how many of its sets hold each amount. */
+interface Usage {
+  key: string;
+  name: string;
+  isActivity: boolean;
+  sets: number;
+  withReps: number;
+  withWeight: number;
+  withDistance: number;
+  withTime: number;
+}
+
+export interface Match extends Pick<Usage, 'key' | 'name' | 'isActivity' | 'sets'> {
+  exercise: Exercise;
+  /** The exercise is made by this import. */
+  isNew: boolean;
+  /** A sport that was not recognised, which the user is asked about. */
+  isUnknownSport: boolean;
+}
+
+/** By a match's key: the id of the exercise that the user chose, or null for a new one under the file's name. */
+export type Corrections = ReadonlyMap<string, string | null>;
+
+export interface MatchContext {
+  exercises: readonly Exercise[];
+  newId: NewId;
+  now: Instant;
+}
+
+export function matchKey({ name, isActivity }: Pick<ImportedEntry, 'name' | 'isActivity'>): string {
+  return `${isActivity ? 'sport' : 'exercise'}:${nameKey(name)}`;
+}
+
+function usagesIn(readings: readonly Reading[]): Usage[] {
+  const usages = new Map<string, Usage>();
+  for (const entry of readings.flatMap(({ workouts }) => workouts.flatMap(({ entries }) => entries))) {
+    const key = matchKey(entry);
+    const usage = usages.get(key) ?? {
+      key,
+      name: entry.name,
+      isActivity: entry.isActivity ?? false,
+      ...{ sets: 0, withReps: 0, withWeight: 0, withDistance: 0, withTime: 0 },
+    };
+    usages.set(key, usage);
+    for (const set of entry.sets) {
+      usage.sets += 1;
+      if (set.reps) usage.withReps += 1;
+      if (set.weightKg) usage.withWeight += 1;
+      if (set.distanceM) usage.withDistance += 1;
+      if (set.durationSec) usage.withTime += 1;
+    }
+  }
+  return sortBy([...usages.values()], (usage) => -usage.sets);
+}
+
+function measureOf({ isActivity, withReps, withDistance, withTime }: Usage): Measure {
+  if (!isActivity && withReps >= Math.max(withDistance, withTime)) return 'strength';
+  return withDistance > 0 ? 'endurance' : 'time';
+}
+
+/** "Row" with weights and reps is not the boat, whatever the names say. */
+function contradicts(usage: Usage, exercise: Exercise): boolean {
+  const isLifted = usage.withReps > 0 && usage.withWeight > 0 && usage.withDistance + usage.withTime === 0;
+  if (usage.isActivity) return exercise.measure === 'strength';
+  return isLifted && exercise.measure === 'endurance' && !exercise.loading;
+}
+
+function customExercise(usage: Usage, name: string, typeId: string, context: MatchContext): Exercise {
+  const measure = measureOf(usage);
+  return {
+    id: context.newId(),
+    name,
+    isBuiltIn: false,
+    createdAt: context.now,
+    typeId,
+    categoryId: null,
+    measure,
+    unitOverride: 'inherit',
+    defaultRestSec: usage.isActivity ? 0 : null,
+    notes: '',
+    ...(measure !== 'strength' && usage.withWeight > 0 && { loading: 'carried' }),
+  };
+}
+
+/** An exercise for every name in the files, the most used first. */
+export function matchExercises(
+  readings: readonly Reading[],
+  corrections: Corrections,
+  context: MatchContext,
+): Match[] {
+  const matchName = createNameMatcher(context.exercises);
+  const byId = new Map(context.exercises.map((exercise) => [exercise.id, exercise]));
+  const byName = new Map(context.exercises.map((exercise) => [nameKey(exercise.name), exercise]));
+  const sportOf = (name: string): Exercise | undefined => byId.get(sportNamed(name)?.exerciseId ?? '');
+
+  function recognise(usage: Usage): Exercise | undefined {
+    if (usage.isActivity && namesNoSport(usage.name)) return undefined;
+    const named = byName.get(nameKey(clipName(usage.name)));
+    if (named && !named.isBuiltIn) return named;
+    const candidates = [usage.isActivity ? sportOf(usage.name) : undefined, named, matchName(usage.name)];
+    return candidates.find((exercise) => exercise && !contradicts(usage, exercise)) ?? undefined;
+  }
+
+  function ownExercise(usage: Usage): Exercise {
+    const plain = clipName(usage.name) || 'Unnamed exercise';
+    const name = byName.get(nameKey(plain))?.isBuiltIn
+      ? clipName(plain, LIMITS.nameLength - IMPORTED.length) + IMPORTED
+      : plain;
+    const isSport = usage.isActivity || measureOf(usage) === 'endurance';
+    const typeId = isSport ? (sportOf(usage.name)?.typeId ?? 'other') : 'strength';
+    const exercise = byName.get(nameKey(name)) ?? customExercise(usage, name, typeId, context);
+    byName.set(nameKey(name), exercise);
+    return exercise;
+  }
+
+  return usagesIn(readings).map((usage) => {
+    const { key, name, isActivity, sets } = usage;
+    const recognised = recognise(usage);
+    const fallback = isActivity && namesNoSport(name) ? byId.get(OTHER_ACTIVITY) : undefined;
+    const chosen = corrections.has(key) ? byId.get(corrections.get(key) ?? '') : recognised;
+    const exercise = chosen ?? fallback ?? ownExercise(usage);
+    const isUnknownSport = isActivity && !recognised;
+    return { key, name, isActivity, sets, exercise, isNew: !byId.has(exercise.id), isUnknownSport };
+  });
+}

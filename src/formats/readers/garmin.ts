@@ -1,0 +1,75 @@
+import type { ImportedWorkout } from '@/domain/transfer/imported';
+import { sportNamed } from '@/domain/transfer/sports';
+import { toStored } from '@/domain/units';
+import { looksLikeDate, startOf } from '../dates';
+import { isNumberOrBlank, isWord, type TableFormat } from '../table/format';
+import { parseNumber } from '../table/numbers';
+import { optional, type Column, type Table } from '../table/Table';
+import { activityEntry, lap } from './activity';
+
+const FIRST_COLUMNS = ['activity type', 'date', 'favorite', 'title', 'distance', 'calories', 'time', 'avg hr'];
+const ASCENT =
+  /ascen[ts]|elev gain|anstieg|aufstieg|stijging|subida|ascesa|salita|stigning|nousu|wznios|vystup|emelked|tirmanis|yukselis|подъем|набор|上昇|爬升|上升|상승/;
+/** A whole number that would be faster than this in kilometres is in metres. */
+const FASTEST_KM_PER_HOUR = 80;
+
+/** Long distances have two decimals and short ones none, so three digits after a mark are always thousands. */
+function distanceColumn(table: Table, sport: Column<string>, time: Column<number | null>): Column<number | null> {
+  const text = table.text('distance');
+  const checked = table.number('distance');
+  return (row) => {
+    const value = checked(row) && parseNumber(text(row));
+    if (!value) return null;
+    const { isSwim = false } = sportNamed(sport(row)) ?? {};
+    const hours = (time(row) || 36_000) / 3600;
+    const isTooFar = value / hours > FASTEST_KM_PER_HOUR || (isSwim && value >= 25);
+    const hasDecimals = /[.,]\d\d$/.test(text(row));
+    if (!isTooFar || (hasDecimals && value < 400)) return toStored(value, table.ask('distance', text(row)));
+    return isSwim ? toStored(value, table.ask('pool', text(row))) : value;
+  };
+}
+
+export const garmin: TableFormat = {
+  source: 'Garmin Connect',
+  required: [['activity type'], ['date'], ['title'], ['distance'], ['time', 'total time']],
+  namesByPosition(_header, has) {
+    const fits =
+      has(0, isWord) &&
+      has(1, looksLikeDate) &&
+      has(2, isWord) &&
+      has(4, isNumberOrBlank) &&
+      has(5, isNumberOrBlank) &&
+      has(6, (cell) => cell.includes(':'));
+    const hasHeartRate = has(7, (cell) => /^(\d{2,3}|0|-*)$/.test(cell));
+    return fits ? FIRST_COLUMNS.slice(0, hasHeartRate ? undefined : -1) : null;
+  },
+  reader(table) {
+    const sport = table.text('activity type');
+    const date = table.moment('date');
+    const title = table.text('title');
+    const time = table.duration(['time', 'total time']);
+    const distance = distanceColumn(table, sport, time);
+    const heartRate = optional(table.number('avg hr'));
+    const ascent = table.text(table.header.findIndex(({ name }) => ASCENT.test(name)));
+    const workouts: ImportedWorkout[] = [];
+    return {
+      add(row) {
+        const start = startOf(date(row), 'local');
+        const durationSec = time(row);
+        const entries = [activityEntry(sport(row), [lap(distance(row), durationSec, row.line)])];
+        const climb = parseNumber(ascent(row));
+        workouts.push({
+          line: row.line,
+          name: title(row),
+          start,
+          durationSec,
+          notes: '',
+          avgHeartRate: heartRate(row),
+          climbM: climb ? toStored(climb, table.ask('distance', '') === 'mi' ? 'ft' : 'm') : undefined,
+          entries,
+        });
+      },
+      workouts: () => workouts,
+    };
+  },
+};

@@ -1,0 +1,105 @@
+import type { SetKind } from '@/domain/model';
+import { looksLikeDate, startOf } from '../dates';
+import { isNumberOrBlank, isWhole, isWord, type Shape, type TableFormat } from '../table/format';
+import { unitNamed, type Heading } from '../table/header';
+import { parseSpelledDuration } from '../table/numbers';
+import { optional } from '../table/Table';
+import { addNote, SetLog, withoutZeros } from './SetLog';
+
+const WEIGHT = ['weight', 'kg', 'lbs', 'lb'];
+const DISTANCE = ['distance', 'km', 'mi'];
+const NOTES = ['notes', 'workout notes'];
+
+function kindOf(order: string): SetKind | undefined {
+  if (/^(w$|warm)/i.test(order)) return 'warmup';
+  if (/^(d$|drop)/i.test(order)) return 'drop';
+  return /^(f$|fail)/i.test(order) ? 'failure' : undefined;
+}
+
+/** The columns from the weight on, in each of the app's layouts. */
+function amountNames(rest: readonly Heading[], isNumbered: boolean, hasUnits: boolean): string[] {
+  if (isNumbered) return ['weight', 'reps', 'rpe', 'distance', 'seconds', ...NOTES];
+  if (hasUnits) {
+    const effort = rest.length > 8 ? ['rpe'] : [];
+    const distance = ['distance', 'distance unit'];
+    return ['weight', 'weight unit', 'reps', ...effort, ...distance, 'seconds', ...NOTES, 'duration'];
+  }
+  const hasNotes = rest.length > 5 || rest[0]?.unit === rest[0]?.name;
+  return ['weight', 'reps', 'distance', 'seconds', ...(hasNotes ? NOTES : []), 'rpe'];
+}
+
+function namesByPosition(header: readonly Heading[], has: Shape): string[] | null {
+  const isNumbered = !has(0, looksLikeDate);
+  const names = [...(isNumbered ? ['workout #'] : []), 'date', 'workout name'];
+  if (!has(names.indexOf('date'), looksLikeDate)) return null;
+  if (has(names.length, (cell) => isNumberOrBlank(cell) || parseSpelledDuration(cell) >= 0)) {
+    names.push('duration');
+  }
+  names.push('exercise name', 'set order');
+  const weightAt = names.length;
+  const fits =
+    header.length >= weightAt + 4 &&
+    has(weightAt - 2, isWord) &&
+    // Up to half of the rows can be rests, so the order is only known to be short or to have no digits.
+    has(weightAt - 1, (cell) => isWhole(cell) || /^\D+$/.test(cell)) &&
+    has(weightAt, isNumberOrBlank) &&
+    has(weightAt + 2, isNumberOrBlank) &&
+    has(weightAt + 3, isNumberOrBlank);
+  const hasUnits = header.length >= weightAt + 8 && has(weightAt + 1, (cell) => !cell || !!unitNamed(cell));
+  return fits ? [...names, ...amountNames(header.slice(weightAt), isNumbered, hasUnits)] : null;
+}
+
+export const strong: TableFormat = {
+  source: 'Strong',
+  required: [['date'], ['exercise name'], ['set order'], WEIGHT, ['reps']],
+  namesByPosition,
+  reader(table) {
+    const date = table.moment('date');
+    const name = table.text('workout name');
+    const length = optional(table.duration(['duration', 'duration sec', 'workout duration']));
+    const exercise = table.text('exercise name');
+    const order = table.text('set order');
+    const weight = table.quantity('weight', WEIGHT, 'weight unit');
+    const reps = table.number('reps');
+    const distance = table.quantity('distance', DISTANCE, 'distance unit');
+    const seconds = table.duration('seconds');
+    const effort = optional(table.number('rpe'));
+    const notes = table.text('notes');
+    const workoutNotes = table.text('workout notes');
+    const log = new SetLog();
+    return {
+      add(row) {
+        const moment = date(row);
+        const amounts = withoutZeros({
+          reps: reps(row),
+          weightKg: weight(row),
+          distanceM: distance(row),
+          durationSec: seconds(row),
+        });
+        const { workout, entry } = log.place(
+          `${moment.wallMs} ${name(row)}`,
+          () => ({
+            line: row.line,
+            name: name(row),
+            start: startOf(moment, 'local'),
+            durationSec: length(row) ?? null,
+          }),
+          exercise(row),
+        );
+        addNote(workout, workoutNotes(row));
+        addNote(entry, notes(row));
+        const label = order(row);
+        const isCounted = isWhole(label);
+        const kind = isCounted ? undefined : kindOf(label);
+        // "Rest Timer" and "Note" come in every language, so they are known by having nothing lifted or covered.
+        const isMarker = isCounted || kind || /^[A-ZА-Я]?$/i.test(label);
+        if (isMarker || amounts.reps || amounts.weightKg || amounts.distanceM) {
+          entry.sets.push({ ...amounts, line: row.line, kind, effort: effort(row) });
+        } else if (amounts.durationSec) {
+          entry.restSec = amounts.durationSec;
+        }
+      },
+      workouts: () => log.workouts(),
+    };
+  },
+};

@@ -1,0 +1,129 @@
+import { once } from 'remeda';
+import type { Answers, Questions } from '@/domain/transfer/imported';
+import { toStored, type Unit } from '@/domain/units';
+import { dateReader, type Moment } from '../dates';
+import { findHeading, unitNamed, type Heading } from './header';
+import { decimalMarkIn, parseNumber, parseSpelledDuration, type DecimalMark } from './numbers';
+import type { Row } from './rows';
+
+/** Why a row is left out, in words for the user. */
+export class RowProblem extends Error {}
+
+/** A column's position, or the names it may have. One that the file lacks reads as blank. */
+type Place = number | string | readonly string[];
+export type Column<T> = (row: Row) => T;
+
+const UNITS_OF = { weight: ['kg', 'lb'], distance: ['km', 'mi', 'm', 'yd', 'ft'] };
+const ROWS_TO_FIND_MARK = 2000;
+
+export function quote(text: string): string {
+  return `“${text.length > 40 ? `${text.slice(0, 40)}…` : text}”`;
+}
+
+/** For a value that a row can do without: one that cannot be read, or is 0, counts as absent. */
+export function optional(column: Column<number | null>): Column<number | undefined> {
+  return (row) => {
+    try {
+      return column(row) || undefined;
+    } catch {
+      return undefined;
+    }
+  };
+}
+
+/** Reads columns by meaning, however the file spells its numbers, dates and units. */
+export class Table {
+  readonly questions: Questions = {};
+
+  constructor(
+    readonly header: readonly Heading[],
+    private readonly rows: readonly Row[],
+    private readonly delimiter: string,
+    private readonly answers: Answers,
+  ) {}
+
+  ask<Name extends keyof Answers>(name: Name, example: string): Answers[Name] {
+    this.questions[name] ||= example;
+    return this.answers[name];
+  }
+
+  indexOf(place: Place): number {
+    return typeof place === 'number' ? place : findHeading(this.header, [place].flat());
+  }
+
+  text(place: Place): Column<string> {
+    const index = this.indexOf(place);
+    return index < 0 ? () => '' : (row) => row.cells[index]?.trim() ?? '';
+  }
+
+  number(place: Place): Column<number | null> {
+    const text = this.text(place);
+    const decimalMark = once(() => this.decimalMarkOf(text));
+    return (row) => {
+      const value = parseNumber(text(row), decimalMark);
+      if (Number.isNaN(value)) throw this.unreadable(place, row, 'a number');
+      return value;
+    };
+  }
+
+  /** In seconds. */
+  duration(place: Place): Column<number | null> {
+    const text = this.text(place);
+    const decimalMark = once(() => this.decimalMarkOf(text));
+    return (row) => {
+      const seconds = parseNumber(text(row), decimalMark);
+      const value = Number.isNaN(seconds) ? parseSpelledDuration(text(row)) : seconds;
+      if (Number.isNaN(value)) throw this.unreadable(place, row, 'a duration');
+      return value;
+    };
+  }
+
+  /** In kilograms or metres. The unit is the row's, else the heading's, else the user's answer. */
+  quantity(kind: 'weight' | 'distance', place: Place, unitPlace: Place = -1): Column<number | null> {
+    const amount = this.number(place);
+    const unitText = this.text(unitPlace);
+    const headingUnit = this.header[this.indexOf(place)]?.unit;
+    const units = new Map<string, Unit | undefined>();
+    return (row) => {
+      const value = amount(row);
+      if (!value) return value;
+      const spelling = unitText(row);
+      if (!units.has(spelling)) {
+        const named = [unitNamed(spelling), headingUnit];
+        units.set(spelling, named.find((unit) => unit && UNITS_OF[kind].includes(unit)));
+      }
+      return toStored(value, units.get(spelling) ?? this.ask(kind, String(value)));
+    };
+  }
+
+  moment(place: Place): Column<Moment> {
+    const read = this.momentIfAny(place);
+    return (row) => {
+      const moment = read(row);
+      if (!moment) throw this.unreadable(place, row, 'a date');
+      return moment;
+    };
+  }
+
+  momentIfAny(place: Place): Column<Moment | null> {
+    const text = this.text(place);
+    const read = dateReader(
+      () => this.rows.map(text),
+      (example) => this.ask('dateOrder', example),
+    );
+    return (row) => read(text(row));
+  }
+
+  private unreadable(place: Place, row: Row, wanted: string): RowProblem {
+    const label = this.header[this.indexOf(place)]?.label ?? 'A cell';
+    const text = this.text(place)(row);
+    return new RowProblem(text ? `${label} is ${quote(text)}, which is not ${wanted}.` : `${label} is blank.`);
+  }
+
+  /** The column's own evidence first, then the rest of the file's, then the separator's. */
+  private decimalMarkOf(text: Column<string>): DecimalMark {
+    const otherCells = this.rows.slice(0, ROWS_TO_FIND_MARK).flatMap((row) => row.cells);
+    const proof = this.rows.map(text).find(decimalMarkIn) ?? otherCells.find(decimalMarkIn) ?? '';
+    return decimalMarkIn(proof) ?? (this.delimiter.startsWith(';') ? ',' : '.');
+  }
+}

@@ -1,0 +1,67 @@
+import Papa from 'papaparse';
+import type { Job } from '../job';
+import { FILE_LIMITS, PastLimit } from '../limits';
+
+const WINDOW_LENGTH = 65_536;
+
+export interface Row {
+  /** The line of the file that the row starts on, from 1. */
+  line: number;
+  cells: string[];
+  /** A quotation mark that never closes has swallowed the rest of the file. */
+  isUnclosed?: boolean;
+}
+
+function parseWindow(window: string, delimiter: string, isLast: boolean): Papa.ParseResult<string[]> {
+  return new Papa.Parser({ delimiter, newline: '\n' }).parse(window, 0, !isLast);
+}
+
+/** Adds the rows that hold anything, and returns the line after them. */
+function addRows(rows: Row[], data: readonly string[][], firstLine: number): number {
+  let line = firstLine;
+  for (const cells of data) {
+    const content = cells.join('');
+    if (content.trim() !== '') rows.push({ line, cells });
+    line += content.includes('\n') ? content.split('\n').length : 1;
+  }
+  return line;
+}
+
+/** The rows of the text's beginning, for recognising it. */
+export function firstRows(text: string, delimiter: string, count: number): Row[] {
+  const rows: Row[] = [];
+  const window = text.slice(0, WINDOW_LENGTH);
+  addRows(rows, parseWindow(window, delimiter, window.length === text.length).data, 1);
+  return rows.slice(0, count).map(({ line, cells }) => ({ line, cells: cells.map((cell) => cell.trim()) }));
+}
+
+export async function allRows(text: string, delimiter: string, job: Job): Promise<Row[]> {
+  const rows: Row[] = [];
+  let line = 1;
+  let length = WINDOW_LENGTH;
+  for (let from = 0; from < text.length; ) {
+    await job.step(from / text.length);
+    const isLast = from + length >= text.length;
+    const { data, errors, meta } = parseWindow(text.slice(from, from + length), delimiter, isLast);
+    line = addRows(rows, data, line);
+    if (isLast) {
+      const last = rows.at(-1);
+      if (last) last.isUnclosed = errors.some(({ code }) => code === 'MissingQuotes');
+      break;
+    }
+    from += meta.cursor;
+    length = meta.cursor === 0 ? length * 2 : WINDOW_LENGTH;
+  }
+  return rows;
+}
+
+/** Counts lines without parsing them, so that the refusal is quick. */
+export function checkRowCount(text: string): void {
+  let lines = 0;
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) {
+    lines += 1;
+    if (lines > FILE_LIMITS.rows) {
+      throw new PastLimit(`This file has more than ${FILE_LIMITS.rows.toLocaleString('en-US')} rows.`);
+    }
+  }
+}

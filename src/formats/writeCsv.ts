@@ -1,0 +1,84 @@
+import Papa from 'papaparse';
+import { unique } from 'remeda';
+import type { Entry, ExerciseLookup, SetRecord, UnitSystem, Workout } from '@/domain/model';
+import { fromStored, roundTo, unitsFor, type Unit, type Units } from '@/domain/units';
+import { CSV_COLUMNS, NEEDS_ESCAPE, type CsvColumn } from './csvColumns';
+import { forEachInSteps, type Job } from './job';
+
+/** Without it, Excel takes UTF-8 for the system's own code page. */
+const BYTE_ORDER_MARK = '\ufeff';
+
+type Cells = Partial<Record<CsvColumn, string | number | null>>;
+
+export interface CsvContext {
+  exerciseOf: ExerciseLookup;
+  typeNameOf: (typeId: string) => string;
+  unitSystem: UnitSystem;
+}
+
+function inUnit(stored: number | null, unit: Unit): number | null {
+  return stored === null ? null : roundTo(fromStored(stored, unit), 0.000001);
+}
+
+function setCells(set: SetRecord, index: number, units: Units): Cells {
+  return {
+    Set: index + 1,
+    'Set kind': set.kind,
+    Done: set.done ? 'yes' : 'no',
+    Weight: inUnit(set.weightKg, units.weight),
+    'Weight unit': set.weightKg === null ? null : units.weight,
+    Reps: set.reps,
+    Distance: inUnit(set.distanceM, units.distance),
+    'Distance unit': set.distanceM === null ? null : units.distance,
+    Seconds: set.durationSec,
+    'Set effort': set.effort,
+  };
+}
+
+/** "superset 1", or "emom 2 60s". */
+function groupLabel({ group }: Entry, { entries }: Workout): string | null {
+  if (!group) return null;
+  const number = unique(entries.flatMap((entry) => entry.group?.id ?? [])).indexOf(group.id) + 1;
+  return `${group.kind} ${number}${group.seconds === undefined ? '' : ` ${group.seconds}s`}`;
+}
+
+/** A row for each set. A workout or an exercise with no sets still gets one. */
+function rowsOf(workout: Workout, { exerciseOf, typeNameOf, unitSystem }: CsvContext): Cells[] {
+  const workoutCells: Cells = {
+    Date: workout.date,
+    Workout: workout.name,
+    Type: typeNameOf(workout.typeId),
+    Status: workout.status,
+    'Started (UTC)': workout.startedAt?.slice(0, 19).replace('T', ' '),
+    'Workout seconds': workout.durationSec,
+    'Workout effort': workout.effort,
+    'Average heart rate': workout.avgHeartRate,
+    'Climb (m)': workout.climbM,
+    'Workout notes': workout.notes,
+    'Workout ID': workout.id,
+  };
+  if (workout.entries.length === 0) return [workoutCells];
+  return workout.entries.flatMap((entry, position) => {
+    const exercise = exerciseOf(entry.exerciseId);
+    const units = unitsFor(exercise, unitSystem);
+    const cells: Cells = {
+      ...workoutCells,
+      Exercise: exercise.name,
+      'Exercise number': position + 1,
+      Group: groupLabel(entry, workout),
+      'Rest seconds': entry.restSec,
+      'Exercise notes': entry.notes,
+    };
+    if (entry.sets.length === 0) return [cells];
+    return entry.sets.map((set, index) => ({ ...cells, ...setCells(set, index, units) }));
+  });
+}
+
+export async function writeCsv(workouts: readonly Workout[], context: CsvContext, job: Job): Promise<string> {
+  const parts = [BYTE_ORDER_MARK + CSV_COLUMNS.join(',')];
+  await forEachInSteps(workouts, job, (workout) => {
+    const rows = rowsOf(workout, context).map((cells) => CSV_COLUMNS.map((column) => cells[column]));
+    parts.push(Papa.unparse(rows, { escapeFormulae: NEEDS_ESCAPE }));
+  });
+  return `${parts.join('\r\n')}\r\n`;
+}
