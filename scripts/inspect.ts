@@ -57,11 +57,16 @@ async function inspect(path: string, options: Options, zone: Zone): Promise<obje
 
   const unclearDate = readings.find(({ questions }) => questions.dateOrder)?.questions.dateOrder;
   if (unclearDate && !options.dates) {
-    return { refused: `The date “${unclearDate}” could be day or month first. Add --dates dmy or --dates mdy.` };
+    return {
+      refused: `The date “${unclearDate}” could be day or month first. Add --dates dmy or --dates mdy.`,
+    };
   }
   for (const name of ['weight', 'distance', 'pool'] as const) {
     if (options[name] || !readings.some(({ questions }) => name in questions)) continue;
-    remark({ fileName: path, cause: `It gives no ${name} unit, so ${answers[name]} is taken. See --${name}.` });
+    remark({
+      fileName: path,
+      cause: `It gives no ${name} unit, so ${answers[name]} is taken. See --${name}.`,
+    });
   }
   [...refused, ...readings.flatMap(({ leftOut }) => leftOut)].forEach(remark);
   return figuresOf(readings, zone);

@@ -66,7 +66,13 @@ function partsOf(cell: string): Parts {
   return { ...parts, timeMs: timeOf(hourOfDay, Number(time[2]), Number(time[3] ?? 0)) };
 }
 
-function momentOf(year: number, month: number, day: number, timeMs?: number, offsetMs?: number): Moment | null {
+function momentOf(
+  year: number,
+  month: number,
+  day: number,
+  timeMs?: number,
+  offsetMs?: number,
+): Moment | null {
   const fullYear = year < 100 ? year + (year < 70 ? 2000 : 1900) : year > 2500 ? year - BUDDHIST_ERA : year;
   const midnight = new Date(Date.UTC(fullYear, month - 1, day));
   const isReal = midnight.getUTCMonth() === month - 1 && midnight.getUTCDate() === day;

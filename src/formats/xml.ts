@@ -27,7 +27,10 @@ export function elementsAt(parent: Pick<XmlElement, 'children'>, ...path: string
 
 export function textAt(parent: XmlElement, ...path: string[]): string {
   const children = elementsAt(parent, ...path)[0]?.children ?? [];
-  return children.filter((child) => typeof child === 'string').join('').trim();
+  return children
+    .filter((child) => typeof child === 'string')
+    .join('')
+    .trim();
 }
 
 export function numberIn(text: string | null | undefined): number | undefined {

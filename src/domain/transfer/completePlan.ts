@@ -19,7 +19,8 @@ function shareDone(plan: Workout, done: Workout): number {
 /** A gym log is the planned workout only if they have an exercise in common. */
 function isOtherLifting(plan: Workout, done: Workout): boolean {
   const lifts = done.entries.filter(({ sets }) => sets.some((set) => set.reps));
-  const isPlanned = ({ exerciseId }: Entry): boolean => plan.entries.some((entry) => entry.exerciseId === exerciseId);
+  const isPlanned = ({ exerciseId }: Entry): boolean =>
+    plan.entries.some((entry) => entry.exerciseId === exerciseId);
   return lifts.length > 0 && plan.entries.length > 0 && !lifts.some(isPlanned);
 }
 

@@ -31,7 +31,10 @@ export function outlineOf(workout: Workout, exerciseOf: ExerciseLookup): Outline
     exerciseOf(exerciseId).isBuiltIn ? own.filter((set) => set.reps).length : 0,
   );
   return {
-    typeIds: new Set([workout.typeId, ...workout.entries.map(({ exerciseId }) => exerciseOf(exerciseId).typeId)]),
+    typeIds: new Set([
+      workout.typeId,
+      ...workout.entries.map(({ exerciseId }) => exerciseOf(exerciseId).typeId),
+    ]),
     startSec: workout.startedAt ? Date.parse(workout.startedAt) / 1000 : undefined,
     durationSec: workout.durationSec ?? durationSec,
     distanceM,
@@ -54,12 +57,16 @@ function hasSameFigures(a: Outline, b: Outline): boolean {
 export function isSameWorkout(a: Outline, b: Outline, onSameDate: boolean): boolean {
   const sharesSport = [...a.typeIds].some((typeId) => b.typeIds.has(typeId));
   if (a.startSec === undefined || b.startSec === undefined) {
-    const isWatchAndLog = a.typeIds.has('strength') && b.typeIds.has('strength') && !a.volumeKg !== !b.volumeKg;
-    return onSameDate && sharesSport && (hasSameFigures(a, b) || (isWatchAndLog && !a.distanceM && !b.distanceM));
+    const isWatchAndLog =
+      a.typeIds.has('strength') && b.typeIds.has('strength') && !a.volumeKg !== !b.volumeKg;
+    return (
+      onSameDate && sharesSport && (hasSameFigures(a, b) || (isWatchAndLog && !a.distanceM && !b.distanceM))
+    );
   }
   if (!sharesSport && !a.typeIds.has('other') && !b.typeIds.has('other')) return false;
   const apart = Math.abs(a.startSec - b.startSec);
-  const overlap = Math.min(a.startSec + a.durationSec, b.startSec + b.durationSec) - Math.max(a.startSec, b.startSec);
+  const overlap =
+    Math.min(a.startSec + a.durationSec, b.startSec + b.durationSec) - Math.max(a.startSec, b.startSec);
   if (apart <= SAME_START_SEC || overlap > Math.min(a.durationSec, b.durationSec) / 2) return true;
   // Recorded abroad: one app wrote the local time and the other UTC, and they agree to the second otherwise.
   const offStep = Math.abs(apart - Math.round(apart / ZONE_STEP_SEC) * ZONE_STEP_SEC);

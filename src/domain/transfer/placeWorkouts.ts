@@ -144,7 +144,11 @@ class Placer {
   }
 }
 
-export function placeWorkouts(candidates: readonly Candidate[], log: Log, keptApart: ReadonlySet<string>): Placement {
+export function placeWorkouts(
+  candidates: readonly Candidate[],
+  log: Log,
+  keptApart: ReadonlySet<string>,
+): Placement {
   const placer = new Placer(log, keptApart);
   // A stored workout that its own file still holds is no twin for that file's others.
   placer.claim(candidates.filter(({ workout }) => log.ids.has(workout.id)));

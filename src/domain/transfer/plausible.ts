@@ -49,7 +49,10 @@ export function plausibleAmounts(set: ImportedSet, checks: Checks): Amounts {
     durationSec: set.durationSec,
   };
   if (amounts.durationSec && ranOn(amounts.durationSec, amounts.distanceM ?? 0, LONGEST_ACTIVITY_SEC)) {
-    checks.adjusted(set.line, `A timer ran for ${formatClock(amounts.durationSec)}, so the time is left blank.`);
+    checks.adjusted(
+      set.line,
+      `A timer ran for ${formatClock(amounts.durationSec)}, so the time is left blank.`,
+    );
     amounts.durationSec = null;
   }
   for (const field of FIELDS) {

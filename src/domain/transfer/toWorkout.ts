@@ -51,12 +51,15 @@ function toNotes(notes: string, line: number | undefined, checks: Checks): strin
 }
 
 function toEntries({ entries, line }: ImportedWorkout, conversion: Conversion): Entry[] {
-  const groupIds = new Map(unique(entries.flatMap(({ group }) => group?.id ?? [])).map((id) => [id, conversion.newId()]));
+  const groupIds = new Map(
+    unique(entries.flatMap(({ group }) => group?.id ?? [])).map((id) => [id, conversion.newId()]),
+  );
   return entries.map((entry) => ({
     id: conversion.newId(),
     exerciseId: conversion.exerciseFor(entry).id,
     notes: toNotes(entry.notes, entry.sets[0]?.line ?? line, conversion),
-    restSec: entry.restSec === undefined ? null : Math.min(Math.abs(Math.round(entry.restSec)), LIMITS.restSec),
+    restSec:
+      entry.restSec === undefined ? null : Math.min(Math.abs(Math.round(entry.restSec)), LIMITS.restSec),
     sets: entry.sets.map((set) => toSet(set, conversion)),
     ...(entry.group && { group: { ...entry.group, id: groupIds.get(entry.group.id) ?? entry.group.id } }),
   }));
@@ -76,7 +79,9 @@ function typeOf(imported: ImportedWorkout, conversion: Conversion): string {
 
 /** The name for a workout that its file does not name. */
 function defaultName({ entries }: ImportedWorkout, conversion: Pick<Conversion, 'exerciseFor'>): string {
-  const sports = unique(entries.filter((entry) => entry.isActivity).map((entry) => conversion.exerciseFor(entry).name));
+  const sports = unique(
+    entries.filter((entry) => entry.isActivity).map((entry) => conversion.exerciseFor(entry).name),
+  );
   return sports.length > 1 ? 'Multisport' : (sports[0] ?? 'Workout');
 }
 
@@ -94,7 +99,8 @@ export function toWorkout(imported: ImportedWorkout, id: string, conversion: Con
   const durationSec = plausibleDuration(imported, allSets(entries), conversion);
   const hasTimes = status === 'completed' && utcMs !== undefined;
   const effort = imported.effort && effortSchema.safeParse(imported.effort).data;
-  const avgHeartRate = imported.avgHeartRate && heartRateSchema.safeParse(Math.round(imported.avgHeartRate)).data;
+  const avgHeartRate =
+    imported.avgHeartRate && heartRateSchema.safeParse(Math.round(imported.avgHeartRate)).data;
   const climbM = imported.climbM && climbSchema.safeParse(imported.climbM).data;
   return newWorkout({
     id,

@@ -68,12 +68,16 @@ function workoutsOf(file: ParsedFit): ImportedWorkout[] {
 export async function readFit(bytes: Uint8Array): Promise<ImportedWorkout[]> {
   checkSize('This FIT file', bytes.length, FILE_LIMITS.fitBytes);
   // Without `force: false`, checksums go unchecked.
-  const files = await new FitParser({ force: false }).parseFilesAsync(new Uint8Array(bytes).buffer).catch(() => {
-    throw new Refusal('This FIT file is damaged or cut short.');
-  });
+  const files = await new FitParser({ force: false })
+    .parseFilesAsync(new Uint8Array(bytes).buffer)
+    .catch(() => {
+      throw new Refusal('This FIT file is damaged or cut short.');
+    });
   const workouts = files.flatMap(workoutsOf);
   if (workouts.length === 0) {
-    throw new Refusal('This FIT file holds no recorded activity: it is a course, a plan or daily health data.');
+    throw new Refusal(
+      'This FIT file holds no recorded activity: it is a course, a plan or daily health data.',
+    );
   }
   return workouts;
 }

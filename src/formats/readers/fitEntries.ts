@@ -35,7 +35,9 @@ function lapsOf(session: Session, laps: readonly FitLap[]): ImportedSet[] {
 
 /** A watch lists its guesses at the exercise. Where they disagree, none is taken. */
 function exerciseOf(set: FitSet, file: ParsedFit): string {
-  const guesses = unique((set.category ?? []).filter((name) => typeof name === 'string' && name !== 'unknown'));
+  const guesses = unique(
+    (set.category ?? []).filter((name) => typeof name === 'string' && name !== 'unknown'),
+  );
   const [category] = guesses;
   if (!category || guesses.length > 1) return 'Unnamed exercise';
   const title = file.messages?.exercise_title?.find(
@@ -51,7 +53,9 @@ function liftsOf(sets: readonly FitSet[], file: ParsedFit): ImportedEntry[] {
     if (entries.at(-1)?.name !== name) entries.push({ name, notes: '', sets: [] });
     const reps = set.repetitions ?? null;
     const durationSec = reps ? null : (set.duration ?? null);
-    entries.at(-1)?.sets.push(withoutZeros({ reps, weightKg: set.weight ?? null, distanceM: null, durationSec }));
+    entries
+      .at(-1)
+      ?.sets.push(withoutZeros({ reps, weightKg: set.weight ?? null, distanceM: null, durationSec }));
   }
   return entries;
 }
@@ -60,9 +64,15 @@ function liftsOf(sets: readonly FitSet[], file: ParsedFit): ImportedEntry[] {
 export function entriesOf(file: ParsedFit, sessions: readonly Session[]): ImportedEntry[] {
   const activeSets = (file.sets ?? []).filter((set) => set.set_type === 'active');
   const legOf = ({ start_time: start }: FitSet | FitLap): number =>
-    Math.max(0, sessions.findLastIndex((session) => start && session.start_time && session.start_time <= start));
+    Math.max(
+      0,
+      sessions.findLastIndex((session) => start && session.start_time && session.start_time <= start),
+    );
   return sessions.flatMap((session, leg) => {
-    const lifts = liftsOf(activeSets.filter((set) => legOf(set) === leg), file);
+    const lifts = liftsOf(
+      activeSets.filter((set) => legOf(set) === leg),
+      file,
+    );
     if (lifts.length > 0 && !session.total_distance) return lifts;
     const laps = (file.laps ?? []).filter((candidate) => legOf(candidate) === leg);
     return [activityEntry(sportOf(session), lapsOf(session, laps)), ...lifts];

@@ -70,7 +70,8 @@ export const fitNotesAndroid: TableFormat = {
 };
 
 function withEquipment(exercise: string, equipment: string): string {
-  const addsNothing = /^(none)?$/i.test(equipment) || exercise.toLowerCase().includes(equipment.toLowerCase());
+  const addsNothing =
+    /^(none)?$/i.test(equipment) || exercise.toLowerCase().includes(equipment.toLowerCase());
   return addsNothing || exercise === '' ? exercise : `${exercise} (${equipment})`;
 }
 

@@ -7,14 +7,27 @@ import { parseNumber } from '../table/numbers';
 import { optional, type Column, type Table } from '../table/Table';
 import { activityEntry, lap } from './activity';
 
-const FIRST_COLUMNS = ['activity type', 'date', 'favorite', 'title', 'distance', 'calories', 'time', 'avg hr'];
+const FIRST_COLUMNS = [
+  'activity type',
+  'date',
+  'favorite',
+  'title',
+  'distance',
+  'calories',
+  'time',
+  'avg hr',
+];
 const ASCENT =
   /ascen[ts]|elev gain|anstieg|aufstieg|stijging|subida|ascesa|salita|stigning|nousu|wznios|vystup|emelked|tirmanis|yukselis|подъем|набор|上昇|爬升|上升|상승/;
 /** A whole number that would be faster than this in kilometres is in metres. */
 const FASTEST_KM_PER_HOUR = 80;
 
 /** Long distances have two decimals and short ones none, so three digits after a mark are always thousands. */
-function distanceColumn(table: Table, sport: Column<string>, time: Column<number | null>): Column<number | null> {
+function distanceColumn(
+  table: Table,
+  sport: Column<string>,
+  time: Column<number | null>,
+): Column<number | null> {
   const text = table.text('distance');
   const checked = table.number('distance');
   return (row) => {

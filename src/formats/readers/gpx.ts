@@ -30,7 +30,9 @@ function pointOf(element: XmlElement): Point {
     lon: (numberIn(element.attributes.lon) ?? NaN) * RADIANS,
     time: parseIsoMoment(textAt(element, 'time')),
     altitude: numberIn(textAt(element, 'ele')),
-    bpm: numberIn(textAt(element, 'extensions', 'trackpointextension', 'hr') || textAt(element, 'extensions', 'hr')),
+    bpm: numberIn(
+      textAt(element, 'extensions', 'trackpointextension', 'hr') || textAt(element, 'extensions', 'hr'),
+    ),
   };
 }
 

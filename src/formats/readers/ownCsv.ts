@@ -53,7 +53,9 @@ function entryColumn(table: Table): Column<ImportedEntry> {
       name: name(row),
       notes: notes(row),
       restSec: rest(row) ?? undefined,
-      group: kind ? groupSchema.safeParse({ kind, id, ...(seconds && { seconds: parseFloat(seconds) }) }).data : undefined,
+      group: kind
+        ? groupSchema.safeParse({ kind, id, ...(seconds && { seconds: parseFloat(seconds) }) }).data
+        : undefined,
       sets: [],
     };
   };
@@ -62,11 +64,15 @@ function entryColumn(table: Table): Column<ImportedEntry> {
 /** This app's own export. */
 export const ownCsv: TableFormat = {
   source: 'Hybrid Planner',
-  required: (['Date', 'Workout', 'Exercise', 'Exercise number', 'Set', 'Done'] as const).map((column) => [nameOf(column)]),
+  required: (['Date', 'Workout', 'Exercise', 'Exercise number', 'Set', 'Done'] as const).map((column) => [
+    nameOf(column),
+  ]),
   reader(table) {
     const newWorkout = workoutColumn(table);
     const newEntry = entryColumn(table);
-    const keyColumns = (['Workout ID', 'Date', 'Workout'] as const).map((column) => table.text(nameOf(column)));
+    const keyColumns = (['Workout ID', 'Date', 'Workout'] as const).map((column) =>
+      table.text(nameOf(column)),
+    );
     const exercise = table.text(nameOf('Exercise'));
     const position = table.text(nameOf('Exercise number'));
     const setNumber = table.text(nameOf('Set'));

@@ -90,7 +90,10 @@ export class Table {
       const spelling = unitText(row);
       if (!units.has(spelling)) {
         const named = [unitNamed(spelling), headingUnit];
-        units.set(spelling, named.find((unit) => unit && UNITS_OF[kind].includes(unit)));
+        units.set(
+          spelling,
+          named.find((unit) => unit && UNITS_OF[kind].includes(unit)),
+        );
       }
       return toStored(value, units.get(spelling) ?? this.ask(kind, String(value)));
     };
@@ -117,7 +120,9 @@ export class Table {
   private unreadable(place: Place, row: Row, wanted: string): RowProblem {
     const label = this.header[this.indexOf(place)]?.label ?? 'A cell';
     const text = this.text(place)(row);
-    return new RowProblem(text ? `${label} is ${quote(text)}, which is not ${wanted}.` : `${label} is blank.`);
+    return new RowProblem(
+      text ? `${label} is ${quote(text)}, which is not ${wanted}.` : `${label} is blank.`,
+    );
   }
 
   /** The column's own evidence first, then the rest of the file's, then the separator's. */

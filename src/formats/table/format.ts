@@ -25,4 +25,5 @@ export const isWhole = (cell: string): boolean => /^\d+([.,]0+)?$/.test(cell);
 export const isNumberOrBlank = (cell: string): boolean => /^[\d.,\s-]*$/.test(cell);
 export const isWord = (cell: string): boolean => !isNumberOrBlank(cell);
 /** A spreadsheet saves "true" in its own language. */
-export const isTrue = (cell: string): boolean => /^(true|yes|1|wahr|waar|vrai|ver\w+|sant?|истина)$/i.test(cell);
+export const isTrue = (cell: string): boolean =>
+  /^(true|yes|1|wahr|waar|vrai|ver\w+|sant?|истина)$/i.test(cell);

@@ -18,7 +18,10 @@ export function parseNumber(cell: string, decimalMark?: () => DecimalMark): numb
   if (cell === '') return null;
   if (cell.length > LONGEST_NUMBER) return NaN;
   if (PLAIN.test(cell)) return Number(cell);
-  const text = cell.normalize('NFKC').replace(/[\s'’]/g, '').replace('−', '-');
+  const text = cell
+    .normalize('NFKC')
+    .replace(/[\s'’]/g, '')
+    .replace('−', '-');
   if (NO_VALUE.test(text)) return null;
   const grouped = GROUPED.exec(text);
   if (grouped && !(AMBIGUOUS.test(text) && grouped[1] === decimalMark?.())) {

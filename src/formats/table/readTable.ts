@@ -44,5 +44,11 @@ export async function readTable(
       leftOut.push({ fileName, line: row.line, cause: error.message });
     }
   });
-  return { fileName, source: format.source, workouts: reader.workouts(), leftOut, questions: table.questions };
+  return {
+    fileName,
+    source: format.source,
+    workouts: reader.workouts(),
+    leftOut,
+    questions: table.questions,
+  };
 }

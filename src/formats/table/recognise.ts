@@ -48,12 +48,16 @@ function translated({ header, below }: Candidate, format: TableFormat): Heading[
   const has: Shape = (index, test) =>
     below.filter(({ cells }) => test(cells[index] ?? '')).length * 2 > below.length;
   const names = format.namesByPosition?.(header, has);
-  return names ? header.map((heading, index) => ({ ...heading, name: names[index] ?? heading.name })) : undefined;
+  return names
+    ? header.map((heading, index) => ({ ...heading, name: names[index] ?? heading.name }))
+    : undefined;
 }
 
 /** Finds the format, the separator and the header: by the columns' names, and failing that by their order. */
 export function recogniseTable(text: string, formats: readonly TableFormat[]): Layout | null {
-  const pairs = candidatesIn(text).flatMap((candidate) => formats.map((format) => ({ ...candidate, format })));
+  const pairs = candidatesIn(text).flatMap((candidate) =>
+    formats.map((format) => ({ ...candidate, format })),
+  );
   const byName = pairs.find(({ header, format }) => missingFrom(header, format).length === 0);
   if (byName) return byName;
   // A header in English with a column gone must not be read by position, as its columns have shifted.

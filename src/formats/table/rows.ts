@@ -39,7 +39,7 @@ export async function allRows(text: string, delimiter: string, job: Job): Promis
   const rows: Row[] = [];
   let line = 1;
   let length = WINDOW_LENGTH;
-  for (let from = 0; from < text.length; ) {
+  for (let from = 0; from < text.length;) {
     await job.step(from / text.length);
     const isLast = from + length >= text.length;
     const { data, errors, meta } = parseWindow(text.slice(from, from + length), delimiter, isLast);
