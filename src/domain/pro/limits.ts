@@ -1,26 +1,34 @@
-import type { UserCollections } from '../model';
-
 export const FREE_LIMIT = 5;
 
 /** The only things that the free tier limits. Built-in items are not stored, so they never count. */
 export const LIMITED_KINDS = ['templates', 'types', 'categories', 'goals'] as const;
 export type LimitedKind = (typeof LIMITED_KINDS)[number];
 
-type Limited = Pick<UserCollections, LimitedKind>;
+export const LIMIT_NAMES: Record<LimitedKind, string> = {
+  templates: 'workout templates',
+  types: 'workout types',
+  categories: 'categories',
+  goals: 'goals',
+};
 
-export function hasFreePlace(collections: Limited, kind: LimitedKind): boolean {
-  return collections[kind].length < FREE_LIMIT;
+type Items = readonly { id: string }[];
+
+export function hasFreePlace(count: number): boolean {
+  return count < FREE_LIMIT;
 }
 
 /**
  * The kind that a change adds to beyond the free limit, if any.
  * What is already over it, after a lapse or a restore, can still be edited and deleted.
  */
-export function limitExceededBy(before: Limited, change: Partial<Limited>): LimitedKind | undefined {
+export function limitExceededBy(
+  itemsOf: (kind: LimitedKind) => Items,
+  change: Partial<Record<LimitedKind, Items>>,
+): LimitedKind | undefined {
   return LIMITED_KINDS.find((kind) => {
     const after = change[kind];
     if (!after || after.length <= FREE_LIMIT) return false;
-    const known = new Set(before[kind].map(({ id }) => id));
+    const known = new Set(itemsOf(kind).map(({ id }) => id));
     return after.some(({ id }) => !known.has(id));
   });
 }

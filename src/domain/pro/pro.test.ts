@@ -1,16 +1,10 @@
 import fc from 'fast-check';
-import { emptyCollections, type Category } from '../model';
 import { FREE_LIMIT, hasFreePlace, limitExceededBy } from './limits';
 import { holdsPro } from './status';
 
-const category = (id: number): Category => ({
-  id: String(id),
-  name: `Category ${id}`,
-  isBuiltIn: false,
-  createdAt: '2027-01-01T00:00:00.000Z',
-});
+const category = (id: number) => ({ id: String(id), name: `Category ${id}` });
 const categories = (count: number) => Array.from({ length: count }, (_, id) => category(id));
-const having = (count: number) => ({ ...emptyCollections('metric'), categories: categories(count) });
+const having = (count: number) => () => categories(count);
 
 describe('the free limit', () => {
   test('lets in a fifth and stops a sixth', () => {
@@ -33,7 +27,7 @@ describe('the free limit', () => {
     fc.assert(
       fc.property(fc.nat(FREE_LIMIT * 2), (count) => {
         const isRefused = limitExceededBy(having(count), { categories: categories(count + 1) }) !== undefined;
-        expect(hasFreePlace(having(count), 'categories')).toBe(!isRefused);
+        expect(hasFreePlace(count)).toBe(!isRefused);
       }),
     );
   });

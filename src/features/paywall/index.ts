@@ -1,3 +1,9 @@
-export function useRoomFor(): (kind: 'templates' | 'types' | 'categories' | 'goals') => Promise<boolean> {
-  return () => Promise.resolve(true);
+import { lazyComponent } from '@/ui/lazyComponent';
+
+export { useRoomFor } from './openPaywall';
+
+export const ProSection = lazyComponent(async () => (await import('./ProSection')).ProSection);
+
+export async function showPrivacy(): Promise<void> {
+  await (await import('./policies')).showPolicy('privacy');
 }
