@@ -4,6 +4,7 @@ const MB = 1_000_000;
 export const FILE_LIMITS = {
   fileBytes: 100 * MB,
   fitBytes: 25 * MB,
+  backupBytes: 250 * MB,
   zipBytes: 500 * MB,
   unpackedBytes: 3000 * MB,
   filesInZip: 100_000,

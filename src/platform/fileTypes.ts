@@ -16,6 +16,8 @@ export interface Files {
   pick(options: { multiple: boolean }): Promise<PickedFile[]>;
   /** Hands a file to the share sheet, or to the browser's downloads. */
   save(file: OutgoingFile): Promise<void>;
+  /** Removes the copies that picking and sharing leave in the app's cache. */
+  clearCopies(): void;
 }
 
 export const MIME_TYPES = { json: 'application/json', csv: 'text/csv' } as const;

@@ -6,7 +6,9 @@ import { workoutSchema } from './workout';
 export const importRecordSchema = z.object({
   id: idSchema,
   importedAt: instantSchema,
-  fileNames: z.array(z.string()),
+  /** The file's name, or the apps that several files came from. */
+  title: z.string(),
+  workoutCount: z.int().min(0),
   createdExerciseIds: z.array(idSchema),
   /** The workouts that the import completed or added to, as they were before. */
   replaced: z.array(workoutSchema),

@@ -1,10 +1,12 @@
 import type { Stores } from '@/state/Stores';
-export function DataSection(): null {
-  return null;
+import { lazyComponent } from '@/ui/lazyComponent';
+
+export const DataSection = lazyComponent(async () => (await import('./DataSection')).DataSection);
+
+export async function saveBackup(stores: Stores): Promise<void> {
+  await (await import('./exports')).saveBackup(stores);
 }
-export function saveBackup(_stores: Stores): Promise<void> {
-  return Promise.resolve();
-}
-export function saveSetAside(_stores: Stores): Promise<void> {
-  return Promise.resolve();
+
+export async function saveSetAside(stores: Stores): Promise<void> {
+  await (await import('./exports')).saveSetAside(stores);
 }

@@ -1,0 +1,187 @@
+import { makeObservable, observableRef, runInAction } from 'mobx';
+import { unique } from 'remeda';
+import type { Exercise, ImportRecord } from '@/domain/model';
+import { countOf } from '@/domain/text';
+import {
+  DEFAULT_CHOICES,
+  prepareCandidates,
+  type Candidates,
+  type Choices,
+} from '@/domain/transfer/candidates';
+import type { Answers, Source } from '@/domain/transfer/imported';
+import { datesAround, placeWorkouts, type Placement } from '@/domain/transfer/placeWorkouts';
+import { totalsIn, type FileTotals } from '@/domain/transfer/totals';
+import { zoneNamed } from '@/domain/transfer/zone';
+import { workoutsIn } from '@/domain/workout/days';
+import { Cancelled, createJob, partOf, type Job } from '@/formats/job';
+import { Refusal } from '@/formats/limits';
+import { readFiles, readWithAnswers, type Batch } from '@/formats/readFiles';
+import type { PickedFile } from '@/platform/fileTypes';
+import type { Core } from '../Core';
+import type { Commit } from '../data/Database';
+
+/** All that an import would do, with nothing saved yet. */
+export interface Preview extends Batch, Candidates, Placement {
+  /** The answers that it was read with. */
+  answers: Answers;
+  totals: FileTotals;
+}
+
+function likelyAnswers({ settings }: Core): Answers {
+  return settings.current.unitSystem === 'metric'
+    ? { weight: 'kg', distance: 'km', pool: 'm', dateOrder: 'dayFirst' }
+    : { weight: 'lb', distance: 'mi', pool: 'yd', dateOrder: 'monthFirst' };
+}
+
+function place(
+  { db, catalog, workouts }: Core,
+  { candidates, matches }: Candidates,
+  choices: Choices,
+): Placement {
+  const matched = new Map(matches.map(({ exercise }) => [exercise.id, exercise]));
+  const log = {
+    days: workouts.days(datesAround(candidates)),
+    ids: new Set(db.history?.flatMap((lines) => lines.map((line) => line.id))),
+    exerciseOf: (id: string) => matched.get(id) ?? catalog.exercise(id),
+  };
+  return placeWorkouts(candidates, log, choices.keptApart);
+}
+
+async function previewOf(
+  core: Core,
+  importId: string,
+  batch: Batch,
+  { answers, choices }: Pick<ImportDraft, 'answers' | 'choices'>,
+  job: Job,
+): Promise<Preview> {
+  const { db, catalog, clock } = core;
+  const context = { importId, now: clock.now(), exercises: catalog.exercises, types: catalog.types };
+  const prepared = await prepareCandidates(batch.readings, choices, context, partOf(job, 0, 0.8).step);
+  await Promise.all([db.loadHistory(), db.loadDays(datesAround(prepared.candidates))]);
+  await job.step(0.9);
+  const { readings, refused } = batch;
+  const totals = totalsIn(readings, zoneNamed(choices.zone));
+  return { readings, refused, ...prepared, ...place(core, prepared, choices), answers, totals };
+}
+
+/** An import between reading its files and saving it. */
+export class ImportDraft {
+  choices = DEFAULT_CHOICES;
+  /** The preview is being worked out again, after an answer or a choice. */
+  isUpdating = false;
+  private update: AbortController | undefined;
+  private isSaved = false;
+
+  /** It rejects with a `Refusal` if the files hold no workout at all. */
+  static async open(core: Core, files: readonly PickedFile[], job: Job): Promise<ImportDraft> {
+    const answers = likelyAnswers(core);
+    const batch = await readFiles(files, answers, partOf(job, 0, 0.7));
+    if (batch.readings.length === 0) {
+      const causes = batch.refused.map(({ fileName, cause }) =>
+        files.length > 1 ? `${fileName}: ${cause}` : cause,
+      );
+      throw new Refusal(causes.slice(0, 10).join('\n\n'));
+    }
+    const id = core.newId();
+    const preview = await previewOf(
+      core,
+      id,
+      batch,
+      { answers, choices: DEFAULT_CHOICES },
+      partOf(job, 0.7, 1),
+    );
+    const title = files.length === 1 ? (files[0]?.name ?? '') : countOf(files.length, 'file');
+    return new ImportDraft(core, id, title, answers, preview);
+  }
+
+  private constructor(
+    private readonly core: Core,
+    private readonly id: string,
+    readonly title: string,
+    public answers: Answers,
+    public preview: Preview,
+  ) {
+    const ref = observableRef;
+    makeObservable(this, { answers: ref, choices: ref, preview: ref, isUpdating: ref });
+  }
+
+  get sources(): Source[] {
+    return unique(this.preview.readings.map(({ source }) => source));
+  }
+
+  /** How many workouts saving would add or change. */
+  get workoutCount(): number {
+    return this.preview.added.length + this.preview.replaced.length;
+  }
+
+  answer(answers: Partial<Answers>): Promise<void> {
+    return this.revise({ ...this.answers, ...answers }, this.choices);
+  }
+
+  choose(choices: Partial<Choices>): Promise<void> {
+    return this.revise(this.answers, { ...this.choices, ...choices });
+  }
+
+  /** Null keeps the file's name, as a new exercise. */
+  correct(matchKey: string, exerciseId: string | null): Promise<void> {
+    return this.choose({ corrections: new Map(this.choices.corrections).set(matchKey, exerciseId) });
+  }
+
+  join(workoutIds: readonly string[], isJoined: boolean): Promise<void> {
+    const keptApart = new Set(this.choices.keptApart);
+    for (const id of workoutIds) keptApart[isJoined ? 'delete' : 'add'](id);
+    return this.choose({ keptApart });
+  }
+
+  /** Saves it all in one commit. If storage refuses that, it rejects and nothing has changed. */
+  async save(): Promise<Commit> {
+    if (this.isSaved) throw new Error('These workouts have been imported already.');
+    const { db, clock } = this.core;
+    // Placed once more, as a timer may have changed a day since the preview.
+    const { days, added, replaced } = place(this.core, this.preview, this.choices);
+    const exercises = this.newExercisesIn(days);
+    const record: ImportRecord = {
+      id: this.id,
+      importedAt: clock.now(),
+      title: `${this.sources.join(', ')} · ${this.title}`,
+      workoutCount: added.length + replaced.length,
+      createdExerciseIds: exercises.map(({ id }) => id),
+      replaced,
+    };
+    const commit = db.commit({
+      days,
+      exercises: [...db.get('exercises'), ...exercises],
+      imports: [...db.get('imports'), record],
+    });
+    this.isSaved = true;
+    if (await commit.saved) return commit;
+    db.undo(commit);
+    this.isSaved = false;
+    throw new Error(
+      'The workouts could not be stored, so nothing was imported. Free some space and try again.',
+    );
+  }
+
+  private newExercisesIn(days: Placement['days']): Exercise[] {
+    const used = new Set(workoutsIn(days).flatMap(({ entries }) => entries.map((entry) => entry.exerciseId)));
+    return unique(
+      this.preview.matches.flatMap(({ exercise, isNew }) => (isNew && used.has(exercise.id) ? exercise : [])),
+    );
+  }
+
+  /** A later change cancels the work on an earlier one. */
+  private async revise(answers: Answers, choices: Choices): Promise<void> {
+    this.update?.abort();
+    const update = (this.update = new AbortController());
+    runInAction(() => Object.assign(this, { answers, choices, isUpdating: true }));
+    const job = createJob(undefined, update.signal);
+    try {
+      const isRead = answers === this.preview.answers;
+      const batch = isRead ? this.preview : await readWithAnswers(this.preview, answers, job);
+      const preview = await previewOf(this.core, this.id, batch, { answers, choices }, job);
+      runInAction(() => Object.assign(this, { preview, isUpdating: false }));
+    } catch (error) {
+      if (!(error instanceof Cancelled)) throw error;
+    }
+  }
+}

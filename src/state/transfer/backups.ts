@@ -1,0 +1,27 @@
+import type { Backup } from '@/domain/model';
+import type { Job } from '@/formats/job';
+import { writeBackup } from '@/formats/writeBackup';
+import type { Files, OutgoingFile } from '@/platform/fileTypes';
+import type { Core } from '../Core';
+
+export async function backupFile({ db, clock }: Core, job: Job): Promise<OutgoingFile> {
+  const text = await writeBackup(await db.readAll(), clock.now(), job);
+  return { name: `hybrid-planner-backup-${clock.today}.json`, kind: 'json', text };
+}
+
+export async function shareBackup({ db, clock }: Core, files: Files, file: OutgoingFile): Promise<void> {
+  await files.save(file);
+  db.commit({ lastBackup: { at: clock.now() } });
+}
+
+/** It rejects if the data cannot be stored, and then nothing has changed. */
+export function restoreBackup({ db }: Core, backup: Backup): Promise<void> {
+  const { app: _app, format: _format, createdAt, ...data } = backup;
+  return db.replaceAll({ ...data, lastBackup: { at: createdAt }, alertsOffered: db.get('alertsOffered') });
+}
+
+/** The damaged records, each as the text that was found. */
+export async function setAsideFile({ db, clock }: Core): Promise<OutgoingFile> {
+  const text = JSON.stringify(Object.fromEntries(await db.readSetAside()), null, 2);
+  return { name: `hybrid-planner-damaged-records-${clock.today}.json`, kind: 'json', text };
+}
