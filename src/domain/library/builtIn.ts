@@ -1,7 +1,7 @@
 import { once } from 'remeda';
 import type { Category, Exercise, WorkoutType } from '../model';
 import categories from './data/categories.json';
-import { exerciseSections } from './data/exercises';
+import { exerciseData } from './data/exercises';
 import types from './data/types.json';
 
 // The bundled files are validated by a test, not at each launch.
@@ -17,7 +17,7 @@ export const builtInCategories: Category[] = categories.map((category) => ({ ...
 const EXERCISE_DEFAULTS = { unitOverride: 'inherit', defaultRestSec: null, notes: '', ...BUILT_IN };
 
 export const builtInExercises = once((): Exercise[] =>
-  exerciseSections.flatMap(({ shared, exercises }) =>
+  exerciseData.flatMap(({ shared, exercises }) =>
     exercises.map((exercise) => ({ ...EXERCISE_DEFAULTS, ...shared, ...exercise }) as Exercise),
   ),
 );

@@ -1,4 +1,6 @@
-import type { Equipment, Measure, Muscle } from '../model';
+import type { Equipment, Exercise, Measure, Muscle } from '../model';
+import { joinDetails } from '../text';
+import { DEFAULT_TYPE_ID } from './builtIn';
 
 export const MUSCLE_LABELS: Record<Muscle, string> = {
   chest: 'Chest',
@@ -39,5 +41,15 @@ export const EQUIPMENT_LABELS: Record<Equipment, string> = {
 export const MEASURE_LABELS: Record<Measure, string> = {
   strength: 'Weight and reps',
   endurance: 'Distance and time',
-  time: 'Time only',
+  time: 'Time alone',
 };
+
+/** What tells an exercise from its neighbours in a list: "Quads · Barbell", or its sport and category. */
+export function describeExercise(exercise: Exercise, typeName: string, categoryName?: string): string {
+  const { typeId, muscles: [muscle] = [], equipment } = exercise;
+  if (typeId !== DEFAULT_TYPE_ID || !muscle) return joinDetails(typeName, categoryName);
+  return joinDetails(
+    MUSCLE_LABELS[muscle],
+    equipment && equipment !== 'other' && EQUIPMENT_LABELS[equipment],
+  );
+}

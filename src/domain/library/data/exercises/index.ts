@@ -19,7 +19,7 @@ interface Section {
   exercises: object[];
 }
 
-export const exerciseSections: Section[] = [
+export const exerciseData: Section[] = [
   legs,
   chest,
   back,

@@ -1,0 +1,133 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { Platform, View } from 'react-native';
+import { once } from 'remeda';
+import { applyFilter, isFiltering, NO_FILTER } from '@/domain/library/browse';
+import type { Browsable, Filter, Section } from '@/domain/library/browse';
+import type { Preferred, Search } from '@/domain/library/search';
+import { Button } from '@/ui/Button';
+import { ChipRow } from '@/ui/fields/Chip';
+import { SearchField } from '@/ui/fields/TextField';
+import { Stack } from '@/ui/layout';
+import { EmptyState } from '@/ui/notices';
+import { SHEET_PADDING } from '@/ui/overlay/Sheet';
+import { Heading } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { FilterChips } from './FilterChips';
+
+/** Long enough for the list to be drawn first, and shorter than it takes to reach the keyboard. */
+const INDEX_AFTER_MS = 200;
+
+/** In a browser any scroll counts as a drag, the return to the top at each keystroke included. */
+const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
+
+interface BrowserProps<T> {
+  /** In the plural, as in "Search exercises". */
+  noun: string;
+  items: readonly T[];
+  /** Must be the same function on every render, as the index is kept for as long as it is. */
+  createSearch: (items: readonly T[]) => Search<T>;
+  preferred?: Preferred;
+  /** Arranges the items while nothing is typed. */
+  sectionsOf: (items: readonly T[], isFiltered: boolean) => Section<T>[];
+  renderItem: (item: T) => ReactElement;
+  /** Follows the results of a search. */
+  renderOffer?: (query: string, filter: Filter, hasResults: boolean) => ReactNode;
+  /** More chips, after the filters. */
+  chips?: ReactNode;
+  /** Leads the list while nothing is typed. */
+  header?: ReactElement;
+  /** Puts the list on a card, for a screen. Without it, it is laid out for a sheet. */
+  onCard?: boolean;
+}
+
+/** A section's title or an item, under a key that is unique even where an item is listed twice. */
+type Line<T> = { key: string; title: string } | { key: string; item: T };
+
+function linesOf<T extends Browsable>({ title, items }: Section<T>): Line<T>[] {
+  const lines = items.map((item) => ({ key: `${title}/${item.id}`, item }));
+  return items.length > 0 ? [{ key: title, title }, ...lines] : [];
+}
+
+/** A long list with search and filters, for exercises and templates alike. */
+export function Browser<T extends Browsable>(props: BrowserProps<T>): ReactElement {
+  const { noun, items, createSearch, preferred, sectionsOf, renderItem, renderOffer, chips, header, onCard } =
+    props;
+  const styles = useStyles();
+  const list = useRef<FlashListRef<Line<T>>>(null);
+  const [text, setText] = useState('');
+  const [filter, setFilter] = useState(NO_FILTER);
+  const search = useMemo(() => once(() => createSearch(items)), [createSearch, items]);
+  useEffect(() => {
+    const timer = setTimeout(search, INDEX_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [search]);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text, filter]);
+
+  const query = text.trim();
+  // Results are keyed by place, so that a keystroke rewrites the rows on screen and mounts none.
+  const lines: Line<T>[] = query
+    ? applyFilter(search()(query, preferred), filter).map((item, place) => ({ key: String(place), item }))
+    : sectionsOf(applyFilter(items, filter), isFiltering(filter)).flatMap(linesOf);
+  const offer = query ? renderOffer?.(query, filter, lines.length > 0) : null;
+  const inset = onCard ? space.lg : SHEET_PADDING;
+
+  return (
+    <Stack grow gap="xs">
+      <View style={{ paddingHorizontal: inset }}>
+        <SearchField label={`Search ${noun}`} value={text} onChangeText={setText} />
+      </View>
+      <ChipRow inset={inset}>
+        <FilterChips items={items} filter={filter} onChange={setFilter} />
+        {chips}
+      </ChipRow>
+      <Stack grow style={onCard && styles.card}>
+        <FlashList
+          ref={list}
+          data={lines}
+          keyExtractor={(line) => line.key}
+          getItemType={(line) => ('item' in line ? 'item' : 'title')}
+          maintainVisibleContentPosition={{ disabled: true }}
+          keyboardShouldPersistTaps="handled"
+          keyboardDismissMode={DISMISS_KEYBOARD}
+          contentContainerStyle={onCard ? styles.cardContent : styles.sheetContent}
+          renderItem={({ item: line }) =>
+            'item' in line ? (
+              renderItem(line.item)
+            ) : (
+              <Heading variant="label" tone="muted" style={styles.title}>
+                {line.title}
+              </Heading>
+            )
+          }
+          ListHeaderComponent={query ? null : header}
+          ListFooterComponent={
+            lines.length > 0 ? (
+              <>{offer}</>
+            ) : (
+              <EmptyState icon={SearchX} title={`No ${noun} found`} message="Try fewer or other words.">
+                {offer}
+                {isFiltering(filter) && <Button label="Clear filters" onPress={() => setFilter(NO_FILTER)} />}
+              </EmptyState>
+            )
+          }
+        />
+      </Stack>
+    </Stack>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: {
+    marginHorizontal: space.lg,
+    borderTopLeftRadius: radius.lg,
+    borderTopRightRadius: radius.lg,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+  cardContent: { paddingHorizontal: 14, paddingVertical: space.xs },
+  sheetContent: { paddingHorizontal: SHEET_PADDING, paddingBottom: space.lg },
+  title: { paddingTop: space.md, paddingBottom: space.xs },
+}));
