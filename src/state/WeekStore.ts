@@ -1,27 +1,113 @@
-import { action, makeObservable, observableRef } from 'mobx';
-import { addDays, datesBetween, startOfWeek } from '@/domain/calendar';
-import type { IsoDate } from '@/domain/model';
+import { action, computed, makeObservable, observableRef, reaction, runInAction } from 'mobx';
+import { addDays, dateInWeek, datesBetween, startOfWeek, weekDates, weekdayOf } from '@/domain/calendar';
+import type { IsoDate, Workout } from '@/domain/model';
+import { moveExercise, type EntryDestination, type EntryRef } from '@/domain/week/moveExercise';
+import { sportTotals, type SportTotal } from '@/domain/week/sportTotals';
 import type { Core } from './Core';
+import type { Commit } from './data/Database';
 
+/** The week on screen, and the moves that rearrange it. */
 export class WeekStore {
   selectedDate: IsoDate;
+  /** Whether storage refused the last read of a week. */
+  hasFailedToLoad = false;
 
   constructor(private readonly core: Core) {
-    this.selectedDate = core.clock.today;
-    makeObservable(this, { selectedDate: observableRef, select: action });
+    const { clock, db, lifetime } = core;
+    this.selectedDate = clock.today;
+    makeObservable(this, {
+      selectedDate: observableRef,
+      hasFailedToLoad: observableRef,
+      firstDay: computed,
+      dates: computed,
+      workouts: computed,
+      isLoaded: computed,
+      isEmpty: computed,
+      select: action,
+    });
+    lifetime.add(
+      reaction(
+        () => this.firstDay,
+        () => this.reload(),
+      ),
+      reaction(
+        () => clock.today,
+        (today, yesterday) => this.selectedDate === yesterday && this.select(today),
+      ),
+      reaction(
+        () => db.generation,
+        () => this.select(clock.today),
+      ),
+    );
   }
 
   get firstDay(): IsoDate {
     return startOfWeek(this.selectedDate, this.core.settings.current.weekStart);
   }
 
+  get dates(): IsoDate[] {
+    return weekDates(this.firstDay);
+  }
+
+  get workouts(): Workout[] {
+    return this.dates.flatMap((date) => this.core.db.day(date) ?? []);
+  }
+
+  get isLoaded(): boolean {
+    return this.dates.every((date) => this.core.db.day(date));
+  }
+
+  get isEmpty(): boolean {
+    return this.isLoaded && this.workouts.length === 0;
+  }
+
+  get totals(): SportTotal[] {
+    return sportTotals(this.workouts, this.core.catalog.exercise, this.core.settings.current.unitSystem);
+  }
+
   select(date: IsoDate): void {
     this.selectedDate = date;
-    void this.load();
+  }
+
+  /** Goes to the week from `firstDay`. The selected weekday stays, unless that week holds today. */
+  show(firstDay: IsoDate): void {
+    const { today } = this.core.clock;
+    this.select(
+      weekDates(firstDay).includes(today) ? today : dateInWeek(firstDay, weekdayOf(this.selectedDate)),
+    );
+  }
+
+  turn(weeks: number): void {
+    this.show(addDays(this.firstDay, weeks * 7));
   }
 
   /** Loads the week on screen and its neighbours. */
   load(): Promise<void> {
     return this.core.db.loadDays(datesBetween(addDays(this.firstDay, -7), addDays(this.firstDay, 13)));
+  }
+
+  async reload(): Promise<void> {
+    const hasFailed = await this.load().then(
+      () => false,
+      () => true,
+    );
+    runInAction(() => (this.hasFailedToLoad = hasFailed));
+  }
+
+  /** Null when the workout is there already, or is gone. */
+  async moveWorkout(id: string, date: IsoDate, slot: number): Promise<Commit | null> {
+    const { db, workouts } = this.core;
+    if (!workouts.get(id) || db.day(date)?.[slot]?.id === id) return null;
+    return workouts.move(id, date, slot);
+  }
+
+  /** Null when the exercise is there already, or is gone. */
+  async moveExercise(from: EntryRef, to: EntryDestination): Promise<Commit | null> {
+    const { catalog, db, newId, workouts } = this.core;
+    const dates = [from.workout.date, 'date' in to ? to.date : to.workout.date];
+    await db.loadDays(dates);
+    const before = workouts.days(dates);
+    const days = moveExercise(before, from, to, catalog.exercise, newId);
+    return days === before ? null : db.commit({ days });
   }
 }

@@ -1,0 +1,119 @@
+import CalendarSearch from 'lucide-react-native/icons/calendar-search';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
+import Copy from 'lucide-react-native/icons/copy';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import { observer } from 'mobx-react-lite';
+import { View } from 'react-native';
+import { formatWeek } from '@/domain/calendar';
+import { weekCaption } from '@/domain/week/caption';
+import { IconButton } from '@/ui/Button';
+import { showMenu } from '@/ui/overlay/dialogs';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme';
+import { radius, space, TOUCH_SIZE, typography } from '@/ui/tokens';
+import { pickDate } from '../dates';
+import { useStores } from '../useStores';
+import { useDrag } from './drag/DragState';
+import { useWeekClipboard } from './useWeekClipboard';
+import { BOARD_WIDTH, useWeekLayout } from './useWeekLayout';
+
+const TOOLS_AND_PADDING = 5 * TOUCH_SIZE + space.lg + space.xs;
+/** The width of an average character of the title, as a share of its font size. */
+const CHARACTER_WIDTH = 0.56;
+
+/** It lights up during a drag, when holding over it turns the week. */
+const Arrow = observer(function Arrow({ weeks }: { weeks: 1 | -1 }) {
+  const styles = useStyles();
+  const { week } = useStores();
+  const drag = useDrag();
+  const isHovered = drag.hover?.weeks === weeks;
+  return (
+    <View ref={drag.landmark(weeks > 0 ? 'next' : 'previous')} collapsable={false}>
+      <IconButton
+        label={weeks > 0 ? 'Next week' : 'Previous week'}
+        icon={weeks > 0 ? ChevronRight : ChevronLeft}
+        tone={isHovered ? 'inverse' : 'text'}
+        style={[drag.lifted && styles.inviting, isHovered && styles.hovered]}
+        onPress={() => week.turn(weeks)}
+      />
+    </View>
+  );
+});
+
+export const WeekHeader = observer(function WeekHeader() {
+  const styles = useStyles();
+  const { clock, week } = useStores();
+  const { isCramped, textRoom } = useWeekLayout();
+  const { copy, paste } = useWeekClipboard();
+  const title = formatWeek(week.firstDay);
+  const caption = weekCaption(week.firstDay, clock.today);
+  const fittingSize = isCramped
+    ? Infinity
+    : (textRoom - TOOLS_AND_PADDING) / (title.length * CHARACTER_WIDTH);
+
+  async function goToDate(): Promise<void> {
+    const date = await pickDate('Go to date', week.selectedDate);
+    if (date) week.select(date);
+  }
+
+  const showMore = (): Promise<void> =>
+    showMenu(title, [{ label: 'Go to date', icon: CalendarSearch, onPress: goToDate }]);
+
+  return (
+    <View style={[styles.header, isCramped && styles.stacked]}>
+      <View role="heading" aria-level={1} style={styles.heading}>
+        <Tappable
+          aria-label={`${caption}, ${title}. Go to date`}
+          style={[styles.title, isCramped && styles.oneLine]}
+          onPress={goToDate}
+        >
+          <Text variant="small" tone="muted">
+            {caption}
+          </Text>
+          <Text
+            variant="title"
+            numberOfLines={1}
+            style={{ fontSize: Math.min(fittingSize, typography.title.fontSize) }}
+          >
+            {title}
+          </Text>
+        </Tappable>
+      </View>
+      <View style={styles.tools}>
+        <Arrow weeks={-1} />
+        <Arrow weeks={1} />
+        <IconButton label="Copy week" icon={Copy} onPress={copy} />
+        <IconButton label="Paste week" icon={ClipboardPaste} onPress={paste} />
+        <IconButton label="More for this week" icon={Ellipsis} onPress={showMore} />
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  header: {
+    width: '100%',
+    maxWidth: BOARD_WIDTH,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    alignItems: 'flex-end',
+    paddingRight: space.xs,
+    paddingTop: space.md,
+    paddingBottom: space.xs,
+  },
+  stacked: { flexDirection: 'column', alignItems: 'stretch', paddingTop: space.xs, paddingBottom: 0 },
+  heading: { flexGrow: 1, flexShrink: 1, paddingLeft: space.lg, alignItems: 'flex-start' },
+  title: { minHeight: TOUCH_SIZE, maxWidth: '100%', paddingBottom: 6 },
+  oneLine: { flexDirection: 'row-reverse', alignItems: 'baseline', gap: space.sm, paddingTop: 6 },
+  tools: { flexDirection: 'row', justifyContent: 'space-between' },
+  inviting: {
+    borderRadius: radius.round,
+    borderWidth: 2,
+    borderColor: colors.background,
+    backgroundColor: colors.fill,
+  },
+  hovered: { backgroundColor: colors.text },
+}));

@@ -1,0 +1,21 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet, View } from 'react-native';
+import { useStores } from '../../useStores';
+import { useWeekLayout } from '../useWeekLayout';
+import { DayColumn } from './DayColumn';
+
+/** The seven days, side by side at every width. */
+export const Board = observer(function Board() {
+  const { week } = useStores();
+  const { boardPadding } = useWeekLayout();
+  return (
+    <View style={[styles.board, { paddingHorizontal: boardPadding }]}>
+      {week.dates.map((date, position) => (
+        // Keyed by position, so that a turn of the week keeps the columns and the focus within them.
+        <DayColumn key={position} date={date} isSelected={date === week.selectedDate} />
+      ))}
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({ board: { flexDirection: 'row', minHeight: 172 } });

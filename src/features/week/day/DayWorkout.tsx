@@ -1,0 +1,105 @@
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Play from 'lucide-react-native/icons/play';
+import { observer } from 'mobx-react-lite';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import { capitalize } from 'remeda';
+import type { Workout } from '@/domain/model';
+import { nextStepFor, standingOf, type Standing } from '@/domain/week/standing';
+import { describeWorkout } from '@/domain/workout/describe';
+import { Button, IconButton } from '@/ui/Button';
+import { Row, Stack } from '@/ui/layout';
+import { SportBadge } from '@/ui/sport';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme';
+import { radius, space, TOUCH_SIZE, type Colors } from '@/ui/tokens';
+import { useLogAsDone } from '../../recap';
+import { useStores } from '../../useStores';
+import { useWorkoutActions } from '../../workout';
+import { useDraggable } from '../drag/places';
+import { useWeekLayout } from '../useWeekLayout';
+import { ExerciseRow } from './ExerciseRow';
+
+const TONES: Partial<Record<Standing, keyof Colors>> = {
+  done: 'success',
+  missed: 'warning',
+  skipped: 'muted',
+};
+
+const NextStepButton = observer(function NextStepButton({ workout }: { workout: Workout }) {
+  const { catalog, clock, db } = useStores();
+  const { start } = useWorkoutActions();
+  const logAsDone = useLogAsDone();
+  const step = nextStepFor(workout, db.day(workout.date) ?? [], clock.today, catalog.exercise);
+  if (!step) return null;
+  if (step === 'log') return <Button label="Log as done" onPress={() => logAsDone(workout)} />;
+  return (
+    <Button
+      label={capitalize(step)}
+      icon={Play}
+      look={step === 'resume' || workout.date === clock.today ? 'primary' : 'secondary'}
+      onPress={() => start(workout)}
+    />
+  );
+});
+
+/** A workout of the selected day, opened to show its exercises. */
+export const DayWorkout = observer(function DayWorkout({ workout }: { workout: Workout }) {
+  const styles = useStyles();
+  const { catalog, clock, settings } = useStores();
+  const { open, showMenu } = useWorkoutActions();
+  const { isCramped } = useWeekLayout();
+  const { ref, handle, isLifted } = useDraggable(useMemo(() => ({ kind: 'workout', workout }), [workout]));
+  const standing = standingOf(workout, clock.today);
+  const tone = TONES[standing];
+  const hasNextStep = workout.status === 'planned' || workout.status === 'in_progress';
+
+  return (
+    <View ref={ref} role="group" aria-label={workout.name} style={[styles.card, isLifted && styles.lifted]}>
+      <Row gap="xxs" style={styles.header}>
+        <Tappable style={styles.title} onPress={() => open(workout)} {...handle}>
+          <SportBadge type={catalog.type(workout.typeId)} solid={standing === 'done'} />
+          <Stack grow>
+            <Text variant="strong" numberOfLines={2}>
+              {workout.name}
+            </Text>
+            <Text variant="caption" tone="muted" style={styles.details}>
+              {tone && (
+                <Text variant="label" tone={tone} style={styles.details}>
+                  {capitalize(standing)}
+                  {' · '}
+                </Text>
+              )}
+              {describeWorkout(workout, catalog.exercise, settings.current.unitSystem)}
+            </Text>
+          </Stack>
+        </Tappable>
+        {!isCramped && <NextStepButton workout={workout} />}
+        <IconButton
+          label={`Actions for ${workout.name}`}
+          icon={Ellipsis}
+          tone="muted"
+          onPress={() => showMenu(workout)}
+        />
+      </Row>
+      {isCramped && hasNextStep && (
+        <View style={styles.stackedStep}>
+          <NextStepButton workout={workout} />
+        </View>
+      )}
+      {workout.entries.map((entry) => (
+        <ExerciseRow key={entry.id} workout={workout} entry={entry} onOpen={() => open(workout)} />
+      ))}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  card: { backgroundColor: colors.surface, borderRadius: radius.lg, paddingVertical: space.xxs },
+  lifted: { opacity: 0.3 },
+  header: { paddingLeft: 14, paddingVertical: space.md },
+  title: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  details: { fontSize: 13 },
+  stackedStep: { paddingHorizontal: 14, paddingBottom: space.md },
+}));

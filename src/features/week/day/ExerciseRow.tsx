@@ -1,0 +1,78 @@
+import GripVertical from 'lucide-react-native/icons/grip-vertical';
+import { observer } from 'mobx-react-lite';
+import { useMemo } from 'react';
+import { View } from 'react-native';
+import type { Entry, Workout } from '@/domain/model';
+import type { EntryDestination } from '@/domain/week/moveExercise';
+import { describeEntry } from '@/domain/workout/describe';
+import { Icon } from '@/ui/Icon';
+import { lazyComponent } from '@/ui/lazyComponent';
+import { openOverlay } from '@/ui/overlay/overlays';
+import { Tappable } from '@/ui/Tappable';
+import { Text } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme';
+import { space, TOUCH_SIZE } from '@/ui/tokens';
+import { useStores } from '../../useStores';
+import { useDraggable } from '../drag/places';
+import { useMove } from '../useMove';
+
+const MoveExerciseSheet = lazyComponent(async () => (await import('./MoveExerciseSheet')).MoveExerciseSheet);
+
+interface ExerciseRowProps {
+  workout: Workout;
+  entry: Entry;
+  onOpen: () => void;
+}
+
+/** A long press anywhere on it lifts the exercise, and a tap on its grip offers the same moves as a list. */
+export const ExerciseRow = observer(function ExerciseRow({ workout, entry, onOpen }: ExerciseRowProps) {
+  const styles = useStyles();
+  const { catalog, settings } = useStores();
+  const move = useMove();
+  const item = useMemo(
+    () => ({ kind: 'exercise', workout, entryId: entry.id }) as const,
+    [workout, entry.id],
+  );
+  const { ref, handle, isLifted } = useDraggable(item);
+  const exercise = catalog.exercise(entry.exerciseId);
+
+  async function moveTo(): Promise<void> {
+    const to = await openOverlay<EntryDestination>((close) => (
+      <MoveExerciseSheet name={exercise.name} from={item} onPick={close} />
+    ));
+    if (to) await move({ kind: 'exercise', from: item, to });
+  }
+
+  return (
+    <View ref={ref} collapsable={false} style={[styles.row, isLifted && styles.lifted]}>
+      <View style={styles.rule} />
+      <Tappable aria-label={`Move ${exercise.name} to…`} style={styles.grip} onPress={moveTo} {...handle}>
+        <Icon glyph={GripVertical} size={16} tone="outline" />
+      </Tappable>
+      <Tappable style={styles.texts} onPress={onOpen} {...handle}>
+        <Text style={styles.name}>{exercise.name}</Text>
+        <Text variant="caption" tone="muted" tabular>
+          {describeEntry(entry, exercise, settings.current.unitSystem)}
+        </Text>
+      </Tappable>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  row: { flexDirection: 'row', paddingRight: 14 },
+  lifted: { opacity: 0.3 },
+  rule: { position: 'absolute', top: 0, left: 14, right: 14, height: 1, backgroundColor: colors.line },
+  grip: { width: TOUCH_SIZE, minHeight: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  texts: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: space.md,
+    paddingVertical: space.sm,
+  },
+  name: { flexShrink: 1, fontSize: 15 },
+}));

@@ -1,0 +1,59 @@
+import { useImperativeHandle, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedRef } from 'react-native-reanimated';
+import type { Move } from '@/domain/week/dropZones';
+import { DragCaption } from './DragCaption';
+import { DragContext, DragState } from './DragState';
+import { Ghost } from './Ghost';
+import { LandingMarker } from './LandingMarker';
+import { useBrowserInput } from './useBrowserInput';
+import { useDragSession } from './useDragSession';
+import { useWeekSwipe } from './useWeekSwipe';
+
+interface DragSurfaceProps {
+  /** Stays above the scrolling content. */
+  header: ReactNode;
+  onDrop: (move: Move) => void;
+  children: ReactNode;
+}
+
+/** Week's frame: its content scrolls, swipes from week to week, and can be rearranged by dragging. */
+export function DragSurface({ header, onDrop, children }: DragSurfaceProps): ReactElement {
+  const [drag] = useState(() => new DragState());
+  const surface = useRef<View>(null);
+  const scroller = useAnimatedRef<Animated.ScrollView>();
+  const motion = useDragSession(drag, scroller, onDrop);
+  const swipe = useWeekSwipe(motion);
+  useImperativeHandle(drag.landmark('surface'), () => surface.current as View, []);
+  useBrowserInput(surface, motion.isLifted);
+
+  return (
+    <DragContext value={drag}>
+      <GestureDetector gesture={motion.gesture} touchAction="pan-y">
+        <View ref={surface} collapsable={false} style={styles.fill}>
+          {header}
+          <View ref={drag.landmark('viewport')} collapsable={false} style={styles.fill}>
+            <Animated.ScrollView
+              ref={scroller}
+              showsVerticalScrollIndicator={false}
+              contentContainerStyle={styles.grow}
+              onContentSizeChange={() => drag.layoutChanged()}
+            >
+              <GestureDetector gesture={swipe.gesture} touchAction="pan-y">
+                <View ref={drag.landmark('content')} collapsable={false} style={styles.grow}>
+                  <Animated.View style={swipe.style}>{children}</Animated.View>
+                  <LandingMarker />
+                </View>
+              </GestureDetector>
+            </Animated.ScrollView>
+          </View>
+          <DragCaption />
+          <Ghost motion={motion} />
+        </View>
+      </GestureDetector>
+    </DragContext>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 }, grow: { flexGrow: 1 } });
