@@ -5,7 +5,7 @@ import { GoalScreen } from '@/features/goals';
 import { ExerciseScreen, ManageKindsScreen } from '@/features/library';
 import { HistorySearchScreen } from '@/features/progress';
 import type { Routes } from '@/features/routes';
-import { SessionScreen } from '@/features/session';
+import { RestOverToast, SessionScreen } from '@/features/session';
 import { TemplateScreen, WorkoutScreen } from '@/features/workout';
 import { OverlayHost } from '@/ui/overlay/OverlayHost';
 import { useTheme } from '@/ui/theme';
@@ -44,6 +44,7 @@ export function Navigation(): ReactElement {
           </Stack.Navigator>
         </StorageNotices>
       </OverlayHost>
+      <RestOverToast />
     </NavigationContainer>
   );
 }

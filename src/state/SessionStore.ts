@@ -2,11 +2,11 @@ import { computed, makeObservable, runInAction } from 'mobx';
 import { firstBy } from 'remeda';
 import { updateById } from '@/domain/lists';
 import type { Workout } from '@/domain/model';
-import { withLoadsResolved } from '@/domain/session/loads';
+import { withBlanksFilled, withLoadsResolved } from '@/domain/session/loads';
 import { stepsOf } from '@/domain/session/order';
 import { restSecondsOf } from '@/domain/session/rest';
 import { updateSet } from '@/domain/workout/entries';
-import { finish, start, tickRemaining } from '@/domain/workout/status';
+import { finish, hasBegun, start, tickRemaining } from '@/domain/workout/status';
 import type { Core } from './Core';
 import type { Commit } from './data/Database';
 import type { RestStore } from './RestStore';
@@ -40,10 +40,18 @@ export class SessionStore {
     return { ...workout, entries };
   }
 
-  /** Starts a workout, or reopens a completed one. */
+  /** Starts a workout, or reopens a completed one. Blanks are filled from whichever last times are loaded. */
   start(id: string): Commit {
-    return this.core.workouts.update(id, (workout) =>
-      start(workout.status === 'planned' ? this.withLoads(workout) : workout, this.core.clock.now()),
+    const { workouts, clock } = this.core;
+    const readied = (workout: Workout): Workout => {
+      const { entries } = this.withLoads(workout);
+      return {
+        ...workout,
+        entries: entries.map((entry) => withBlanksFilled(entry, workouts.lastTime(entry.exerciseId))),
+      };
+    };
+    return workouts.update(id, (workout) =>
+      start(hasBegun(workout) ? workout : readied(workout), clock.now()),
     );
   }
 

@@ -38,6 +38,11 @@ export class WorkoutStore {
     );
   }
 
+  /** Adds or replaces a workout on a day that is loaded. */
+  put(workout: Workout): Commit {
+    return this.db.commit({ days: putWorkouts(this.days([workout.date]), [workout]) });
+  }
+
   /** Changes anything but the date. A workout that is gone is left gone. */
   update(id: string, change: (workout: Workout) => Workout, also?: Change): Commit {
     const workout = this.get(id);

@@ -4,15 +4,12 @@ import { StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
 import type { Glyph } from './Icon';
-import { KeyboardAwareScrollView } from './keyboard';
 import { Row, Stack } from './layout';
+import { ScrollBody } from './ScrollBody';
 import type { Action } from './Tappable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
 import { CONTENT_WIDTH, space } from './tokens';
-
-/** Room under a focused field for its error, and for the row below it. */
-const ABOVE_KEYBOARD = 72;
 
 interface ScreenProps {
   title: string;
@@ -61,14 +58,9 @@ export function Screen(props: ScreenProps): ReactElement {
         {actions}
       </Row>
       {scroll ? (
-        <KeyboardAwareScrollView
-          ref={scrollRef as never}
-          bottomOffset={ABOVE_KEYBOARD}
-          keyboardShouldPersistTaps="handled"
-          contentContainerStyle={[columnStyle, styles.content]}
-        >
+        <ScrollBody scrollRef={scrollRef} contentStyle={[columnStyle, styles.content]}>
           {children}
-        </KeyboardAwareScrollView>
+        </ScrollBody>
       ) : (
         <Stack grow style={columnStyle}>
           {children}

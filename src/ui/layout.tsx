@@ -13,8 +13,14 @@ export function Stack({ gap, grow, style, ...props }: BoxProps): ReactElement {
   return <View style={[gap && { gap: space[gap] }, grow && styles.grow, style]} {...props} />;
 }
 
-export function Row({ gap = 'sm', wrap, style, ...props }: BoxProps & { wrap?: boolean }): ReactElement {
-  return <Stack gap={gap} style={[styles.row, wrap && styles.wrap, style]} {...props} />;
+interface RowProps extends BoxProps {
+  wrap?: boolean;
+  /** Lines the children up by their tops, as for fields that grow an error below. */
+  top?: boolean;
+}
+
+export function Row({ gap = 'sm', wrap, top, style, ...props }: RowProps): ReactElement {
+  return <Stack gap={gap} style={[styles.row, wrap && styles.wrap, top && styles.top, style]} {...props} />;
 }
 
 /** `rows` leaves the top and bottom padding to the list rows inside. */
@@ -30,6 +36,7 @@ const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   row: { flexDirection: 'row', alignItems: 'center' },
   wrap: { flexWrap: 'wrap' },
+  top: { alignItems: 'flex-start' },
   rows: { paddingVertical: space.xs },
 });
 

@@ -1,8 +1,10 @@
-import type { Entry, Exercise, Settings } from '../model';
+import type { Entry, Exercise, SetRecord, Settings } from '../model';
 import { LIMITS } from '../model';
-import { barbellFor, nearestLoadable } from '../plates';
+import { barbellFor, nearestLoadable, platesPerSide } from '../plates';
 import type { ExerciseSummary } from '../summary/exerciseSummaries';
-import { fromStored, roundTo, toStored, unitsFor } from '../units';
+import { fieldValue, fromStored, roundTo, toStored, unitsFor } from '../units';
+import { isWorkingSet } from '../workout/sets';
+import { setRows } from '../workout/setRows';
 
 /** The usual jump between dumbbells, or on a machine's stack. */
 const STEPS = { kg: 2.5, lb: 5 };
@@ -33,4 +35,32 @@ export function withLoadsResolved(
       : set,
   );
   return { ...entry, sets };
+}
+
+/** Fills what a template leaves open, so that one tap can log it: last time's weight, and the low end of a rep range. */
+export function withBlanksFilled(entry: Entry, lastTime: readonly SetRecord[]): Entry {
+  const sets = setRows(entry.sets, lastTime).map(({ set, last }) => {
+    const model = last ?? (isWorkingSet(set) ? lastTime.findLast(isWorkingSet) : undefined);
+    return {
+      ...set,
+      weightKg: set.weightKg ?? model?.weightKg ?? null,
+      reps: set.reps ?? set.repRange?.min ?? null,
+    };
+  });
+  return { ...entry, sets };
+}
+
+/** "Per side 25 + 15 + 1.25" for a barbell lift, and null for anything else. */
+export function describePlates(
+  weightKg: number | null,
+  exercise: Exercise,
+  settings: Settings,
+): string | null {
+  if (!weightKg || exercise.equipment !== 'barbell') return null;
+  const unit = unitsFor(exercise, settings.unitSystem).weight;
+  const barbell = barbellFor(settings, unit);
+  const weight = fieldValue(weightKg, unit);
+  const plates = platesPerSide(weight, barbell);
+  if (!plates) return `Nearest on your plates: ${nearestLoadable(weight, barbell)} ${unit}`;
+  return plates.length > 0 ? `Per side ${plates.join(' + ')}` : 'Empty bar';
 }

@@ -31,12 +31,16 @@ function describeLoad(sets: readonly SetRecord[], exercise: Exercise, { weight }
   return weights ? `${sign}${weights} ${weight}` : shares && `${shares}%`;
 }
 
+/** Repeats that were set in hundreds of metres stay in metres, whatever unit the exercise is in. */
+function describeRepeat(distanceM: number, { distance }: Units): string {
+  const isTrackLength = distanceM % 100 === 0 && distanceM < 2000 && distance !== 'yd';
+  return formatQuantity(distanceM, isTrackLength ? 'm' : distance);
+}
+
 function describeLengths(sets: readonly SetRecord[], units: Units, restSec: number | null): string | null {
   const distanceM = shared(sets, (set) => set.distanceM);
   const durationSec = shared(sets, (set) => set.durationSec);
-  const each = distanceM
-    ? formatQuantity(distanceM, units.distance)
-    : durationSec && formatDuration(durationSec);
+  const each = distanceM ? describeRepeat(distanceM, units) : durationSec && formatDuration(durationSec);
   if (each && sets.length > 1) {
     return `${sets.length} × ${each}${restSec ? `, ${formatDuration(restSec)} rest` : ''}`;
   }
@@ -97,4 +101,10 @@ export function describeWorkout(
         ? formatDuration(durationSec)
         : sets.length > 0 && countOf(sets.length, 'set');
   return joinDetails(countOf(entries.length, 'exercise'), size);
+}
+
+/** "3 of 14 sets". */
+export function describeProgress({ entries }: Pick<Workout, 'entries'>): string {
+  const sets = allSets(entries);
+  return `${sets.filter((set) => set.done).length} of ${countOf(sets.length, 'set')}`;
 }

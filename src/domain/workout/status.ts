@@ -8,9 +8,12 @@ import { withPlanKept } from './sets';
 const LONGEST_PAUSE_SEC = 30 * 60;
 const USUAL_PAUSE_SEC = 2 * 60;
 
+export function hasBegun({ status }: Pick<Workout, 'status'>): boolean {
+  return status === 'in_progress' || status === 'completed';
+}
+
 function withPlansKept(workout: Workout): Workout {
-  const hasBegun = workout.status === 'in_progress' || workout.status === 'completed';
-  return hasBegun ? workout : { ...workout, entries: mapSets(workout.entries, withPlanKept) };
+  return hasBegun(workout) ? workout : { ...workout, entries: mapSets(workout.entries, withPlanKept) };
 }
 
 /** Starts a workout, or reopens a completed one, which keeps its first times. */

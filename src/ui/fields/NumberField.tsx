@@ -1,8 +1,9 @@
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
+import { useCallback, useState, type ReactElement } from 'react';
 import type { z } from 'zod';
 import { problemWith } from '@/domain/model';
 import { Field, Input, type InputProps } from './Input';
 import { decimalFormat, type NumberFormat } from './numberFormats';
+import { useReportedProblem, type ProblemReporter } from './problems';
 
 export interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange' | 'onChangeText'> {
   /** In stored units. Null is blank. */
@@ -28,12 +29,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
   const { value, onChange, schema, format = decimalFormat, required, onProblem, onBlur, ...input } = props;
   const [draft, setDraft] = useState<Draft | null>(null);
   const problem = draft?.problem ?? null;
-  const report = useEffectEvent((message: string | null) => onProblem?.(message));
-  useEffect(() => {
-    if (!problem) return undefined;
-    report(problem);
-    return () => report(null);
-  }, [problem]);
+  useReportedProblem(problem, onProblem);
 
   function type(typed: string): void {
     const text = format.mask?.(typed) ?? typed;
@@ -102,13 +98,11 @@ export function NumberField({
 }
 
 /** Gathers the problems of a form's number fields, so that it can hold back Save. */
-export function useProblems(): {
-  first: string | null;
-  of: (field: string) => (problem: string | null) => void;
-} {
+export function useProblems(): { first: string | null; of: ProblemReporter } {
   const [problems, setProblems] = useState<Record<string, string | null>>({});
-  return {
-    first: Object.values(problems).find(Boolean) ?? null,
-    of: (field) => (problem) => setProblems((all) => ({ ...all, [field]: problem })),
-  };
+  const of = useCallback<ProblemReporter>(
+    (field) => (problem) => setProblems((all) => ({ ...all, [field]: problem })),
+    [],
+  );
+  return { first: Object.values(problems).find(Boolean) ?? null, of };
 }

@@ -1,0 +1,81 @@
+import { omitBy, times } from 'remeda';
+import type { NewId } from '../lists';
+import type { AmountField, Entry, Exercise, SetRecord } from '../model';
+import { newEntry } from './entries';
+import { amountsOf, fieldsOf, freshSet, isWorkingSet, newSet } from './sets';
+
+/** Values to give some sets. Undefined takes an optional one away. */
+export type SetValues = Partial<Omit<SetRecord, 'id'>>;
+
+export function editSets(entry: Entry, setIds: readonly string[], values: SetValues): Entry {
+  const edited = (set: SetRecord): SetRecord =>
+    omitBy({ ...set, ...values }, (value) => value === undefined) as SetRecord;
+  return { ...entry, sets: entry.sets.map((set) => (setIds.includes(set.id) ? edited(set) : set)) };
+}
+
+/** A typed amount. A typed weight takes over from a share of the 1RM. */
+export function typedAmount(field: AmountField, value: number | null): SetValues {
+  return field === 'weightKg' ? { weightKg: value, shareOfMax: undefined } : { [field]: value };
+}
+
+/**
+ * The sets that an edit goes to: the set itself, and the later undone ones of its kind that still show what it
+ * shows. A pyramid, or a set that was given its own value, keeps it.
+ */
+export function setAndFollowers(sets: readonly SetRecord[], setId: string, field: keyof SetValues): string[] {
+  const index = sets.findIndex(({ id }) => id === setId);
+  const source = sets[index];
+  if (!source) return [];
+  const kindOf = ({ kind }: SetRecord): string | undefined => (kind === 'failure' ? undefined : kind);
+  const isSame = (set: SetRecord): boolean => JSON.stringify(set[field]) === JSON.stringify(source[field]);
+  const followers = sets
+    .slice(index + 1)
+    .filter((set) => !set.done && kindOf(set) === kindOf(source) && isSame(set));
+  return [setId, ...followers.map(({ id }) => id)];
+}
+
+/** Adds an ordinary set like the last ordinary one. */
+export function addSet(entry: Entry, newId: NewId): Entry {
+  const model = entry.sets.findLast((set) => !set.kind) ?? entry.sets.at(-1);
+  const { kind: _kind, ...set } = model ? { ...freshSet(model, newId), ...amountsOf(model) } : newSet(newId);
+  return { ...entry, sets: [...entry.sets, set] };
+}
+
+export interface Intervals {
+  repeats: number;
+  each: SetValues;
+  restSec: number | null;
+}
+
+/** Puts repeats in place of the working sets that are not done yet. */
+export function withIntervals(entry: Entry, { repeats, each, restSec }: Intervals, newId: NewId): Entry {
+  const kept = entry.sets.filter((set) => set.done || !isWorkingSet(set));
+  return { ...entry, restSec, sets: [...kept, ...times(repeats, () => newSet(newId, each))] };
+}
+
+interface Swap {
+  from: Exercise;
+  to: Exercise;
+  /** The new exercise's sets of last time. */
+  lastTime: readonly SetRecord[];
+}
+
+/**
+ * What stands in an entry's place once its exercise is swapped. Sets that were done stay with the exercise
+ * they were done in. The rest keep their reps or lengths where those still apply, at the new exercise's weights.
+ */
+export function swapExercise(entry: Entry, { from, to, lastTime }: Swap, newId: NewId): Entry[] {
+  const done = entry.sets.filter((set) => set.done);
+  const left = entry.sets.filter((set) => !set.done);
+  const isAlike = left.length > 0 && fieldsOf(from).join() === fieldsOf(to).join();
+  const reweighed = left.map(({ planned: _planned, shareOfMax: _share, ...set }) => ({
+    ...set,
+    weightKg: lastTime.findLast((last) => isWorkingSet(last) === isWorkingSet(set))?.weightKg ?? null,
+  }));
+  const sets = isAlike ? reweighed : newEntry(to.id, newId, lastTime).sets;
+  if (done.length === 0) return [{ ...entry, exerciseId: to.id, sets }];
+  return [
+    { ...entry, sets: done },
+    { ...entry, id: newId(), exerciseId: to.id, notes: '', sets },
+  ];
+}

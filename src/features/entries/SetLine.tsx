@@ -1,0 +1,176 @@
+import Check from 'lucide-react-native/icons/check';
+import X from 'lucide-react-native/icons/x';
+import { memo, useRef } from 'react';
+import { Keyboard, View } from 'react-native';
+import type { AmountField } from '@/domain/model';
+import { joinDetails } from '@/domain/text';
+import { describeSet } from '@/domain/workout/describe';
+import { editSets, setAndFollowers, typedAmount } from '@/domain/workout/editSets';
+import { describeSetExtras, type SetRow } from '@/domain/workout/setRows';
+import { haptics } from '@/platform/haptics';
+import { IconButton } from '@/ui/Button';
+import { FieldError } from '@/ui/fields/Input';
+import { NumberInput, useProblems } from '@/ui/fields/NumberField';
+import { Icon } from '@/ui/Icon';
+import { Row } from '@/ui/layout';
+import { useReveal } from '@/ui/ScrollBody';
+import { Tappable } from '@/ui/Tappable';
+import { Text, textStyles } from '@/ui/Text';
+import { themedStyles } from '@/ui/theme';
+import { radius, space } from '@/ui/tokens';
+import { columnStyles, type Columns } from './columns';
+import { changeEntry, currentEntry, type EntriesEditor } from './editor';
+import { RecordMark } from './RecordMark';
+import { openSetSheet, useRemoveSet } from './SetSheet';
+
+interface SetLineProps extends SetRow {
+  editor: EntriesEditor;
+  entryId: string;
+  columns: Columns;
+  /** The set to do now. */
+  isNext: boolean;
+  /** The record that it set, in words. */
+  record: string | undefined;
+}
+
+export const SetLine = memo(function SetLine(props: SetLineProps) {
+  const { editor, entryId, columns, set, name, mark, last, isNext, record } = props;
+  const { exercise, units, fields, hasLastColumn } = columns;
+  const styles = useStyles();
+  const problems = useProblems();
+  const line = useReveal(isNext);
+  const removeSet = useRemoveSet(editor, entryId);
+  // Chosen as typing begins, so that a value passed on the way cannot pick up a set that happens to equal it.
+  const typingInto = useRef<{ field: AmountField; setIds: string[] } | null>(null);
+
+  function type(field: AmountField, value: number | null): void {
+    if (typingInto.current?.field !== field) {
+      typingInto.current = {
+        field,
+        setIds: setAndFollowers(currentEntry(editor, entryId)?.sets ?? [], set.id, field),
+      };
+    }
+    const { setIds } = typingInto.current;
+    changeEntry(editor, entryId, (entry) => editSets(entry, setIds, typedAmount(field, value)));
+  }
+
+  function toggleDone(): void {
+    if (set.done) return editor.log?.untick(entryId, set.id);
+    // What the field shows is not what is stored, so it must be put right first.
+    if (problems.first) return undefined;
+    typingInto.current = null;
+    Keyboard.dismiss();
+    haptics.tap();
+    return editor.log?.tick(set.id);
+  }
+
+  const lastTime = last && describeSet(last, units);
+  const extras = joinDetails(
+    !hasLastColumn && lastTime && `Last ${lastTime}`,
+    describeSetExtras(set, exercise, units),
+  );
+  return (
+    <View ref={line} collapsable={false} style={styles.line}>
+      <View style={columnStyles.row}>
+        <Tappable
+          aria-label={`${name} options`}
+          style={[columnStyles.mark, styles.tall]}
+          onPress={() => openSetSheet({ editor, entryId, columns, set, name })}
+        >
+          <Text variant="strong" tone={set.kind ? 'warning' : 'text'}>
+            {mark}
+          </Text>
+        </Tappable>
+        {hasLastColumn && (
+          <Text
+            variant={exercise.measure === 'strength' ? 'caption' : 'small'}
+            tone="muted"
+            numberOfLines={2}
+            style={columnStyles.last}
+          >
+            {lastTime?.replace(' · ', '\n') || '–'}
+          </Text>
+        )}
+        {fields.map(({ field, name: amountName, schema, format, size }) => (
+          <NumberInput
+            key={field}
+            label={`${name} ${amountName}`}
+            placeholder={field === 'durationSec' ? '0:00' : '–'}
+            value={set[field]}
+            schema={schema}
+            format={format}
+            style={[
+              textStyles.figure,
+              styles.field,
+              size,
+              set.done && styles.doneField,
+              isNext && styles.nextField,
+            ]}
+            onChange={(value) => type(field, value)}
+            onBlur={() => (typingInto.current = null)}
+            onProblem={problems.of(field)}
+          />
+        ))}
+        {editor.log ? (
+          <Tappable
+            role="checkbox"
+            aria-label={`${name} done`}
+            aria-checked={set.done}
+            style={[
+              columnStyles.end,
+              styles.tall,
+              styles.tick,
+              isNext && styles.nextTick,
+              set.done && styles.doneTick,
+            ]}
+            onPress={toggleDone}
+          >
+            <Icon
+              glyph={Check}
+              size={22}
+              strokeWidth={2.8}
+              tone={set.done ? 'success' : isNext ? 'inverse' : 'outline'}
+            />
+          </Tappable>
+        ) : (
+          <IconButton
+            label={`Remove ${name.toLowerCase()}`}
+            icon={X}
+            tone="muted"
+            style={columnStyles.end}
+            onPress={() => removeSet(set.id)}
+          />
+        )}
+      </View>
+      {(extras !== '' || record !== undefined) && (
+        <Row wrap style={styles.extras}>
+          {record !== undefined && <RecordMark detail={record} />}
+          {extras !== '' && (
+            <Text variant="small" tone="muted" style={styles.extrasText}>
+              {extras}
+            </Text>
+          )}
+        </Row>
+      )}
+      <FieldError message={problems.first} />
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  line: { paddingVertical: space.xs, gap: space.xxs },
+  tall: { minHeight: 48 },
+  field: { paddingHorizontal: 0, textAlign: 'center' },
+  doneField: { backgroundColor: 'transparent' },
+  nextField: { borderColor: colors.outline },
+  tick: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.md,
+    backgroundColor: colors.fill,
+  },
+  nextTick: { backgroundColor: colors.text },
+  doneTick: { backgroundColor: colors.successSoft },
+  extras: { paddingLeft: 32, rowGap: 0 },
+  extrasText: { flexShrink: 1 },
+}));

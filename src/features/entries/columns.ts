@@ -1,0 +1,61 @@
+import { useMemo } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import type { AmountField, Exercise } from '@/domain/model';
+import type { Units } from '@/domain/units';
+import { fieldsOf } from '@/domain/workout/sets';
+import { TOUCH_SIZE } from '@/ui/tokens';
+import { amountSpec } from '../amounts';
+import { useStores } from '../useStores';
+
+const FIELD_WIDTHS: Record<AmountField, number> = { weightKg: 76, reps: 56, distanceM: 72, durationSec: 84 };
+
+/** What a row needs beside its fields: the margins, the set's mark, last time's figures and the tick. */
+const OTHER_WIDTH = 232;
+
+export interface Columns {
+  exercise: Exercise;
+  units: Units;
+  fields: (ReturnType<typeof amountSpec> & {
+    field: AmountField;
+    size: { width: number } | { flex: number };
+  })[];
+  /** Where there is no room for its column, last time goes under the row. */
+  hasLastColumn: boolean;
+}
+
+/** How an exercise's sets are laid out. Call it in an observer. */
+export function useColumns(exercise: Exercise): Columns {
+  const { settings } = useStores();
+  const { width, fontScale } = useWindowDimensions();
+  const { system, weight, distance } = settings.unitsFor(exercise);
+  return useMemo(() => {
+    const units = { system, weight, distance };
+    const fields = fieldsOf(exercise);
+    const widthOf = (field: AmountField): number => FIELD_WIDTHS[field] * Math.max(1, fontScale);
+    const hasLastColumn = fields.reduce((total, field) => total + widthOf(field), OTHER_WIDTH) <= width;
+    return {
+      exercise,
+      units,
+      hasLastColumn,
+      fields: fields.map((field) => ({
+        field,
+        ...amountSpec(field, exercise, units),
+        size: hasLastColumn ? { width: widthOf(field) } : { flex: widthOf(field) },
+      })),
+    };
+  }, [exercise, system, weight, distance, width, fontScale]);
+}
+
+export const columnStyles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  // The mark's target reaches into the card's padding, which leaves its figure in line with the title.
+  mark: {
+    width: TOUCH_SIZE,
+    marginLeft: -12,
+    marginRight: -6,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  last: { flex: 1, minWidth: 0 },
+  end: { width: 48 },
+});

@@ -1,0 +1,4 @@
+// The exercise cards that the workout editor, the template editor and the live screen share.
+export { AddExerciseButton } from './AddExerciseButton';
+export { useWorkoutEditor, type EntriesEditor } from './editor';
+export { EntryCard } from './EntryCard';

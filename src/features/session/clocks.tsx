@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { formatClock } from '@/domain/duration';
+import type { RestTimer, Workout } from '@/domain/model';
+import { activeSeconds } from '@/domain/workout/status';
+import { instantOf } from '@/domain/calendar';
+import { useNow } from '@/ui/useNow';
+
+/** Often enough that no second is seen to be skipped. */
+const REDRAW_MS = 250;
+
+/** The workout's time so far, as Finish would record it. It goes inside a `Text`. */
+export function Elapsed({ workout }: { workout: Workout }): ReactElement {
+  const now = useNow(1000);
+  return <>{formatClock(workout.durationSec ?? activeSeconds(workout, instantOf(now)))}</>;
+}
+
+/** What is left of a rest: on the clock, and as a share of the whole. */
+export function useRestLeft({ startedAt, endsAt }: RestTimer): { clock: string; fraction: number } {
+  const leftMs = Math.max(0, Date.parse(endsAt) - useNow(REDRAW_MS));
+  return {
+    clock: formatClock(Math.ceil(leftMs / 1000)),
+    fraction: leftMs / (Date.parse(endsAt) - Date.parse(startedAt)),
+  };
+}
