@@ -1,10 +1,12 @@
 import { z } from 'zod';
 import { instantSchema, restSchema, unitSystemSchema, type UnitSystem } from './fields';
 
+export const MAX_PAIRS = 20;
+
 /** A bar and the plates that go on it, in the unit printed on them. */
 export const barbellSchema = z.object({
-  bar: z.number().min(0).max(200),
-  plates: z.array(z.object({ weight: z.number().positive(), pairs: z.int().min(0).max(20) })),
+  bar: z.number('Enter a number.').min(0, 'Enter 0 or more.').max(200, 'Enter at most 200.'),
+  plates: z.array(z.object({ weight: z.number().positive(), pairs: z.int().min(0).max(MAX_PAIRS) })),
 });
 export type Barbell = z.infer<typeof barbellSchema>;
 
