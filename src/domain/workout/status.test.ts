@@ -1,0 +1,45 @@
+import { randomUUID } from 'node:crypto';
+import { anEntry, aWorkout } from '@/testing/builders';
+import type { SetRecord } from '../model';
+import { mapSets } from './entries';
+import { finish, start } from './status';
+import { plannedCopy } from './workouts';
+
+const at = (time: string) => `2027-01-06T${time}:00.000Z`;
+const startedWith = (sets: Partial<SetRecord>[]) =>
+  start(aWorkout('2027-01-06', [anEntry('squat', sets)]), at('09:00'));
+
+test('a workout lasts from Start to Finish', () => {
+  expect(finish(startedWith([{ done: true, doneAt: at('09:20') }]), at('09:45')).durationSec).toBe(45 * 60);
+});
+
+test('a workout left running for hours does not record those hours', () => {
+  expect(finish(startedWith([{ done: true, doneAt: at('09:20') }]), at('17:00')).durationSec).toBe(22 * 60);
+});
+
+test('a long ride is not taken for a forgotten timer, and a run typed in afterwards keeps its own time', () => {
+  expect(
+    finish(startedWith([{ done: true, doneAt: at('12:10'), durationSec: 3 * 3600 }]), at('12:10'))
+      .durationSec,
+  ).toBe(190 * 60);
+  expect(
+    finish(startedWith([{ done: true, doneAt: at('09:01'), durationSec: 2700 }]), at('09:01')).durationSec,
+  ).toBe(2700);
+});
+
+test('reopening and finishing again keeps the first times', () => {
+  const finished = finish(startedWith([{}]), at('09:10'));
+  expect(finish(start(finished, at('15:00')), at('15:05'))).toEqual(finished);
+});
+
+test('a copy takes the plan, what was logged where nothing was planned, or on request what was done', () => {
+  const live = startedWith([{ weightKg: 100 }]);
+  const done = {
+    ...live,
+    entries: mapSets(live.entries, (set) => ({ ...set, weightKg: 105, reps: 5, done: true })),
+  };
+  const copied = (basis: 'planned' | 'done') =>
+    plannedCopy(done, '2027-01-13', randomUUID, basis).entries[0]?.sets[0];
+  expect(copied('planned')).toMatchObject({ weightKg: 100, reps: 5, done: false });
+  expect(copied('done')).toMatchObject({ weightKg: 105, reps: 5, done: false });
+});
