@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { files } from '@/platform/files';
 import { ListRow } from '@/ui/ListRow';
 import { ask } from '@/ui/overlay/dialogs';
 import { showToast } from '@/ui/toast';
@@ -40,6 +41,7 @@ export function DeleteAllRow(): ReactElement {
       return;
     }
     showInWeek(stores.clock.today);
+    files.clearCopies();
     showToast({ title: 'All data deleted' });
   }
 
