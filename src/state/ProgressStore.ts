@@ -1,0 +1,108 @@
+import { action, computed, makeObservable, observableRef } from 'mobx';
+import { addDays, dayNumber, daysBetween } from '@/domain/calendar';
+import type { IsoDate } from '@/domain/model';
+import { habitsOf, type LoadContext } from '@/domain/progress/load';
+import { loadTrend, type LoadTrend } from '@/domain/progress/loadTrend';
+import { setsPerMuscle, type MuscleSets } from '@/domain/progress/muscles';
+import { rangeStart, type Range } from '@/domain/progress/ranges';
+import { recentRecords, type RecentRecord } from '@/domain/progress/records';
+import { totalsBySport, type SportTotals } from '@/domain/progress/totals';
+import type { WorkoutLine } from '@/domain/summary/lines';
+import type { Core } from './Core';
+import { MonthSpan } from './MonthSpan';
+
+/** Habits are taken from this many days. It is also long enough for usual load to forget what came before. */
+const LOOK_BACK_DAYS = 180;
+/** The longest of the built-in plans. */
+const LOOK_AHEAD_DAYS = 16 * 7;
+
+/** The figures behind the Progress segment, for the chosen range. They are empty until `span` is loaded. */
+export class ProgressStore {
+  range: Range = '12w';
+
+  constructor(private readonly core: Core) {
+    makeObservable<this, 'lines' | 'context'>(this, {
+      range: observableRef,
+      setRange: action,
+      span: computed,
+      lines: computed,
+      context: computed,
+      from: computed,
+      completed: computed,
+      totals: computed,
+      load: computed,
+      muscles: computed,
+      records: computed,
+    });
+  }
+
+  setRange(range: Range): void {
+    this.range = range;
+  }
+
+  get span(): MonthSpan {
+    const { db, clock } = this.core;
+    if (this.range === 'all') return new MonthSpan(db, 'all');
+    const from = addDays(this.startWith(null), -LOOK_BACK_DAYS);
+    return new MonthSpan(db, { from, to: addDays(clock.today, LOOK_AHEAD_DAYS) });
+  }
+
+  /** The first day of the range. */
+  get from(): IsoDate {
+    return this.startWith(this.lines.find((line) => line.status === 'completed')?.date ?? null);
+  }
+
+  /** The length of the range up to today. */
+  get days(): number {
+    return daysBetween(this.from, this.core.clock.today) + 1;
+  }
+
+  get completed(): readonly WorkoutLine[] {
+    const { from } = this;
+    const { today } = this.core.clock;
+    return this.lines.filter(({ status, date }) => status === 'completed' && date >= from && date <= today);
+  }
+
+  get totals(): SportTotals {
+    return totalsBySport(this.completed, this.from, this.core.clock.today, this.context);
+  }
+
+  get load(): LoadTrend {
+    const { today } = this.core.clock;
+    const horizon = addDays(today, LOOK_AHEAD_DAYS);
+    const trend = loadTrend(
+      this.lines.filter(({ date }) => date <= horizon),
+      today,
+      this.context,
+    );
+    const firstDay = dayNumber(this.from);
+    return { ...trend, past: trend.past.filter(({ day }) => day >= firstDay) };
+  }
+
+  get muscles(): MuscleSets[] {
+    return setsPerMuscle(this.completed, this.context.exerciseOf);
+  }
+
+  get records(): RecentRecord[] {
+    return recentRecords(this.core.db.exerciseSummaries, this.core.catalog.exercise, this.from);
+  }
+
+  private get lines(): readonly WorkoutLine[] {
+    return this.span.months?.flat() ?? [];
+  }
+
+  private get context(): LoadContext {
+    const { catalog, clock, settings } = this.core;
+    const since = addDays(clock.today, -LOOK_BACK_DAYS);
+    const exercises = new Map(catalog.exercises.map((exercise) => [exercise.id, exercise]));
+    return {
+      exerciseOf: (id) => exercises.get(id) ?? catalog.exercise(id),
+      defaultRestSec: settings.current.defaultRestSec,
+      habits: habitsOf(this.lines.filter(({ date }) => date >= since)),
+    };
+  }
+
+  private startWith(firstDate: IsoDate | null): IsoDate {
+    return rangeStart(this.range, this.core.clock.today, this.core.settings.current.weekStart, firstDate);
+  }
+}
