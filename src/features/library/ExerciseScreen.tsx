@@ -1,11 +1,51 @@
-import type { ReactElement } from 'react';
+import Copy from 'lucide-react-native/icons/copy';
+import Pencil from 'lucide-react-native/icons/pencil';
+import Trash from 'lucide-react-native/icons/trash-2';
+import { observer } from 'mobx-react-lite';
+import { joinDetails } from '@/domain/text';
+import { Button } from '@/ui/Button';
+import { Row } from '@/ui/layout';
+import { Banner } from '@/ui/notices';
 import { Screen } from '@/ui/Screen';
+import { editExercise } from '../exercises';
+import { ExerciseHistory } from '../progress';
 import type { ScreenProps } from '../routes';
+import { useStores } from '../useStores';
+import { useUndo } from '../useUndo';
+import { ExerciseAbout } from './ExerciseAbout';
 
-export function ExerciseScreen({ navigation }: ScreenProps<'Exercise'>): ReactElement {
+export const ExerciseScreen = observer(function ExerciseScreen({ navigation, route }: ScreenProps<'Exercise'>) {
+  const { catalog, library } = useStores();
+  const offerUndo = useUndo();
+  const exercise = catalog.exercise(route.params.id);
+  const { id, name, typeId, categoryId, isBuiltIn, archived } = exercise;
+  const isEditable = !isBuiltIn && !archived;
+
+  async function duplicate(): Promise<void> {
+    const copy = await editExercise(library.copyOfExercise(exercise));
+    if (copy) navigation.setParams({ id: copy.id });
+  }
+
+  async function remove(): Promise<void> {
+    navigation.goBack();
+    const commit = await library.deleteExercise(id);
+    offerUndo(catalog.exercise(id).archived ? `Deleted ${name}. Its history stays.` : `Deleted ${name}`, commit);
+  }
+
   return (
-    <Screen title="Exercise" onBack={navigation.goBack}>
-      {null}
+    <Screen
+      title={name}
+      subtitle={joinDetails(catalog.type(typeId).name, catalog.category(categoryId)?.name, isBuiltIn ? 'Built in' : 'Your own')}
+      onBack={navigation.goBack}
+    >
+      {archived && <Banner title="Deleted from your library" message="It stays in the workouts that have it." />}
+      <ExerciseAbout exercise={exercise} />
+      <Row wrap>
+        {isEditable && <Button label="Edit" icon={Pencil} onPress={() => editExercise(exercise)} />}
+        <Button label="Duplicate" icon={Copy} onPress={duplicate} />
+        {isEditable && <Button look="danger" label="Delete" icon={Trash} onPress={remove} />}
+      </Row>
+      <ExerciseHistory key={id} exerciseId={id} />
     </Screen>
   );
-}
+});
