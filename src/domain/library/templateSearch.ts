@@ -8,6 +8,8 @@ export function createTemplateSearch(
   typeOf: (id: string) => WorkoutType,
 ): Search<WorkoutTemplate> {
   return createSearch(templates, ({ typeId, entries }) =>
-    [typeOf(typeId), ...entries.map(({ exerciseId }) => exerciseOf(exerciseId))].map(({ name }) => name).join(' '),
+    [typeOf(typeId), ...entries.map(({ exerciseId }) => exerciseOf(exerciseId))]
+      .map(({ name }) => name)
+      .join(' '),
   );
 }

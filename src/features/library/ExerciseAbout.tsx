@@ -14,21 +14,27 @@ const UNIT_LABELS = { inherit: 'Units as the app', metric: 'Metric', imperial: '
 
 function describePreferences({ unitOverride, defaultRestSec }: Exercise, appRestSec: number): string {
   const restSec = defaultRestSec ?? appRestSec;
-  return joinDetails(UNIT_LABELS[unitOverride], restSec > 0 ? `${formatDuration(restSec)} rest` : 'No rest timer');
+  return joinDetails(
+    UNIT_LABELS[unitOverride],
+    restSec > 0 ? `${formatDuration(restSec)} rest` : 'No rest timer',
+  );
 }
 
 /** What an exercise is, and how the user has set it up. */
 export const ExerciseAbout = observer(function ExerciseAbout({ exercise }: { exercise: Exercise }) {
   const { catalog, settings } = useStores();
   const { typeId, measure, equipment, muscles = [], cue, aliases = [], notes } = exercise;
-  const equipmentLabel = equipment && equipment !== 'other' && equipment !== 'none' && EQUIPMENT_LABELS[equipment];
+  const equipmentLabel =
+    equipment && equipment !== 'other' && equipment !== 'none' && EQUIPMENT_LABELS[equipment];
   return (
     <>
       <Card gap="md">
         <Row gap="md">
           <SportBadge type={catalog.type(typeId)} />
           <Stack grow>
-            <Text variant="strong">{muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(', ') || exercise.name}</Text>
+            <Text variant="strong">
+              {muscles.map((muscle) => MUSCLE_LABELS[muscle]).join(', ') || exercise.name}
+            </Text>
             <Text variant="caption" tone="muted">
               {joinDetails(equipmentLabel, MEASURE_LABELS[measure])}
             </Text>

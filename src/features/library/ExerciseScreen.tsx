@@ -14,7 +14,10 @@ import { useStores } from '../useStores';
 import { useUndo } from '../useUndo';
 import { ExerciseAbout } from './ExerciseAbout';
 
-export const ExerciseScreen = observer(function ExerciseScreen({ navigation, route }: ScreenProps<'Exercise'>) {
+export const ExerciseScreen = observer(function ExerciseScreen({
+  navigation,
+  route,
+}: ScreenProps<'Exercise'>) {
   const { catalog, library } = useStores();
   const offerUndo = useUndo();
   const exercise = catalog.exercise(route.params.id);
@@ -29,16 +32,25 @@ export const ExerciseScreen = observer(function ExerciseScreen({ navigation, rou
   async function remove(): Promise<void> {
     navigation.goBack();
     const commit = await library.deleteExercise(id);
-    offerUndo(catalog.exercise(id).archived ? `Deleted ${name}. Its history stays.` : `Deleted ${name}`, commit);
+    offerUndo(
+      catalog.exercise(id).archived ? `Deleted ${name}. Its history stays.` : `Deleted ${name}`,
+      commit,
+    );
   }
 
   return (
     <Screen
       title={name}
-      subtitle={joinDetails(catalog.type(typeId).name, catalog.category(categoryId)?.name, isBuiltIn ? 'Built in' : 'Your own')}
+      subtitle={joinDetails(
+        catalog.type(typeId).name,
+        catalog.category(categoryId)?.name,
+        isBuiltIn ? 'Built in' : 'Your own',
+      )}
       onBack={navigation.goBack}
     >
-      {archived && <Banner title="Deleted from your library" message="It stays in the workouts that have it." />}
+      {archived && (
+        <Banner title="Deleted from your library" message="It stays in the workouts that have it." />
+      )}
       <ExerciseAbout exercise={exercise} />
       <Row wrap>
         {isEditable && <Button label="Edit" icon={Pencil} onPress={() => editExercise(exercise)} />}

@@ -60,9 +60,17 @@ export function LibraryScreen(): ReactElement {
         <Segmented tabs label="Library" options={SEGMENTS} value={segment} onChange={setSegment} />
       </View>
       {segment === 'exercises' ? (
-        <ExerciseBrowser onCard header={manageLink} onPress={(id) => navigator.navigate('Exercise', { id })} />
+        <ExerciseBrowser
+          onCard
+          header={manageLink}
+          onPress={(id) => navigator.navigate('Exercise', { id })}
+        />
       ) : (
-        <TemplateBrowser onCard header={manageLink} onPress={(template) => openOverlay(() => <TemplatePreview template={template} />)} />
+        <TemplateBrowser
+          onCard
+          header={manageLink}
+          onPress={(template) => openOverlay(() => <TemplatePreview template={template} />)}
+        />
       )}
     </Screen>
   );

@@ -18,7 +18,13 @@ interface SwatchesProps<T> {
   onChange: (option: T) => void;
 }
 
-function Swatches<T extends string>({ label, options, value, draw, onChange }: SwatchesProps<T>): ReactElement {
+function Swatches<T extends string>({
+  label,
+  options,
+  value,
+  draw,
+  onChange,
+}: SwatchesProps<T>): ReactElement {
   const styles = useStyles();
   return (
     <Field label={label}>

@@ -35,12 +35,15 @@ function badgeOf(item: Item): ReactNode {
   return 'icon' in item && <SportBadge type={item} size={32} />;
 }
 
-export const ManageKindsScreen = observer(function ManageKindsScreen({ navigation }: ScreenProps<'ManageKinds'>) {
+export const ManageKindsScreen = observer(function ManageKindsScreen({
+  navigation,
+}: ScreenProps<'ManageKinds'>) {
   const { catalog, library } = useStores();
   const roomFor = useRoomFor();
   const offerUndo = useUndo();
   const [kind, setKind] = useState<Kind>('types');
-  const [builtIn, own] = partition<Item>(catalog[kind], (item) => item.isBuiltIn);
+  const items: readonly Item[] = catalog[kind];
+  const [builtIn, own] = partition(items, (item) => item.isBuiltIn);
 
   async function add(): Promise<void> {
     if (await roomFor(kind)) await openOverlay(() => <KindEditor kind={kind} />);
@@ -70,7 +73,14 @@ export const ManageKindsScreen = observer(function ManageKindsScreen({ navigatio
             title={item.name}
             aria-label={`Edit ${item.name}`}
             leading={badgeOf(item)}
-            trailing={<IconButton label={`Delete ${item.name}`} icon={Trash} tone="muted" onPress={() => remove(item)} />}
+            trailing={
+              <IconButton
+                label={`Delete ${item.name}`}
+                icon={Trash}
+                tone="muted"
+                onPress={() => remove(item)}
+              />
+            }
             onPress={() => openOverlay(() => <KindEditor kind={kind} item={item} />)}
           />
         ))}

@@ -13,14 +13,34 @@ interface NameSheetProps {
   children?: ReactNode;
 }
 
-export function NameSheet({ initialName, problemOf, isChanged = false, onSave, children, ...sheet }: NameSheetProps): ReactElement {
+export function NameSheet({
+  initialName,
+  problemOf,
+  isChanged = false,
+  onSave,
+  children,
+  ...sheet
+}: NameSheetProps): ReactElement {
   const [name, setName] = useState(initialName);
   const problem = problemOf(name);
   return (
-    <FormSheet {...sheet} hasAutoFocus isChanged={isChanged || name !== initialName} problem={problem} onSave={() => onSave(name)}>
+    <FormSheet
+      {...sheet}
+      hasAutoFocus
+      isChanged={isChanged || name !== initialName}
+      problem={problem}
+      onSave={() => onSave(name)}
+    >
       {(wasTried) => (
         <>
-          <TextField autoFocus selectTextOnFocus label="Name" value={name} error={wasTried ? problem : null} onChangeText={setName} />
+          <TextField
+            autoFocus
+            selectTextOnFocus
+            label="Name"
+            value={name}
+            error={wasTried ? problem : null}
+            onChangeText={setName}
+          />
           {children}
         </>
       )}

@@ -14,12 +14,16 @@ interface TemplateBrowserProps {
   onCard?: boolean;
 }
 
-export const TemplateBrowser = observer(function TemplateBrowser({ onPress, ...frame }: TemplateBrowserProps) {
+export const TemplateBrowser = observer(function TemplateBrowser({
+  onPress,
+  ...frame
+}: TemplateBrowserProps) {
   const { catalog, library, settings } = useStores();
   const { types } = catalog;
   const { unitSystem } = settings.current;
   const createSearch = useCallback(
-    (templates: readonly WorkoutTemplate[]) => createTemplateSearch(templates, catalog.exercise, catalog.type),
+    (templates: readonly WorkoutTemplate[]) =>
+      createTemplateSearch(templates, catalog.exercise, catalog.type),
     [catalog],
   );
   return (
@@ -32,7 +36,10 @@ export const TemplateBrowser = observer(function TemplateBrowser({ onPress, ...f
       renderItem={(template) => (
         <BrowserRow
           item={template}
-          details={joinDetails(catalog.category(template.categoryId)?.name, describeWorkout(template, catalog.exercise, unitSystem))}
+          details={joinDetails(
+            catalog.category(template.categoryId)?.name,
+            describeWorkout(template, catalog.exercise, unitSystem),
+          )}
           onPress={() => onPress(template)}
         />
       )}

@@ -43,7 +43,11 @@ const BlockLines = observer(function BlockLines({ block }: { block: Block }) {
   );
 });
 
-export const TemplatePreview = observer(function TemplatePreview({ template }: { template: WorkoutTemplate }) {
+export const TemplatePreview = observer(function TemplatePreview({
+  template,
+}: {
+  template: WorkoutTemplate;
+}) {
   const { catalog, settings } = useStores();
   const { plan, edit, duplicate, remove } = useTemplateActions(template);
   const size = describeWorkout(template, catalog.exercise, settings.current.unitSystem);
@@ -51,7 +55,11 @@ export const TemplatePreview = observer(function TemplatePreview({ template }: {
     <Sheet
       title={template.name}
       subtitle={joinDetails(catalog.type(template.typeId).name, size)}
-      actions={!template.isBuiltIn && <IconButton label="Delete template" icon={Trash} tone="muted" onPress={remove} />}
+      actions={
+        !template.isBuiltIn && (
+          <IconButton label="Delete template" icon={Trash} tone="muted" onPress={remove} />
+        )
+      }
       footer={
         <>
           <Row>

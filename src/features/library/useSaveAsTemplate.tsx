@@ -14,8 +14,10 @@ export function useSaveAsTemplate(): (source: TemplateSource) => Promise<void> {
   return async (source) => {
     if (!(await roomFor('templates'))) return;
     const template = library.templateFrom(source);
-    const problemOf = (name: string): string | null => library.problemWithName('templates', { ...template, name });
-    const save = (name: string): void => offerUndo('Saved as a template', library.saveTemplate({ ...template, name }));
+    const problemOf = (name: string): string | null =>
+      library.problemWithName('templates', { ...template, name });
+    const save = (name: string): void =>
+      offerUndo('Saved as a template', library.saveTemplate({ ...template, name }));
     if (!problemOf(template.name)) return save(template.name);
 
     await openOverlay((close) => (

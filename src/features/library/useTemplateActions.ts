@@ -11,7 +11,9 @@ import { useStores } from '../useStores';
 import { useUndo } from '../useUndo';
 
 /** What can be done from a template's preview. Each closes it, unless the user backs out. */
-export function useTemplateActions(template: WorkoutTemplate): Record<'plan' | 'edit' | 'duplicate' | 'remove', Action> {
+export function useTemplateActions(
+  template: WorkoutTemplate,
+): Record<'plan' | 'edit' | 'duplicate' | 'remove', Action> {
   const { library, workouts, session, clock, newId } = useStores();
   const navigator = useNavigator();
   const dismiss = useDismiss();
@@ -31,7 +33,7 @@ export function useTemplateActions(template: WorkoutTemplate): Record<'plan' | '
       const commit = await workouts.add([session.withLoads(workoutFromTemplate(template, date, newId))]);
       dismiss();
       showInWeek(date);
-      offerUndo(`Planned for ${formatDate(date, 'weekday')}`, commit);
+      offerUndo(`Planned for ${formatDate(date, 'weekdayAndDay')}`, commit);
     },
     edit: () => openEditor(template.id),
     async duplicate() {
