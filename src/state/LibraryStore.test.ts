@@ -63,7 +63,11 @@ describe('exercises', () => {
     app.library.setPreferences('squat', { unitOverride: 'imperial' });
     await app.library.setPreferences('squat', { defaultRestSec: 0, notes: 'Pins at 7' }).saved;
     app = await app.restart();
-    expect(app.catalog.exercise('squat')).toMatchObject({ unitOverride: 'imperial', defaultRestSec: 0, notes: 'Pins at 7' });
+    expect(app.catalog.exercise('squat')).toMatchObject({
+      unitOverride: 'imperial',
+      defaultRestSec: 0,
+      notes: 'Pins at 7',
+    });
     expect(app.db.get('exercises')).toEqual([]);
   });
 
@@ -82,7 +86,10 @@ describe('exercises', () => {
     ['a goal', (_, id) => app.db.commit({ goals: [aGoal({ exerciseId: id })] })],
     [
       'the clipboard',
-      (entries) => app.db.commit({ clipboard: { sourceWeekStart: '2027-01-04', workouts: [aWorkout('2027-01-05', entries)] } }),
+      (entries) =>
+        app.db.commit({
+          clipboard: { sourceWeekStart: '2027-01-04', workouts: [aWorkout('2027-01-05', entries)] },
+        }),
     ],
     [
       'a live workout that gained it after Start',
@@ -157,7 +164,11 @@ describe.each([
     const id = addKind();
     expect(await app.library.isKindInUse(kind, id)).toBe(false);
     const values = { [field]: id };
-    await app.workouts.add([aCompletedWorkout('2019-03-04', [], values), aWorkout('2019-03-04'), aWorkout('2027-01-05', [], values)]);
+    await app.workouts.add([
+      aCompletedWorkout('2019-03-04', [], values),
+      aWorkout('2019-03-04'),
+      aWorkout('2027-01-05', [], values),
+    ]);
     expect(await app.library.isKindInUse(kind, id)).toBe(true);
     addExercise('Vault', values);
     addTemplate('2027-01-05', [], values);
@@ -169,7 +180,10 @@ describe.each([
     const before = await app.db.readAll();
 
     const commit = await app.library.deleteKind(kind, id, replacement);
-    const expected = JSON.stringify({ ...before, [kind]: [] }).replaceAll(`"${id}"`, JSON.stringify(replacement));
+    const expected = JSON.stringify({ ...before, [kind]: [] }).replaceAll(
+      `"${id}"`,
+      JSON.stringify(replacement),
+    );
     expect(await app.db.readAll()).toEqual(JSON.parse(expected));
 
     app.db.undo(commit);

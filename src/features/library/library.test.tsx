@@ -16,7 +16,9 @@ test('an exercise that is not found is created under the typed name', async () =
   await tap('Running', 'radio');
   await tap('Save');
 
-  expect(app.db.get('exercises')).toMatchObject([{ name: 'Zombie Hop', typeId: 'running', measure: 'endurance' }]);
+  expect(app.db.get('exercises')).toMatchObject([
+    { name: 'Zombie Hop', typeId: 'running', measure: 'endurance' },
+  ]);
   expect(screen.getByRole('heading', { name: 'Zombie Hop' })).toBeOnTheScreen();
 });
 
@@ -53,7 +55,9 @@ test('a template is planned on a date', async () => {
   expect(screen.getByText('6 × 800 m, 90 s rest')).toBeOnTheScreen();
   await tap('Plan on a date');
   await tap('Tomorrow');
-  expect(app.db.day('2027-01-07')).toMatchObject([{ name: 'Track 6 × 800 m', typeId: 'running', status: 'planned' }]);
+  expect(app.db.day('2027-01-07')).toMatchObject([
+    { name: 'Track 6 × 800 m', typeId: 'running', status: 'planned' },
+  ]);
 });
 
 test('deleting a type that is in use asks for its replacement', async () => {
