@@ -1,5 +1,6 @@
-import { unique } from 'remeda';
-import type { ExerciseLookup } from '../model';
+import { clamp, unique } from 'remeda';
+import { z } from 'zod';
+import { weightSchema, type ExerciseLookup } from '../model';
 import type { ExerciseLine, WorkoutLine } from '../summary/lines';
 import { lengthOfLine, usualOf } from './demands';
 import type { Longest, PlanStep, TrainingPlan } from './planFormat';
@@ -50,4 +51,29 @@ export function oneRepMaxesIn(lines: readonly WorkoutLine[]): Athlete['oneRepMax
 /** Epley's estimate, turned round: the share of the maximum that can be lifted so many times. */
 export function shareLiftedFor(reps: number): number {
   return 1 / (1 + reps / 30);
+}
+
+const answer = z.number('Enter a number.');
+
+/** What a plan can start from. */
+export const answerSchemas = {
+  running: answer.min(2000, 'Enter at least 2 km (1.25 mi).').max(300_000, 'Enter at most 300 km (186 mi).'),
+  cycling: answer.min(600, 'Enter at least 10 minutes.').max(86_400, 'Enter at most 1,440 minutes.'),
+  swimming: answer.min(20, 'Enter at least one length.').max(50_000, 'Enter at most 50,000 m.'),
+  lift: weightSchema.positive('Enter more than 0, or leave it blank.'),
+};
+
+/** The athlete's own figure where the log has one that a plan can start from, and else the plan's. */
+export function startingPoint(plan: TrainingPlan, logged: Partial<Longest>): Longest {
+  const longest = { ...plan.writtenFor };
+  for (const sport of sportsOf(plan)) {
+    const { minValue, maxValue } = answerSchemas[sport];
+    const own = logged[sport];
+    if (own) longest[sport] = clamp(own, { min: minValue ?? 0, max: maxValue ?? own });
+  }
+  return longest;
+}
+
+export function sportsOf({ writtenFor }: TrainingPlan): (keyof Longest)[] {
+  return (['running', 'cycling', 'swimming'] as const).filter((sport) => writtenFor[sport]);
 }

@@ -1,7 +1,7 @@
 import { clamp, sortBy } from 'remeda';
 import { addDays, dateInWeek, dayNumber } from '../calendar';
 import type { IsoDate, Workout } from '../model';
-import type { Athlete } from './athlete';
+import { sportsOf, type Athlete } from './athlete';
 import { farthestAfter, longestRunBefore } from './hints';
 import { arrangeDays, type ArrangedDay } from './planDays';
 import type { TrainingPlan } from './planFormat';
@@ -29,15 +29,19 @@ export interface PlanLayout {
   fallsShortAtM: number | null;
 }
 
+export function problemWithAnchor({ kind, date }: PlanChoices['anchor'], today: IsoDate): string | null {
+  return kind === 'race' && date < addDays(today, 14) ? 'Choose a race at least two weeks away.' : null;
+}
+
 function weekOf(plan: TrainingPlan, index: number, { longest, oneRepMaxKg }: Athlete): WeekOfPlan {
   const phase = plan.phases[index] ?? 'base';
   let weeksIntoPhase = 0;
   while (plan.phases[index - weeksIntoPhase - 1] === phase) weeksIntoPhase += 1;
   const met = plan.race ? Math.min(1, index / (plan.phases.length * SCALES_MEET_AT)) : 0;
   const scales: Record<string, number> = {};
-  for (const sport of ['running', 'cycling', 'swimming'] as const) {
-    const written = plan.writtenFor[sport];
-    const own = written ? clamp((longest[sport] ?? written) / written, SCALES) : 1;
+  for (const sport of sportsOf(plan)) {
+    const written = plan.writtenFor[sport] ?? 1;
+    const own = clamp((longest[sport] ?? written) / written, SCALES);
     scales[sport] = own + (1 - own) * met;
   }
   return { index, phase, weeksIntoPhase, scales, oneRepMaxKg };

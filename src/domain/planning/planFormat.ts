@@ -47,6 +47,8 @@ export interface TrainingPlan {
   id: string;
   name: string;
   summary: string;
+  /** The sport whose icon stands for it. */
+  typeId: string;
   phases: readonly Phase[];
   /** In order of importance: an athlete with four days gets the first four. Six at most. */
   days: readonly PlanDay[];

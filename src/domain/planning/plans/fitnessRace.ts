@@ -72,6 +72,7 @@ export const fitnessRace: TrainingPlan = {
   id: 'fitness-race',
   name: 'Fitness race',
   summary: 'Eight runs and eight stations: sleds, ergs, carries and running on tired legs.',
+  typeId: 'conditioning',
   phases: [
     'base',
     'base',

@@ -25,6 +25,7 @@ export const halfMarathon: TrainingPlan = {
   id: 'half-marathon',
   name: 'Half marathon with strength',
   summary: 'A long run that builds to 20 km, tempo work, and enough lifting to stay strong.',
+  typeId: 'running',
   // prettier-ignore
   phases: [
     'base', 'base', 'base', 'easy', 'base', 'base', 'base', 'easy',

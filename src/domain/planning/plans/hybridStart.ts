@@ -5,6 +5,7 @@ export const hybridStart: TrainingPlan = {
   id: 'hybrid-start',
   name: 'Hybrid start',
   summary: 'Two full-body lifts and easy running, for a first go at doing both.',
+  typeId: 'other',
   phases: ['base', 'base', 'base', 'easy', 'build', 'build', 'build', 'easy'],
   fewestDays: 3,
   usualDays: 4,

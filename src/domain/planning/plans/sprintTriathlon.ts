@@ -72,6 +72,7 @@ export const sprintTriathlon: TrainingPlan = {
   id: 'sprint-triathlon',
   name: 'Sprint triathlon',
   summary: 'Swim 750 m, ride 20 km and run 5 km, with runs off the bike and a weekly lift.',
+  typeId: 'swimming',
   phases: [
     'base',
     'base',

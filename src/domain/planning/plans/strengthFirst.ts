@@ -51,6 +51,7 @@ export const strengthFirst: TrainingPlan = {
   id: 'strength-first',
   name: 'Strength first',
   summary: 'Eights, fives and triples on the big lifts, with easy cardio that leaves them alone.',
+  typeId: 'strength',
   phases: ['base', 'base', 'base', 'easy', 'build', 'build', 'build', 'easy', 'peak', 'peak', 'peak', 'easy'],
   fewestDays: 3,
   usualDays: 4,

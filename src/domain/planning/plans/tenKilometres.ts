@@ -23,6 +23,7 @@ export const tenKilometres: TrainingPlan = {
   id: 'ten-kilometres',
   name: '10 km with strength',
   summary: 'Intervals, a long run and lifting that gets heavier as it gets shorter.',
+  typeId: 'running',
   phases: [
     'base',
     'base',

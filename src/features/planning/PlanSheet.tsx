@@ -1,0 +1,170 @@
+import { observer } from 'mobx-react-lite';
+import { useMemo, useState } from 'react';
+import { addDays, formatNearDate } from '@/domain/calendar';
+import type { IsoDate } from '@/domain/model';
+import { startingPoint } from '@/domain/planning/athlete';
+import { layPlan, problemWithAnchor, type PlanChoices, type PlanLayout } from '@/domain/planning/layPlan';
+import { problemWithWeekdays, usualWeekdays } from '@/domain/planning/planDays';
+import type { TrainingPlan } from '@/domain/planning/planFormat';
+import { countOf } from '@/domain/text';
+import { formatQuantity } from '@/domain/units';
+import { describeWorkout } from '@/domain/workout/describe';
+import type { PlanningStore } from '@/state/planning/PlanningStore';
+import { Button } from '@/ui/Button';
+import { useProblems } from '@/ui/fields/NumberField';
+import { Segmented } from '@/ui/fields/Segmented';
+import { Stack } from '@/ui/layout';
+import { Banner } from '@/ui/notices';
+import { confirmDiscard } from '@/ui/overlay/dialogs';
+import { useDismiss } from '@/ui/overlay/overlays';
+import { Sheet } from '@/ui/overlay/Sheet';
+import { Heading } from '@/ui/Text';
+import { DateField } from '../dates';
+import { useStores } from '../useStores';
+import { StartingPoint } from './StartingPoint';
+import { useApply } from './useApply';
+import { useReplacing } from './useReplacing';
+import { WeekdayPicker } from './WeekdayPicker';
+import { WeeksChart } from './WeeksChart';
+import { WorkoutList } from './WorkoutList';
+
+const ANCHORS = [
+  { value: 'start', label: 'From a start date' },
+  { value: 'race', label: 'Up to a race' },
+] as const;
+
+const PlanPreview = observer(function PlanPreview({
+  planning,
+  layout,
+}: {
+  planning: PlanningStore;
+  layout: PlanLayout;
+}) {
+  const { catalog, settings } = useStores();
+  const { weeks, weeksLeftOut } = layout;
+  const firstWorkouts = weeks.find(({ workouts }) => workouts.length > 0)?.workouts ?? [];
+  return (
+    <Stack gap="md">
+      <Heading>The plan</Heading>
+      <WeeksChart
+        planning={planning}
+        weeks={weeks}
+        numberOf={(week) => weeksLeftOut + weeks.indexOf(week) + 1}
+      />
+      <Heading>It begins with</Heading>
+      <WorkoutList
+        most={firstWorkouts.length}
+        items={firstWorkouts.map((workout) => ({
+          ...workout,
+          detail: describeWorkout(workout, catalog.exercise, settings.units.system),
+        }))}
+      />
+    </Stack>
+  );
+});
+
+interface PlanSheetProps {
+  planning: PlanningStore;
+  plan: TrainingPlan;
+  startDate: IsoDate;
+}
+
+export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate }: PlanSheetProps) {
+  const { clock, settings, week } = useStores();
+  const { today } = clock;
+  const apply = useApply();
+  const dismiss = useDismiss();
+  const answerProblems = useProblems();
+  const [logged] = useState(() => planning.athlete);
+  const [offered] = useState(() => ({ ...logged, longest: startingPoint(plan, logged.longest) }));
+  const [choices, setChoices] = useState<PlanChoices>({
+    weekdays: usualWeekdays(plan),
+    anchor: { kind: 'start', date: startDate },
+    athlete: offered,
+  });
+  const { weekdays, anchor, athlete } = choices;
+  const change = (values: Partial<PlanChoices>): void => setChoices({ ...choices, ...values });
+
+  const [daysProblem, dateProblem] = [problemWithWeekdays(plan, weekdays), problemWithAnchor(anchor, today)];
+  const canLay = !daysProblem && !dateProblem;
+  const layout = useMemo(
+    () => (canLay ? layPlan(plan, choices, today, planning.previewTools) : null),
+    [canLay, plan, choices, today, planning],
+  );
+  const workouts = layout?.weeks.flatMap((each) => each.workouts) ?? [];
+  const [from, to] = [layout?.startDate ?? today, workouts.at(-1)?.date ?? today];
+  const { replacing, replaceSwitch } = useReplacing(planning, from, to);
+  const weeks = countOf(layout?.weeks.length ?? plan.phases.length, 'week');
+  const problem = daysProblem ?? dateProblem ?? answerProblems.first;
+
+  async function lay(): Promise<void> {
+    const { race, weeks: laidWeeks } = layPlan(plan, choices, today, planning.tools);
+    const record = {
+      name: plan.name,
+      startDate: from,
+      longestRunM: athlete.longest.running,
+      raceId: race?.id,
+    };
+    const laid = laidWeeks.flatMap((each) => each.workouts);
+    await apply(`Planned ${weeks}`, planning.lay(record, laid, replacing));
+    week.select(laid[0]?.date ?? from);
+  }
+
+  return (
+    <Sheet
+      title={plan.name}
+      subtitle={
+        layout
+          ? `${countOf(workouts.length, 'workout')}, ${formatNearDate(from, today)} to ${formatNearDate(to, today)}`
+          : weeks
+      }
+      onDismiss={async () => (athlete === offered || (await confirmDiscard())) && dismiss()}
+      footer={
+        <Button large look="primary" label={`Plan ${weeks}`} disabled={problem !== null} onPress={lay} />
+      }
+    >
+      <WeekdayPicker value={weekdays} error={daysProblem} onChange={(days) => change({ weekdays: days })} />
+      {plan.race && (
+        <Segmented
+          label="Timing"
+          options={ANCHORS}
+          value={anchor.kind}
+          onChange={(kind) => {
+            const date =
+              kind === 'race'
+                ? (layout?.race?.date ?? addDays(startDate, plan.phases.length * 7 - 1))
+                : startDate;
+            if (kind !== anchor.kind) change({ anchor: { kind, date } });
+          }}
+        />
+      )}
+      <DateField
+        label={anchor.kind === 'race' ? 'Race date' : 'Start date'}
+        value={anchor.date}
+        error={dateProblem}
+        hint={
+          layout?.weeksLeftOut
+            ? `There is time for ${weeks}, so you join in week ${layout.weeksLeftOut + 1}.`
+            : undefined
+        }
+        onChange={(date) => change({ anchor: { ...anchor, date } })}
+      />
+      <StartingPoint
+        plan={plan}
+        logged={logged}
+        value={athlete}
+        problems={answerProblems}
+        onChange={(answers) => change({ athlete: answers })}
+      />
+      {layout?.fallsShortAtM ? (
+        <Banner
+          look="warning"
+          title="Race day will be a big step"
+          message={`Building by 10% a week, your longest run reaches ${formatQuantity(layout.fallsShortAtM, settings.units.distance)}. A later or shorter race would close the gap.`}
+        />
+      ) : null}
+      {layout && replaceSwitch}
+      {layout && <PlanPreview planning={planning} layout={layout} />}
+    </Sheet>
+  );
+});

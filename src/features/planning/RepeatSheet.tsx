@@ -1,0 +1,154 @@
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
+import { uniqueBy } from 'remeda';
+import { addDays, formatNearDate, formatWeek, startOfWeek, weekNumber } from '@/domain/calendar';
+import type { IsoDate } from '@/domain/model';
+import { describeProgression } from '@/domain/planning/preview';
+import { progressionsOf, repeatWeek, type Progression, type RepeatOptions } from '@/domain/planning/repeat';
+import { countOf, joinDetails } from '@/domain/text';
+import { fieldValue, toStored } from '@/domain/units';
+import { allSets } from '@/domain/workout/entries';
+import { differsFromPlan } from '@/domain/workout/sets';
+import { PlanningStore } from '@/state/planning/PlanningStore';
+import type { Stores } from '@/state/Stores';
+import { Button } from '@/ui/Button';
+import { Stepper } from '@/ui/fields/Stepper';
+import { SwitchRow } from '@/ui/fields/SwitchRow';
+import { Icon } from '@/ui/Icon';
+import { Divided, ListRow } from '@/ui/ListRow';
+import { openOverlay } from '@/ui/overlay/overlays';
+import { Sheet } from '@/ui/overlay/Sheet';
+import { useStores } from '../useStores';
+import { useApply } from './useApply';
+import { useReplacing } from './useReplacing';
+import { WeeksChart } from './WeeksChart';
+
+const LIFT_STEPS = { kg: { usual: 2.5, step: 1.25, max: 10 }, lb: { usual: 5, step: 2.5, max: 20 } };
+/** The stepper's lowest value, 1, stands for never. */
+const EASY_EVERY = ['Never', '2nd', '3rd', '4th', '5th', '6th'];
+
+const RepeatSheet = observer(function RepeatSheet({
+  planning,
+  sourceDay,
+}: {
+  planning: PlanningStore;
+  sourceDay: IsoDate;
+}) {
+  const { clock, settings } = useStores();
+  const apply = useApply();
+  const { weight: unit, system } = settings.units;
+  const [options, setOptions] = useState((): RepeatOptions => {
+    const thisWeek = startOfWeek(clock.today, settings.current.weekStart);
+    const firstDay = sourceDay < thisWeek ? thisWeek : addDays(sourceDay, 7);
+    const addKg = toStored(LIFT_STEPS[unit].usual, unit);
+    return { firstDay, weeks: 8, addKg, addPercent: 5, easyEvery: 4, basis: 'planned', switched: {} };
+  });
+  const [showsExercises, setShowsExercises] = useState(false);
+  const change = (values: Partial<RepeatOptions>): void => setOptions({ ...options, ...values });
+  const { replacing, replaceSwitch } = useReplacing(
+    planning,
+    options.firstDay,
+    addDays(options.firstDay, options.weeks * 7 - 1),
+  );
+
+  const source = planning.workoutsInWeek(sourceDay);
+  const progressions = progressionsOf(source, options, planning.previewTools);
+  const describe = (each: Progression): string => describeProgression(each, system);
+  const headlines = uniqueBy(
+    progressions.filter(({ isOn }) => isOn),
+    ({ growth }) => growth,
+  ).map((each) => `${each.exercise.name} ${describe(each)}`);
+  const weeks = countOf(options.weeks, 'week');
+
+  function plan(): Promise<void> {
+    const workouts = repeatWeek(source, options, planning.tools).flatMap((week) => week.workouts);
+    const repeat = { name: `Repeat of ${formatWeek(sourceDay)}`, startDate: options.firstDay };
+    return apply(`Planned ${weeks}`, planning.lay(repeat, workouts, replacing));
+  }
+
+  return (
+    <Sheet
+      title="Repeat this week"
+      subtitle={`${countOf(source.length, 'workout')}, starting ${formatNearDate(options.firstDay, clock.today)}`}
+      footer={<Button large look="primary" label={`Plan ${weeks}`} onPress={plan} />}
+    >
+      <Divided>
+        <Stepper
+          label="Weeks"
+          min={1}
+          max={26}
+          value={options.weeks}
+          onChange={(count) => change({ weeks: count })}
+        />
+        <Stepper
+          label="Add to lifts each week"
+          min={0}
+          max={LIFT_STEPS[unit].max}
+          step={LIFT_STEPS[unit].step}
+          value={fieldValue(options.addKg, unit)}
+          show={(weight) => `${weight} ${unit}`}
+          onChange={(weight) => change({ addKg: toStored(weight, unit) })}
+        />
+        <Stepper
+          label="Add to distance each week"
+          min={0}
+          max={15}
+          value={options.addPercent}
+          show={(percent) => `${percent}%`}
+          onChange={(addPercent) => change({ addPercent })}
+        />
+        <Stepper
+          label="Easy week every"
+          min={1}
+          max={EASY_EVERY.length}
+          value={options.easyEvery || 1}
+          show={(every) => EASY_EVERY[every - 1] ?? ''}
+          onChange={(every) => change({ easyEvery: every === 1 ? 0 : every })}
+        />
+        {source.some(({ entries }) => allSets(entries).some(differsFromPlan)) && (
+          <SwitchRow
+            label="Use what I did"
+            detail="Start from the log, where it differs from the plan"
+            value={options.basis === 'done'}
+            onChange={(usesLog) => change({ basis: usesLog ? 'done' : 'planned' })}
+          />
+        )}
+        {replaceSwitch}
+      </Divided>
+      <WeeksChart
+        planning={planning}
+        weeks={repeatWeek(source, options, planning.previewTools)}
+        numberOf={({ firstDay }) => weekNumber(firstDay)}
+      />
+      {progressions.length > 0 && (
+        <Divided>
+          <ListRow
+            title="Exercises that progress"
+            subtitle={joinDetails(...headlines) || 'None'}
+            aria-expanded={showsExercises}
+            trailing={<Icon glyph={showsExercises ? ChevronUp : ChevronDown} tone="muted" />}
+            onPress={() => setShowsExercises(!showsExercises)}
+          />
+          {showsExercises &&
+            progressions.map((each) => (
+              <SwitchRow
+                key={each.exercise.id}
+                label={each.exercise.name}
+                detail={describe(each)}
+                value={each.isOn}
+                onChange={(isOn) => change({ switched: { ...options.switched, [each.exercise.id]: isOn } })}
+              />
+            ))}
+        </Divided>
+      )}
+    </Sheet>
+  );
+});
+
+export async function openRepeat(stores: Stores, firstDay: IsoDate): Promise<void> {
+  const planning = new PlanningStore(stores);
+  await planning.loadRecent();
+  await openOverlay(() => <RepeatSheet planning={planning} sourceDay={firstDay} />);
+}

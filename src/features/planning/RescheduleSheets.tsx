@@ -1,0 +1,180 @@
+import { observer } from 'mobx-react-lite';
+import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { clamp } from 'remeda';
+import { daysBetween } from '@/domain/calendar';
+import type { IsoDate } from '@/domain/model';
+import type { Move } from '@/domain/planning/moves';
+import type { Shift } from '@/domain/planning/reschedule';
+import type { WorkoutLine } from '@/domain/summary/lines';
+import { countOf } from '@/domain/text';
+import { PlanningStore } from '@/state/planning/PlanningStore';
+import type { Stores } from '@/state/Stores';
+import { Button } from '@/ui/Button';
+import { Segmented } from '@/ui/fields/Segmented';
+import { Stepper } from '@/ui/fields/Stepper';
+import { openOverlay } from '@/ui/overlay/overlays';
+import { Sheet } from '@/ui/overlay/Sheet';
+import { Text } from '@/ui/Text';
+import { showError } from '@/ui/toast';
+import { DateField } from '../dates';
+import { useApply } from './useApply';
+import { WorkoutList } from './WorkoutList';
+
+const SHIFT_DAYS = { min: -28, max: 90 };
+
+/** One way to deal with workouts: what it would do, and the button that does it. */
+interface Proposal {
+  preview: ReactNode;
+  button: ReactElement;
+}
+
+function Note({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <Text variant="caption" tone="muted">
+      {children}
+    </Text>
+  );
+}
+
+function describeDays(days: number): string {
+  return `${countOf(Math.abs(days), 'day')} ${days < 0 ? 'earlier' : 'later'}`;
+}
+
+function describeExceptions({ staying, skipped }: Shift): string {
+  const stay = `${countOf(staying.length, 'workout stays', 'workouts stay')} put, being pinned or in the week of a race.`;
+  const skip = `${countOf(skipped.length, 'workout')} would no longer fit before race week, and will be skipped.`;
+  return [staying.length > 0 && stay, skipped.length > 0 && skip].filter(Boolean).join(' ');
+}
+
+function useShift(planning: PlanningStore, firstFrom: IsoDate, firstDays: number): Proposal {
+  const apply = useApply();
+  const [from, setFrom] = useState(firstFrom);
+  const [days, setDays] = useState(clamp(firstDays, SHIFT_DAYS));
+  const [shift, setShift] = useState<Shift | null>(null);
+  useEffect(() => {
+    let isCurrent = true;
+    planning.previewShift(from, days).then((preview) => isCurrent && setShift(preview), showError);
+    return () => void (isCurrent = false);
+  }, [planning, from, days]);
+
+  const count = countOf(shift?.moves.length ?? 0, 'workout');
+  const isIdle = !shift || shift.moves.length + shift.skipped.length === 0;
+  const exceptions = shift && describeExceptions(shift);
+  return {
+    preview: (
+      <>
+        <DateField label="Everything planned from" value={from} onChange={setFrom} />
+        <Stepper
+          label="Shift by"
+          {...SHIFT_DAYS}
+          value={days}
+          show={describeDays}
+          onChange={(next) => setDays(next === 0 ? -days : next)}
+        />
+        {shift && <WorkoutList items={shift.moves} most={4} />}
+        {shift && isIdle && !exceptions && <Note>Nothing is planned from that day on.</Note>}
+        {exceptions ? <Note>{exceptions}</Note> : null}
+      </>
+    ),
+    button: (
+      <Button
+        large
+        look="primary"
+        label={isIdle ? 'Shift workouts' : `Shift ${count}`}
+        disabled={isIdle}
+        onPress={() => apply(`Shifted ${count} ${describeDays(days)}`, planning.shift(from, days))}
+      />
+    ),
+  };
+}
+
+function ShiftSheet({ planning, from }: { planning: PlanningStore; from: IsoDate }): ReactElement {
+  const { preview, button } = useShift(planning, from, 1);
+  return (
+    <Sheet title="Shift workouts" subtitle="For an illness, a trip or a change of date" footer={button}>
+      {preview}
+    </Sheet>
+  );
+}
+
+const WAYS = [
+  { value: 'move', label: 'Move forward' },
+  { value: 'shift', label: 'Shift all' },
+  { value: 'skip', label: 'Skip' },
+] as const;
+
+interface MissedSheetProps {
+  planning: PlanningStore;
+  missed: readonly WorkoutLine[];
+  moves: readonly Move[];
+  today: IsoDate;
+}
+
+const MissedSheet = observer(function MissedSheet({ planning, missed, moves, today }: MissedSheetProps) {
+  const apply = useApply();
+  const breakBegan = planning.breakBegan(missed);
+  const from = breakBegan ?? missed[0]?.date ?? today;
+  // After a break, cramming everything into one week is the wrong default.
+  const isBreak = missed.filter(({ date }) => breakBegan && date >= breakBegan).length > 1;
+  const [way, setWay] = useState<(typeof WAYS)[number]['value']>(isBreak ? 'shift' : 'move');
+  const count = countOf(missed.length, 'workout');
+  const proposals: Record<typeof way, Proposal> = {
+    shift: useShift(planning, from, daysBetween(from, today)),
+    move: {
+      preview: (
+        <>
+          <Note>Onto the quietest of the next seven days. The rest of your plan stays as it is.</Note>
+          <WorkoutList items={moves} />
+        </>
+      ),
+      button: (
+        <Button
+          large
+          look="primary"
+          label={`Move ${count}`}
+          onPress={() => apply(`Moved ${count}`, planning.move(moves))}
+        />
+      ),
+    },
+    skip: {
+      preview: (
+        <>
+          <Note>Let them go and carry on. They stay on their days, marked as skipped.</Note>
+          <WorkoutList items={missed} />
+        </>
+      ),
+      button: (
+        <Button
+          large
+          look="primary"
+          label={`Skip ${count}`}
+          onPress={() => apply(`Skipped ${count}`, planning.skip(missed))}
+        />
+      ),
+    },
+  };
+  return (
+    <Sheet
+      title={countOf(missed.length, 'missed workout')}
+      subtitle="Life happens. Pick up from today."
+      footer={proposals[way].button}
+    >
+      <Segmented label="What to do" options={WAYS} value={way} onChange={setWay} />
+      {proposals[way].preview}
+    </Sheet>
+  );
+});
+
+export async function openMissed(stores: Stores, missed: readonly WorkoutLine[]): Promise<void> {
+  const planning = new PlanningStore(stores);
+  const [moves] = await Promise.all([planning.catchUp(missed), planning.loadRecent()]);
+  await openOverlay(() => (
+    <MissedSheet planning={planning} missed={missed} moves={moves} today={stores.clock.today} />
+  ));
+}
+
+export async function openShift(stores: Stores): Promise<void> {
+  await openOverlay(() => (
+    <ShiftSheet planning={new PlanningStore(stores)} from={stores.week.selectedDate} />
+  ));
+}

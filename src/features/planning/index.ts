@@ -1,0 +1,3 @@
+export { DragHint, useHintedIds } from './weekHints';
+export { EmptyWeekOffer, usePlanningMenu } from './weekActions';
+export { WeekNotices } from './WeekNotices';

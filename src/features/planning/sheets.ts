@@ -1,0 +1,4 @@
+export { openHints } from './HintsSheet';
+export { openMissed, openShift } from './RescheduleSheets';
+export { openPlans, openRemovePlan } from './PlansSheet';
+export { openRepeat } from './RepeatSheet';
