@@ -15,8 +15,12 @@ const STYLES: Intl.DateTimeFormatOptions[] = [
   { month: 'long', day: 'numeric' },
 ];
 
-/** Spreadsheets still write the German March as it is no longer in Intl's tables. */
-const OLDER_SPELLINGS: Record<string, string> = { mrz: 'marz' };
+/** Short forms that apps and spreadsheets write, and Intl's tables lack. */
+const OTHER_SPELLINGS = new Map([
+  ['mrz', 'marz'],
+  ['janner', 'januar'],
+  ['agt', 'agustus'],
+]);
 
 /** The month, from 1, that one of a date's words names. */
 export type MonthFinder = (words: readonly string[]) => number | undefined;
@@ -43,7 +47,7 @@ function monthFinder(language: string): MonthFinder {
     (word.length >= 3 ? onlyMonth((name) => name.startsWith(word)) : undefined);
   // From the end, as a weekday comes first and can look like a month: "mar. 5 janv."
   return (words) =>
-    words.map((word) => monthOf(OLDER_SPELLINGS[word] ?? word)).findLast((month) => month !== undefined);
+    words.map((word) => monthOf(OTHER_SPELLINGS.get(word) ?? word)).findLast((month) => month !== undefined);
 }
 
 const finders = LANGUAGES.map((language) => once(() => monthFinder(language)));

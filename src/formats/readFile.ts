@@ -15,10 +15,11 @@ import { readTable } from './table/readTable';
 import { decodeText } from './text';
 import { parseXml, xmlRootName } from './xml';
 
-const TABLE_FORMATS = [ownCsv, hevy, strong, fitNotesIos, fitNotesAndroid, strava, garmin];
+const TABLE_FORMATS = [ownCsv, hevy, strava, garmin, fitNotesIos, fitNotesAndroid, strong];
 
 const OTHER_KIND =
-  'This is not an export from Strong, Hevy, FitNotes, Strava or Garmin Connect, nor a FIT, GPX or TCX file.';
+  'This is not an export from Strong, Hevy, FitNotes, Strava or Garmin Connect, nor a FIT, GPX or TCX file. ' +
+  'If it is one that was edited, put its columns back as they were exported.';
 
 function isOldExcel(bytes: Uint8Array): boolean {
   return bytes[0] === 0xd0 && bytes[1] === 0xcf && bytes[2] === 0x11;
@@ -35,8 +36,8 @@ async function recognise(fileName: string, bytes: Uint8Array, answers: Answers, 
   if (isFit(bytes)) return recording('FIT', await readFit(bytes));
   if (isOldExcel(bytes)) throw new Refusal(SAVE_AS_CSV);
 
-  const text = decodeText(bytes).trimEnd();
-  if (text === '') throw new Refusal('This file is empty.');
+  const text = decodeText(bytes);
+  if (text.trim() === '') throw new Refusal('This file is empty.');
   await job.step(0.1);
   const root = xmlRootName(text);
   if (root === 'gpx') return recording('GPX', readGpx(parseXml(text, root)));

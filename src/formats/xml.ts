@@ -40,7 +40,7 @@ export function numberIn(text: string | null | undefined): number | undefined {
 
 export function parseXml(text: string, rootName: string): XmlElement {
   // txml accepts a document that stops midway, and never returns from an unclosed script or style element.
-  const isClosed = new RegExp(`</([\\w.-]+:)?${rootName}\\s*>`, 'i').test(text.slice(-HEAD_LENGTH));
+  const isClosed = new RegExp(`</([\\w.-]+:)?${rootName}\\s*>`, 'i').test(text.trimEnd().slice(-HEAD_LENGTH));
   const wouldHang = ['script', 'style'].some(
     (tag) => text.lastIndexOf(`<${tag}`) > text.lastIndexOf(`</${tag}>`),
   );

@@ -54,6 +54,7 @@ function logAgainst(planned: Entry, logged: Entry): Entry {
   return {
     ...planned,
     exerciseId: logged.exerciseId,
+    restSec: logged.restSec ?? planned.restSec,
     notes: joinNotes(planned.notes, logged.notes),
     sets: [...sets, ...plannedSets.slice(sets.length)],
   };

@@ -40,7 +40,9 @@ export interface MatchContext {
 }
 
 export function matchKey({ name, isActivity }: Pick<ImportedEntry, 'name' | 'isActivity'>): string {
-  return `${isActivity ? 'sport' : 'exercise'}:${nameKey(name)}`;
+  // A spreadsheet or a keyboard may retype a name's spaces, apostrophes and dashes.
+  const plain = name.normalize('NFKC').replace(/\s+/g, ' ').replace(/[‘’]/g, "'").replace(/[–—]/g, '-');
+  return `${isActivity ? 'sport' : 'exercise'}:${nameKey(plain)}`;
 }
 
 function usagesIn(readings: readonly Reading[]): Usage[] {

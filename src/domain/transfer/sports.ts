@@ -28,7 +28,7 @@ const SPORTS: [exerciseId: string | null, words: RegExp][] = [
   ['ice-skate', /ice.?skat|eislauf|schlittschuh|schaats/],
   ['inline-skate', /inline/],
   ['snowshoe', /snow.?shoe|schneeschuh|raquettes|sneeuwschoen/],
-  ['snowboard', /snowboard/],
+  ['snowboard', /^snowboard/],
   ['ski-touring', /backcountry|ski.?tour|ski de rand|scialp|toerski/],
   [
     'cross-country-ski',

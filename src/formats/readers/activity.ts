@@ -8,8 +8,9 @@ export function lap(distanceM?: number | null, durationSec?: number | null, line
   return { reps: null, weightKg: null, distanceM: distanceM || null, durationSec: durationSec || null, line };
 }
 
+/** Laps follow each other with no rest, which is how records know them for one effort. */
 export function activityEntry(sport: string, laps: ImportedSet[]): ImportedEntry {
-  return { name: sport, isActivity: true, notes: '', sets: laps };
+  return { name: sport, isActivity: true, notes: '', restSec: 0, sets: laps };
 }
 
 export function climbOver(altitudes: readonly (number | undefined)[]): number | undefined {

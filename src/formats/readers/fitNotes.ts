@@ -77,11 +77,11 @@ function withEquipment(exercise: string, equipment: string): string {
 
 export const fitNotesIos: TableFormat = {
   source: 'FitNotes',
-  required: [['starttime'], ['exercise'], ['reps'], ['weight'], ['status']],
+  required: [['start time'], ['exercise'], ['reps'], ['weight'], ['status']],
   reader(table) {
     const name = table.text('name');
-    const start = table.moment('starttime');
-    const end = table.momentIfAny('endtime');
+    const start = table.moment('start time');
+    const end = table.momentIfAny('end time');
     const exercise = table.text('exercise');
     const equipment = table.text('equipment');
     const reps = table.number('reps');
@@ -89,7 +89,7 @@ export const fitNotesIos: TableFormat = {
     const time = table.duration('time');
     const distance = table.quantity('distance', 'distance');
     const status = table.text('status');
-    const isWarmup = table.text('iswarmup');
+    const isWarmup = table.text('is warmup');
     const effort = optional(table.number('rpe'));
     const inReserve = table.text('rir');
     const note = table.text('note');
@@ -98,7 +98,7 @@ export const fitNotesIos: TableFormat = {
       add(row) {
         const from = start(row);
         const to = end(row);
-        if (status(row).toLowerCase() !== 'done') {
+        if (!/^done/i.test(status(row).normalize('NFKC'))) {
           throw new RowProblem(`The set was not done: its status is ${quote(status(row))}.`);
         }
         const amounts = withoutZeros({

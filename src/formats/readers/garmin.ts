@@ -44,7 +44,7 @@ function distanceColumn(
 
 export const garmin: TableFormat = {
   source: 'Garmin Connect',
-  required: [['activity type'], ['date'], ['title'], ['distance'], ['time', 'total time']],
+  required: [['activity type'], ['date'], ['title', 'favorite'], ['distance'], ['time', 'total time']],
   namesByPosition(_header, has) {
     const fits =
       has(0, isWord) &&

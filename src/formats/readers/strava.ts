@@ -57,10 +57,13 @@ function distanceColumn(table: Table, sport: Column<string>): Column<number | nu
   if (table.indexOf('id') >= 0) return table.number('distance');
   const movingAt = table.indexOf('moving time');
   const measuredAt = places.length > 1 ? firstBy(places, (index) => Math.abs(index - movingAt)) : undefined;
-  if (measuredAt !== undefined) return table.number(measuredAt);
-  const text = table.text('distance');
-  const displayed = table.number('distance');
+  const measured = table.number(measuredAt ?? -1);
+  const displayedAt = places.find((index) => index !== measuredAt) ?? -1;
+  const text = table.text(displayedAt);
+  const displayed = table.number(displayedAt);
   return (row) => {
+    const metres = measured(row);
+    if (metres !== null) return metres;
     const value = displayed(row);
     return value && (sportNamed(sport(row))?.isSwim ? parseNumber(text(row)) : value * 1000);
   };

@@ -1,6 +1,6 @@
 import type { SetKind } from '@/domain/model';
 import { looksLikeDate, startOf } from '../dates';
-import { isNumberOrBlank, isWhole, isWord, type Shape, type TableFormat } from '../table/format';
+import { isNumberOrBlank, isWord, type Shape, type TableFormat } from '../table/format';
 import { unitNamed, type Heading } from '../table/header';
 import { parseSpelledDuration } from '../table/numbers';
 import { optional } from '../table/Table';
@@ -39,9 +39,10 @@ function namesByPosition(header: readonly Heading[], has: Shape): string[] | nul
   const weightAt = names.length;
   const fits =
     header.length >= weightAt + 4 &&
+    header.length <= weightAt + 11 &&
     has(weightAt - 2, isWord) &&
-    // Up to half of the rows can be rests, so the order is only known to be short or to have no digits.
-    has(weightAt - 1, (cell) => isWhole(cell) || /^\D+$/.test(cell)) &&
+    // Up to half of the rows can be rests, so the order is only known to be a number or a word.
+    has(weightAt - 1, (cell) => isNumberOrBlank(cell) || /^\D+$/.test(cell)) &&
     has(weightAt, isNumberOrBlank) &&
     has(weightAt + 2, isNumberOrBlank) &&
     has(weightAt + 3, isNumberOrBlank);
@@ -89,10 +90,10 @@ export const strong: TableFormat = {
         addNote(workout, workoutNotes(row));
         addNote(entry, notes(row));
         const label = order(row);
-        const isCounted = isWhole(label);
+        const isCounted = isNumberOrBlank(label);
         const kind = isCounted ? undefined : kindOf(label);
         // "Rest Timer" and "Note" come in every language, so they are known by having nothing lifted or covered.
-        const isMarker = isCounted || kind || /^[A-ZА-Я]?$/i.test(label);
+        const isMarker = isCounted || kind || /^[A-ZА-Я]$/i.test(label);
         if (isMarker || amounts.reps || amounts.weightKg || amounts.distanceM) {
           entry.sets.push({ ...amounts, line: row.line, kind, effort: effort(row) });
         } else if (amounts.durationSec) {

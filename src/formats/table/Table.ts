@@ -14,6 +14,7 @@ type Place = number | string | readonly string[];
 export type Column<T> = (row: Row) => T;
 
 const UNITS_OF = { weight: ['kg', 'lb'], distance: ['km', 'mi', 'm', 'yd', 'ft'] };
+const WITH_UNIT = /^([\d.,]{1,20}) ?([a-z]+\.?)$/i;
 const ROWS_TO_FIND_MARK = 2000;
 
 export function quote(text: string): string {
@@ -78,24 +79,26 @@ export class Table {
     };
   }
 
-  /** In kilograms or metres. The unit is the row's, else the heading's, else the user's answer. */
+  /** In kilograms or metres. The unit is the cell's, else the row's, else the heading's, else the user's answer. */
   quantity(kind: 'weight' | 'distance', place: Place, unitPlace: Place = -1): Column<number | null> {
-    const amount = this.number(place);
+    const text = this.text(place);
     const unitText = this.text(unitPlace);
-    const headingUnit = this.header[this.indexOf(place)]?.unit;
+    const decimalMark = once(() => this.decimalMarkOf(text));
+    const ofKind = (unit?: Unit): Unit | undefined => (unit && UNITS_OF[kind].includes(unit) ? unit : undefined);
+    const headingUnit = ofKind(this.header[this.indexOf(place)]?.unit);
     const units = new Map<string, Unit | undefined>();
+    const unitOf = (spelling: string): Unit | undefined => {
+      if (!units.has(spelling)) units.set(spelling, ofKind(unitNamed(spelling)));
+      return units.get(spelling);
+    };
     return (row) => {
-      const value = amount(row);
+      const cell = text(row);
+      if (cell === '') return null;
+      const [, figure = cell, suffix = ''] = WITH_UNIT.exec(cell) ?? [];
+      const value = suffix && !unitOf(suffix) ? NaN : parseNumber(figure, decimalMark);
+      if (Number.isNaN(value)) throw this.unreadable(place, row, 'a number');
       if (!value) return value;
-      const spelling = unitText(row);
-      if (!units.has(spelling)) {
-        const named = [unitNamed(spelling), headingUnit];
-        units.set(
-          spelling,
-          named.find((unit) => unit && UNITS_OF[kind].includes(unit)),
-        );
-      }
-      return toStored(value, units.get(spelling) ?? this.ask(kind, String(value)));
+      return toStored(value, unitOf(suffix || unitText(row)) ?? headingUnit ?? this.ask(kind, String(value)));
     };
   }
 
@@ -129,6 +132,6 @@ export class Table {
   private decimalMarkOf(text: Column<string>): DecimalMark {
     const otherCells = this.rows.slice(0, ROWS_TO_FIND_MARK).flatMap((row) => row.cells);
     const proof = this.rows.map(text).find(decimalMarkIn) ?? otherCells.find(decimalMarkIn) ?? '';
-    return decimalMarkIn(proof) ?? (this.delimiter.startsWith(';') ? ',' : '.');
+    return decimalMarkIn(proof) ?? (this.delimiter === ';' ? ',' : '.');
   }
 }

@@ -21,8 +21,7 @@ export interface TableFormat {
   reader(table: Table): RowReader;
 }
 
-export const isWhole = (cell: string): boolean => /^\d+([.,]0+)?$/.test(cell);
-export const isNumberOrBlank = (cell: string): boolean => /^[\d.,\s-]*$/.test(cell);
+export const isNumberOrBlank = (cell: string): boolean => /^[\d.,\s-]*(\de[+-]?\d+)?$/i.test(cell);
 export const isWord = (cell: string): boolean => !isNumberOrBlank(cell);
 /** A spreadsheet saves "true" in its own language. */
 export const isTrue = (cell: string): boolean =>

@@ -5,6 +5,9 @@ import { recogniseTable } from './recognise';
 import { allRows, checkRowCount, type Row } from './rows';
 import { RowProblem, Table } from './Table';
 
+/** CSV allows no space between a separator and an opening quote, but people type one. */
+const SPACE_BEFORE_QUOTED_CELL = /([,;]) (?="(?!"[^,;\n]))/g;
+
 function checkShape(row: Row, width: number, rows: readonly Row[]): void {
   if (row.isUnclosed) {
     throw new RowProblem('A quotation mark never closes, so nothing from here to the end could be read.');
@@ -25,7 +28,7 @@ export async function readTable(
   answers: Answers,
   job: Job,
 ): Promise<Reading | null> {
-  const text = content.replace(/\r\n?/g, '\n');
+  const text = content.replace(/\r\n?/g, '\n').replace(SPACE_BEFORE_QUOTED_CELL, '$1');
   const layout = recogniseTable(text, formats);
   if (!layout) return null;
   checkRowCount(text);

@@ -5,7 +5,7 @@ import type { Shape, TableFormat } from './format';
 import { findHeading, headingOf, type Heading } from './header';
 import { firstRows, type Row } from './rows';
 
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 const ROWS_ABOVE_HEADER = 30;
 const SAMPLE_ROWS = 40;
 const FEWEST_COLUMNS = 4;
