@@ -2,8 +2,6 @@ import { sortBy, unique } from 'remeda';
 import type { Barbell } from './model';
 import type { WeightUnit } from './units';
 
-export const MAX_PAIRS = 20;
-
 /** The sizes that plates are sold in, down to fractional ones. */
 const SIZES: Record<WeightUnit, number[]> = {
   kg: [25, 20, 15, 10, 5, 2.5, 2, 1.5, 1.25, 1, 0.5, 0.25],

@@ -41,12 +41,18 @@ export const DATES = [
   '2025-03-09',
   '2026-12-31',
   '2027-01-01',
-  '2027-01-06',
   '2027-01-07',
+  '2027-01-08',
   '2027-06-30',
 ] as const;
 
-export interface Input {
+/** The dates of the copied week, and the same weekdays a week earlier. */
+const PASTED_TO = new Map([
+  ['2027-01-07', '2026-12-31'],
+  ['2027-01-08', '2027-01-01'],
+]);
+
+interface Input {
   date: string;
   /** From 0 to 600. It picks the workout too. */
   amount: number;
@@ -138,6 +144,24 @@ export const ACTIONS = {
     run: (app, _input, { id }) => app.workouts.remove(id),
     expect: (model, _input, workout) => take(model, workout),
   },
+  pasteWeek: {
+    needs: (workout) => PASTED_TO.has(workout.date),
+    async run({ clipboard }) {
+      await clipboard.copy('2027-01-04');
+      return clipboard.paste({ firstDay: '2026-12-28', mode: 'replace', basis: 'logged' });
+    },
+    expect(model) {
+      const replaced = new Set(PASTED_TO.values());
+      const copies = model.workouts.flatMap(({ date, name, sets }): PlainWorkout[] => {
+        const target = PASTED_TO.get(date);
+        return target
+          ? [{ date: target, name, status: 'planned', sets: sets.map(({ kg }) => ({ kg, done: false })) }]
+          : [];
+      });
+      const kept = model.workouts.filter(({ date, status }) => status !== 'planned' || !replaced.has(date));
+      model.workouts = [...kept, ...copies];
+    },
+  },
   changeSetting: {
     run: (app, { amount }) => app.settings.update({ defaultRestSec: amount }),
     expect: (model, { amount }) => (model.restSec = amount),
@@ -161,7 +185,7 @@ export const ACTIONS = {
   },
 } satisfies Record<string, Action>;
 
-export type ActionName = keyof typeof ACTIONS;
+type ActionName = keyof typeof ACTIONS;
 
 export interface Move {
   after: Model;

@@ -23,7 +23,7 @@ export const Limits = observer(function Limits({ reached }: { reached?: LimitedK
   const { pro } = useStores();
   const styles = useStyles();
   return (
-    <Stack gap="sm" role="list">
+    <Stack gap="sm" role="list" style={styles.list}>
       {LIMITED_KINDS.map((kind) => (
         <Row key={kind} gap="md" role="listitem">
           <Stack style={[styles.badge, kind === reached && styles.reached]}>
@@ -48,6 +48,7 @@ function usage(count: number): string {
 }
 
 const useStyles = themedStyles(({ colors }) => ({
+  list: { paddingVertical: space.xs },
   badge: { padding: space.sm + space.xxs, borderRadius: radius.md, backgroundColor: colors.fill },
   reached: { backgroundColor: colors.text },
 }));

@@ -82,7 +82,7 @@ export const Paywall = observer(function Paywall({ reached, onClose }: PaywallPr
       subtitle={
         reached
           ? `You have used your ${FREE_LIMIT} free ${LIMIT_NAMES[reached]}.`
-          : 'Make as many of your own as you like.'
+          : 'Make as many as you like.'
       }
       footer={
         <>
@@ -105,9 +105,6 @@ export const Paywall = observer(function Paywall({ reached, onClose }: PaywallPr
       }
     >
       <Limits reached={reached} />
-      <Text variant="caption" tone="muted">
-        Everything else is free and has no limit. If PRO ends, all that you made stays.
-      </Text>
       {!offers && <Loading />}
       {seller === 'local' && (
         <Banner
@@ -123,6 +120,9 @@ export const Paywall = observer(function Paywall({ reached, onClose }: PaywallPr
           </Text>
         </>
       )}
+      <Text variant="caption" tone="muted">
+        Everything else is free and has no limit. If PRO ends, all that you made stays.
+      </Text>
       <Links onManage={seller === 'local' ? undefined : manage} />
     </Sheet>
   );

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { omit } from 'remeda';
-import { barbellSchema, type Barbell } from '@/domain/model';
-import { MAX_PAIRS, plateRack, withPairs } from '@/domain/plateRack';
+import { barbellSchema, MAX_PAIRS, type Barbell } from '@/domain/model';
+import { plateRack, withPairs } from '@/domain/plateRack';
 import { barbellFor } from '@/domain/plates';
 import { countOf } from '@/domain/text';
 import type { WeightUnit } from '@/domain/units';
@@ -29,7 +29,7 @@ export const BarbellSheet = observer(function BarbellSheet() {
     void settings.update({ barbells: { ...barbells, [unit]: changed } });
 
   return (
-    <Sheet title="Bar and plates" subtitle="For plates per side, warm-ups and planned loads">
+    <Sheet title="Bar and plates" subtitle="For plates per side and warm-ups">
       <Segmented tabs label="Plates" options={UNITS} value={unit} onChange={setUnit} />
       <NumberField
         key={unit}
