@@ -148,7 +148,7 @@ export const ACTIONS = {
     needs: (workout) => PASTED_TO.has(workout.date),
     async run({ clipboard }) {
       await clipboard.copy('2027-01-04');
-      return clipboard.paste({ firstDay: '2026-12-28', mode: 'replace', basis: 'logged' });
+      return clipboard.paste({ firstDay: '2026-12-28', mode: 'replace', basis: 'done' });
     },
     expect(model) {
       const replaced = new Set(PASTED_TO.values());
