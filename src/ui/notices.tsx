@@ -89,6 +89,6 @@ const styles = StyleSheet.create({
   emptyActions: { marginTop: space.sm },
   loading: { flexGrow: 1, padding: space.xxl },
   banner: { minHeight: TOUCH_SIZE, borderRadius: radius.md, paddingLeft: space.md, paddingRight: space.xs },
-  bannerText: { paddingVertical: space.sm },
+  bannerText: { paddingVertical: space.sm, paddingRight: space.xs },
   bannerAction: { marginVertical: space.xs, maxWidth: '40%' },
 });

@@ -1,3 +1,4 @@
+import { formatDuration } from '../duration';
 import { insertAt, removeById, type NewId } from '../lists';
 import type { Entry, Group } from '../model';
 
@@ -7,6 +8,12 @@ export const GROUP_NAMES: Record<Group['kind'], string> = {
   emom: 'EMOM',
   amrap: 'AMRAP',
 };
+
+/** "Superset", "EMOM · every 90 s", "AMRAP · 20 min". */
+export function describeGroup({ kind, seconds }: Group): string {
+  if (!seconds) return GROUP_NAMES[kind];
+  return `${GROUP_NAMES[kind]} · ${kind === 'emom' ? 'every ' : ''}${formatDuration(seconds)}`;
+}
 
 function withoutGroup({ group: _group, ...entry }: Entry): Entry {
   return entry;

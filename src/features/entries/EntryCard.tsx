@@ -5,14 +5,14 @@ import { untracked } from 'mobx';
 import { observer } from 'mobx-react-lite';
 import { Fragment, useState, type ComponentType, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { formatClock, formatDuration } from '@/domain/duration';
+import { formatClock } from '@/domain/duration';
 import { notesSchema, type Entry, type Group } from '@/domain/model';
 import { recordsBySet } from '@/domain/session/liveRecords';
 import { describePlates } from '@/domain/session/loads';
 import { restSecondsOf } from '@/domain/session/rest';
 import { joinDetails } from '@/domain/text';
 import { describeEntry } from '@/domain/workout/describe';
-import { GROUP_NAMES } from '@/domain/workout/groups';
+import { describeGroup } from '@/domain/workout/groups';
 import { IconButton } from '@/ui/Button';
 import { SavedTextField } from '@/ui/fields/SavedTextField';
 import { Icon } from '@/ui/Icon';
@@ -43,7 +43,7 @@ function GroupLabel({ group }: { group: Group }): ReactElement {
     <Row gap="xs">
       <Icon glyph={Link} size={14} tone="muted" />
       <Text variant="tiny" tone="muted">
-        {joinDetails(GROUP_NAMES[group.kind], group.seconds ? formatDuration(group.seconds) : null)}
+        {describeGroup(group)}
       </Text>
     </Row>
   );
@@ -106,7 +106,7 @@ export const EntryCard = observer(function EntryCard(props: EntryCardProps) {
               <Text variant="caption" tone="muted">
                 {joinDetails(
                   details,
-                  restSec > 0 && !details.includes(' rest') && `rest ${formatClock(restSec)}`,
+                  restSec > 0 && !details.includes(' rest') && `rest\u00A0${formatClock(restSec)}`,
                 )}
               </Text>
             </Stack>

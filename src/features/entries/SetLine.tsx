@@ -64,6 +64,7 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
     return editor.log?.tick(set.id);
   }
 
+  const recordMark = record !== undefined && <RecordMark label={record} />;
   const lastTime = last && describeSet(last, units);
   const extras = joinDetails(
     !hasLastColumn && lastTime && `Last ${lastTime}`,
@@ -82,14 +83,16 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
           </Text>
         </Tappable>
         {hasLastColumn && (
-          <Text
-            variant={exercise.measure === 'strength' ? 'caption' : 'small'}
-            tone="muted"
-            numberOfLines={2}
-            style={columnStyles.last}
-          >
-            {lastTime?.replace(' · ', '\n') || '–'}
-          </Text>
+          <View style={columnStyles.last}>
+            <Text
+              variant={exercise.measure === 'strength' ? 'caption' : 'small'}
+              tone="muted"
+              numberOfLines={2}
+            >
+              {lastTime?.replace(' · ', '\n') || '–'}
+            </Text>
+            {recordMark}
+          </View>
         )}
         {fields.map(({ field, name: amountName, schema, format, size }) => (
           <NumberInput
@@ -142,9 +145,9 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
           />
         )}
       </View>
-      {(extras !== '' || record !== undefined) && (
+      {(extras !== '' || (recordMark && !hasLastColumn)) && (
         <Row wrap style={styles.extras}>
-          {record !== undefined && <RecordMark detail={record} />}
+          {!hasLastColumn && recordMark}
           {extras !== '' && (
             <Text variant="small" tone="muted" style={styles.extrasText}>
               {extras}

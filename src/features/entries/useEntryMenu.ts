@@ -4,13 +4,14 @@ import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import ChartLine from 'lucide-react-native/icons/chart-line';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import Link from 'lucide-react-native/icons/link-2';
+import Ruler from 'lucide-react-native/icons/ruler';
 import Timer from 'lucide-react-native/icons/timer';
 import Trash from 'lucide-react-native/icons/trash-2';
 import type { Entry } from '@/domain/model';
 import { swapExercise } from '@/domain/workout/editSets';
 import { entryAfterGroup, joinWithNext, nudgeEntry, removeEntry } from '@/domain/workout/groups';
 import { showMenu } from '@/ui/overlay/dialogs';
-import { pickExercises } from '../exercises';
+import { editPreferences, pickExercises } from '../exercises';
 import { useNavigator } from '../routes';
 import { useStores } from '../useStores';
 import { useUndo } from '../useUndo';
@@ -74,10 +75,11 @@ export function useEntryMenu(
         onPress: () => nudge(1),
       },
       {
-        label: 'History, records and units',
+        label: 'History and records',
         icon: ChartLine,
         onPress: () => navigator.navigate('Exercise', { id }),
       },
+      { label: 'Units and standing note', icon: Ruler, onPress: () => editPreferences(catalog.exercise(id)) },
       {
         label: 'Remove exercise',
         icon: Trash,

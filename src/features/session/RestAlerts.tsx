@@ -34,8 +34,8 @@ export const RestBanner = observer(function RestBanner() {
     );
   }
   const isOff = cues.permission?.notifications !== 'granted';
-  const cause = isOff ? 'Notifications are off.' : 'The notification could not be set.';
-  return <Banner icon={BellOff} title={`${cause} Keep the app open for the alert.`} />;
+  const cause = isOff ? 'Notifications are off' : 'The notification failed';
+  return <Banner icon={BellOff} title={`${cause}. Keep the app open.`} />;
 });
 
 /** Says "Rest over" wherever the banner does not. */

@@ -5,8 +5,6 @@ import type { ScrollView } from 'react-native';
 import { useAnimatedRef } from 'react-native-reanimated';
 import { DEFAULT_TYPE_ID } from '@/domain/library/builtIn';
 import { notesSchema, type WorkoutTemplate } from '@/domain/model';
-import { problemWithName } from '@/domain/text';
-import type { Stores } from '@/state/Stores';
 import { Button } from '@/ui/Button';
 import { useProblems } from '@/ui/fields/NumberField';
 import { ProblemsContext } from '@/ui/fields/problems';
@@ -23,23 +21,19 @@ import { useDiscardGuard, useLeaveWhen } from '../useLeaveGuard';
 import { useStores } from '../useStores';
 import { SortableEntries } from './SortableEntries';
 
-function blankTemplate({ newId, clock }: Stores): WorkoutTemplate {
-  const identity = { id: newId(), isBuiltIn: false, createdAt: clock.now() };
-  return { ...identity, name: '', typeId: DEFAULT_TYPE_ID, categoryId: null, notes: '', entries: [] };
-}
+const BLANK = { name: '', typeId: DEFAULT_TYPE_ID, categoryId: null, notes: '', entries: [] };
 
 /** Unlike a workout, a template is saved by a button: it needs a name of its own, and a place in the free tier. */
 export const TemplateScreen = observer(function TemplateScreen({
   navigation,
   route,
 }: ScreenProps<'Template'>) {
-  const stores = useStores();
-  const { db, library, catalog } = stores;
+  const { db, library, catalog } = useStores();
   const hasRoomFor = useRoomFor();
   const problems = useProblems();
   const scrollRef = useAnimatedRef<ScrollView>();
   const [existing] = useState(() => db.get('templates').find(({ id }) => id === route.params.id));
-  const [initial] = useState(() => existing ?? blankTemplate(stores));
+  const [initial] = useState<WorkoutTemplate>(() => existing ?? { ...BLANK, ...library.stamp() });
   const [draft] = useState(() => observable.box(initial, { deep: false }));
   const [stage, setStage] = useState<'editing' | 'refused' | 'saved'>('editing');
   const template = draft.get();
@@ -59,8 +53,7 @@ export const TemplateScreen = observer(function TemplateScreen({
     return { edit: editValues, editor: { entries: () => draft.get().entries, change } };
   }, [draft, catalog]);
 
-  const otherNames = db.get('templates').flatMap(({ id, name }) => (id === template.id ? [] : name));
-  const nameProblem = problemWithName(template.name, otherNames);
+  const nameProblem = library.problemWithName('templates', template);
 
   async function save(): Promise<void> {
     if (nameProblem) {
@@ -68,7 +61,7 @@ export const TemplateScreen = observer(function TemplateScreen({
       return setStage('refused');
     }
     if (!existing && !(await hasRoomFor('templates'))) return undefined;
-    library.saveTemplate({ ...template, name: template.name.trim() });
+    library.saveTemplate(template);
     showToast({ title: 'Template saved' });
     return setStage('saved');
   }
@@ -92,7 +85,7 @@ export const TemplateScreen = observer(function TemplateScreen({
             error={stage === 'refused' || template.name !== initial.name ? nameProblem : null}
             onChangeText={(name) => edit({ name })}
           />
-          <Row top>
+          <Row top wrap>
             <TypeField grow value={template.typeId} onChange={(typeId) => edit({ typeId })} />
             <CategoryField grow value={template.categoryId} onChange={(categoryId) => edit({ categoryId })} />
           </Row>

@@ -77,7 +77,6 @@ export const WorkoutScreen = observer(function WorkoutScreen({ navigation, route
             <Row>
               <Button
                 large
-                grow
                 label="Save as template"
                 disabled={!hasEntries}
                 onPress={() => saveAsTemplate(workout)}
@@ -105,7 +104,7 @@ export const WorkoutScreen = observer(function WorkoutScreen({ navigation, route
             schema={nameSchema}
             onSave={rename}
           />
-          <Row top>
+          <Row top wrap>
             <DateField grow label="Date" value={workout.date} onChange={moveTo} />
             <TypeField
               grow

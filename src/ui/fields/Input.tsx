@@ -47,14 +47,15 @@ interface FieldProps {
   label: string;
   hint?: string;
   error?: string | null;
-  grow?: boolean;
+  /** Shares its row equally, or, `fitted`, by what each holds, so that a wrapping row never clips a value. */
+  grow?: boolean | 'fitted';
   children: ReactNode;
 }
 
 /** A control under its label, with its hint or error below. */
 export function Field({ label, hint, error, grow, children }: FieldProps): ReactElement {
   return (
-    <Stack gap="xs" grow={grow}>
+    <Stack gap="xs" grow={grow === true} style={grow === 'fitted' && FITTED}>
       <Text variant="caption" tone="muted">
         {label}
       </Text>
@@ -68,6 +69,8 @@ export function Field({ label, hint, error, grow, children }: FieldProps): React
     </Stack>
   );
 }
+
+const FITTED = { flexGrow: 1, flexShrink: 1 };
 
 export const FIELD_HEIGHT = 48;
 

@@ -26,7 +26,7 @@ export function Segmented<T>({ label, options, value, onChange, tabs }: Segmente
             {...(tabs
               ? { role: 'tab', 'aria-selected': isChosen }
               : { role: 'radio', 'aria-checked': isChosen })}
-            style={[styles.segment, isChosen && styles.chosen]}
+            style={[styles.segment, options.length > 3 && styles.fitted, isChosen && styles.chosen]}
             onPress={() => onChange(option.value)}
           >
             <Text variant="label" tone={isChosen ? 'text' : 'muted'} center>
@@ -52,5 +52,7 @@ const useStyles = themedStyles(({ colors }) => ({
     borderWidth: 3,
     borderColor: colors.fill,
   },
+  // With many segments, a long label needs the room that a short one leaves.
+  fitted: { flexBasis: 'auto' },
   chosen: { backgroundColor: colors.raised },
 }));

@@ -19,10 +19,10 @@ interface PickerFieldProps {
 }
 
 /** A field whose value is picked somewhere else. Its accessible name is "Label: value". */
-export function PickerField({ value, leading, onPress, ...field }: PickerFieldProps): ReactElement {
+export function PickerField({ value, leading, grow, onPress, ...field }: PickerFieldProps): ReactElement {
   const styles = useStyles();
   return (
-    <Field {...field}>
+    <Field {...field} grow={grow && 'fitted'}>
       <Tappable aria-label={`${field.label}: ${value}`} style={styles.box} onPress={onPress}>
         {leading}
         <Text numberOfLines={1} style={styles.value}>
@@ -61,5 +61,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.md,
     backgroundColor: colors.fill,
   },
-  value: { flex: 1 },
+  value: { flexGrow: 1, flexShrink: 1 },
 }));
