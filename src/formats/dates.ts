@@ -16,7 +16,7 @@ const TIME = /(\d\d?)(?::| ?h ?|[時时시] ?)(\d\d?)(?:(?:[:分분]| min) ?(\d\
 const DOTTED_TIME = /\s(\d\d?)\.(\d\d)(?:\.(\d\d))?(?=\D*$)/;
 const OFFSET = /^\s*(?:(?:UTC|GMT)?([+-]\d\d?(?::?\d\d)?)|(Z|UTC|GMT))$/i;
 const MORNING = /(?:^|[^a-z])a\.? ?m\b|上午|凌晨|清晨|早上|午前|오전|π\.μ|ÖÖ|\b(SA|PG)\b|ночи|утра| ص/i;
-const AFTERNOON = /(?:^|[^a-z])p\.? ?m\b|下午|中午|晚上|午後|오후|μ\.μ|ÖS|\b(CH|PTG)\b|дня|вечера| م$/i;
+const AFTERNOON = /(?:^|[^a-z])p\.? ?m\b|下午|中午|晚上|午後|오후|μ\.μ|ÖS|\b(CH|PTG)\b| дня|вечера| م$/i;
 const NUMBERED_MONTH = /(\d\d?) ?[月월]|\b(?:thg|th|tháng) ?(\d\d?)/i;
 
 /** A clock's reading, counted as if it were UTC. */

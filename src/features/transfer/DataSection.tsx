@@ -18,7 +18,7 @@ import { Banner } from '@/ui/notices';
 import { openOverlay } from '@/ui/overlay/overlays';
 import { showError } from '@/ui/toast';
 import { useStores } from '../useStores';
-import { saveBackup, saveCsv, saveSetAside } from './exports';
+import { saveBackup, saveSetAside } from './exports';
 import { PastImportsSheet } from './PastImportsSheet';
 
 function describeLastBackup(lastBackup: LastBackup | null, today: IsoDate): string {
@@ -31,12 +31,12 @@ function describeLastBackup(lastBackup: LastBackup | null, today: IsoDate): stri
 
 async function importWorkouts(stores: Stores): Promise<void> {
   const picked = await files.pick({ multiple: true });
-  if (picked.length > 0) await (await import('./ImportSheet')).previewImport(stores, picked);
+  if (picked.length > 0) await (await import('./onDemand')).previewImport(stores, picked);
 }
 
 async function restore(stores: Stores): Promise<void> {
   const [picked] = await files.pick({ multiple: false });
-  if (picked) await (await import('./RestoreSheet')).previewRestore(stores, picked);
+  if (picked) await (await import('./onDemand')).previewRestore(stores, picked);
 }
 
 export const DataSection = observer(function DataSection() {
@@ -84,7 +84,7 @@ export const DataSection = observer(function DataSection() {
           title="Export as CSV"
           subtitle="A row per set, for a spreadsheet"
           leading={<Icon glyph={Table} tone="muted" />}
-          onPress={() => saveCsv(stores)}
+          onPress={async () => (await import('./onDemand')).saveCsv(stores)}
         />
         {hasSetAside && (
           <ListRow

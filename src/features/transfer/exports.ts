@@ -8,14 +8,6 @@ export async function saveBackup(stores: Stores): Promise<void> {
   if (file) await shareBackup(stores, files, file);
 }
 
-export async function saveCsv(stores: Stores): Promise<void> {
-  const file = await withProgress('Making the CSV', async (job) => {
-    const { csvFile } = await import('@/state/transfer/csvFile');
-    return csvFile(stores, job);
-  });
-  if (file) await files.save(file);
-}
-
 export async function saveSetAside(stores: Stores): Promise<void> {
   await files.save(await setAsideFile(stores));
 }

@@ -84,7 +84,8 @@ export class Table {
     const text = this.text(place);
     const unitText = this.text(unitPlace);
     const decimalMark = once(() => this.decimalMarkOf(text));
-    const ofKind = (unit?: Unit): Unit | undefined => (unit && UNITS_OF[kind].includes(unit) ? unit : undefined);
+    const ofKind = (unit?: Unit): Unit | undefined =>
+      unit && UNITS_OF[kind].includes(unit) ? unit : undefined;
     const headingUnit = ofKind(this.header[this.indexOf(place)]?.unit);
     const units = new Map<string, Unit | undefined>();
     const unitOf = (spelling: string): Unit | undefined => {

@@ -36,7 +36,9 @@ export function headingOf(label: string): Heading {
 /** The position of the first name that the header has, or -1. */
 export function findHeading(header: readonly Heading[], names: readonly string[]): number {
   for (const name of names) {
-    const index = header.findIndex((heading) => heading.name.replaceAll(' ', '') === name.replaceAll(' ', ''));
+    const index = header.findIndex(
+      (heading) => heading.name.replaceAll(' ', '') === name.replaceAll(' ', ''),
+    );
     if (index >= 0) return index;
   }
   return -1;

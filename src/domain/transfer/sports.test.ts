@@ -1,0 +1,48 @@
+import { builtInExercises } from '../library/builtIn';
+import { sportNamed } from './sports';
+import { resolveStart, zoneNamed } from './zone';
+
+test.each(
+  Object.entries({
+    run: 'Run,Lauf,Course à pied,Hardloopsessie,Corrida,Löpning,Забег,ランニング',
+    'treadmill-run': 'Treadmill Running,Laufbandtraining',
+    'trail-run': 'Trail Run',
+    ride: 'Biking,Radfahrt,Sortie à vélo,Fietsrit,Jazda na rowerze,骑行',
+    'indoor-ride': 'Virtual Ride,Virtuelle Radfahrt',
+    'mountain-bike-ride': 'Mountain Biking',
+    'gravel-ride': 'Gravel Ride',
+    'e-bike-ride': 'E-Bike Ride',
+    swim: 'Pool Swim,Natação,Zwemmen,Плавание',
+    'open-water-swim': 'Open Water Swimming,Freiwasserschwimmen',
+    walk: 'Walk,Wandeling,Caminata',
+    hike: 'Hiking,Wanderung,Randonnée',
+    'indoor-row': 'Indoor Rowing',
+    'outdoor-row': 'Rowing,Aviron',
+    'cross-country-ski': 'Nordic Ski,Langlaufen',
+    'alpine-ski': 'Alpine Ski',
+    'strength-training': 'Weight Training,Musculation,Krafttraining',
+    'other-activity': 'Workout,Cardio',
+  }),
+)('%s is known in other languages', (exerciseId, names) => {
+  expect(builtInExercises().map(({ id }) => id)).toContain(exerciseId);
+  for (const name of names.split(','))
+    expect([name, sportNamed(name)?.exerciseId]).toEqual([name, exerciseId]);
+});
+
+test.each(['Motorcycling', 'Kitesurfen', 'Multisport', 'Breathwork'])(
+  '%s is not taken for another sport',
+  (name) => {
+    expect(sportNamed(name)).toBeUndefined();
+  },
+);
+
+test('a zone decides the date of a UTC time, and the instant of a local one, across a clock change', () => {
+  const utcMs = Date.parse('2026-10-24T23:30:00Z');
+  expect(resolveStart({ utcMs }, zoneNamed('Europe/Berlin')).date).toBe('2026-10-25');
+  expect(resolveStart({ utcMs }, zoneNamed('America/Los_Angeles')).date).toBe('2026-10-24');
+  const wallMs = Date.parse('2026-10-25T00:30:00Z');
+  expect(resolveStart({ wallMs }, zoneNamed('Europe/Berlin'))).toEqual({
+    date: '2026-10-25',
+    utcMs: Date.parse('2026-10-24T22:30:00Z'),
+  });
+});

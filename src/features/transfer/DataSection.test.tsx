@@ -1,0 +1,72 @@
+import { screen } from '@testing-library/react-native';
+import { getDocumentAsync } from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
+import { files } from '@/platform/files';
+import { aWorkout } from '@/testing/builders';
+import { renderApp, settle, tap } from '@/testing/renderApp';
+import { fitFile, STRONG } from '@/testing/transferFixtures';
+
+// The file system is Expo's own in-memory stand-in. The picker and the share sheet are the system's.
+jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+
+function willPick(...contents: (string | Uint8Array)[]) {
+  jest.mocked(getDocumentAsync).mockImplementationOnce(async () => ({
+    canceled: false,
+    assets: contents.map((content, index) => {
+      const file = new File(Paths.cache, 'DocumentPicker', `${index}`);
+      file.create({ intermediates: true });
+      file.write(content);
+      return { name: `file ${index}`, uri: file.uri, lastModified: 0 };
+    }),
+  }));
+}
+
+async function openSettings() {
+  const app = await renderApp();
+  await tap(/Settings/, 'tab');
+  await settle();
+  return app;
+}
+
+test('imports picked files after a preview', async () => {
+  const { db } = await openSettings();
+  willPick(STRONG, fitFile('2026-12-01T08:00:00Z', [{ sport: 2, laps: [[20_000, 2400]] }]));
+  await tap(/^Import workouts/);
+  await tap('102.5 lb', 'radio');
+  await tap('Import 3 workouts');
+  const { workouts } = await db.readAll();
+  expect(workouts.map(({ typeId }) => typeId)).toEqual(['cycling', 'strength', 'running']);
+  expect(workouts[1]!.entries[0]!.sets[1]!.weightKg).toBeCloseTo(46.493);
+});
+
+test('shares a backup that restores, and leaves no copy once they are cleared', async () => {
+  const app = await openSettings();
+  await app.workouts.add([aWorkout('2027-01-08', [], { name: 'Größe 💪' })]);
+  await tap(/^Save a backup/);
+  const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
+  expect(options).toMatchObject({ mimeType: 'application/json', UTI: 'public.json' });
+  expect(screen.getByText('Last backup: today')).toBeOnTheScreen();
+
+  willPick(await new File(uri).text());
+  await app.workouts.add([aWorkout('2027-01-09')]);
+  await tap(/^Restore a backup/);
+  expect(screen.getByLabelText('Workouts: 2 here now, 1 in the backup')).toBeOnTheScreen();
+  await tap('Replace everything');
+  expect((await app.db.readAll()).workouts).toMatchObject([{ name: 'Größe 💪' }]);
+
+  files.clearCopies();
+  expect(new Directory(Paths.cache).list()).toEqual([]);
+});
+
+test('a dismissed picker does nothing, and a share that fails is no backup', async () => {
+  const { db } = await openSettings();
+  jest.mocked(getDocumentAsync).mockResolvedValueOnce({ canceled: true, assets: null });
+  await tap(/^Import workouts/);
+  expect(screen.queryByRole('button', { name: 'Close' })).toBeNull();
+  jest.mocked(shareAsync).mockRejectedValueOnce(new Error('Sharing is not available'));
+  await tap(/^Save a backup/);
+  expect(screen.getByText('Sharing is not available')).toBeOnTheScreen();
+  expect(db.get('lastBackup')).toBeNull();
+});

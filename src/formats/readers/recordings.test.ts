@@ -1,0 +1,84 @@
+import { fitFile, GPX, read, TCX } from '@/testing/transferFixtures';
+
+const START = '2026-06-07T23:30:00Z';
+
+describe('FIT', () => {
+  test('a multisport file is one workout with an entry for each leg, dated by its offset', async () => {
+    const { workouts } = await read(
+      fitFile(START, [
+        { sport: 5, laps: [[750, 900]] },
+        { sport: 3, laps: [[100, 60]] },
+        {
+          sport: 1,
+          laps: [
+            [2500, 600],
+            [2500, 590],
+          ],
+        },
+      ]),
+    );
+    expect(workouts).toMatchObject([
+      { start: { date: '2026-06-08', utcMs: Date.parse(START) }, durationSec: 2150 },
+    ]);
+    expect(workouts[0]!.entries.map(({ name, sets }) => [name, sets.map((set) => set.durationSec)])).toEqual([
+      ['Swimming', [900]],
+      ['Transition', [60]],
+      ['Running', [600, 590]],
+    ]);
+  });
+
+  test('a local time of zero is no offset', async () => {
+    const { workouts } = await read(fitFile(START, [{ sport: 2, laps: [[9000, 900]] }], null));
+    expect(workouts[0]!.start).toEqual({ utcMs: Date.parse(START) });
+  });
+
+  test('a watch that wrote its uptime is dated by its local time', async () => {
+    const hours = (Date.parse('2012-02-13T10:00:00Z') - Date.parse('1990-07-18T06:00:00Z')) / 3_600_000;
+    const { totals } = await read(
+      fitFile('1990-07-18T06:00:00Z', [{ sport: 1, laps: [[5000, 1500]] }], hours),
+    );
+    expect(totals.firstDate).toBe('2012-02-13');
+  });
+
+  test('counts active sets, and not rests', async () => {
+    const { workouts, totals } = await read(
+      fitFile(START, [{ sport: 10, laps: [[0, 900]], sets: [[5, 80, 0], null, [5, 80, 0], [10, 0, 65534]] }]),
+    );
+    expect(totals).toMatchObject({ sets: 3, volumeKg: 800 });
+    expect(workouts[0]!.entries.map(({ name }) => name)).toEqual(['Bench press', 'Unnamed exercise']);
+  });
+
+  test('reads chained files, and refuses a changed byte or a file with no activity', async () => {
+    const file = fitFile(START, [{ sport: 1, laps: [[5000, 1500]] }]);
+    expect((await read(new Uint8Array([...file, ...fitFile(START, [])]))).totals.distanceM).toBe(5000);
+    expect((await read(file.map((byte, at) => (at === 40 ? byte ^ 1 : byte)))).refusal).toMatch(/damaged/);
+    expect((await read(fitFile(START, []))).refusal).toMatch(/no recorded activity/);
+  });
+});
+
+describe('GPX', () => {
+  test('sums within segments only', async () => {
+    const { workouts, totals } = await read(GPX);
+    expect(workouts).toMatchObject([
+      { name: 'Hills & <more>', durationSec: 600, avgHeartRate: 145, climbM: 20, entries: [{ name: 'Run' }] },
+    ]);
+    expect(totals.distanceM).toBeCloseTo(2223.9, 1);
+  });
+
+  test.each([
+    [GPX.replace(/<time>.*?<\/time>/g, ''), /planned route/],
+    [GPX.slice(0, -40), /cut short/],
+    [GPX.replace('<trk>', '<script><trk>'), /cut short/],
+    [GPX.replace('</name>', '</title>'), /tags do not match/],
+    [`<gpx>${'<a>'.repeat(100_000)}</gpx>`, /nested too deeply/],
+  ])('refuses what is no whole recording, and says why (%#)', async (text, cause) => {
+    expect((await read(text)).refusal).toMatch(cause);
+  });
+});
+
+test('TCX: laps are sets, and a real offset gives the date', async () => {
+  const { workouts, totals } = await read(TCX);
+  expect(totals).toMatchObject({ distanceM: 14000, firstDate: '2026-12-24' });
+  expect(workouts).toMatchObject([{ durationSec: 1800, avgHeartRate: 140, notes: 'Wind & rain' }]);
+  expect(workouts[0]!.entries[0]!.sets).toHaveLength(2);
+});

@@ -1,0 +1,154 @@
+import { FIT_NOTES, GARMIN, HEVY, read, STRAVA, STRONG } from '@/testing/transferFixtures';
+
+const withHeader = (csv: string, header: string) => csv.replace(/.*/, header);
+
+describe('Strong', () => {
+  test('keeps kinds, effort, notes and rest, and takes no rest row for a set', async () => {
+    const { workouts, totals, leftOut, questions } = await read(STRONG);
+    expect(totals).toMatchObject({ workouts: 2, sets: 4, volumeKg: 1192.5, distanceM: 5200 });
+    expect(workouts[0]).toMatchObject({ name: 'Legs, heavy', durationSec: 3900, notes: 'Slept well' });
+    expect(workouts[0]!.entries[0]).toMatchObject({
+      notes: 'Belt on\nlow bar',
+      restSec: 150,
+      sets: [{ kind: 'warmup' }, { weightKg: 102.5, reps: 5, effort: 8.5, distanceM: null }],
+    });
+    expect(leftOut).toEqual([]);
+    expect(Object.keys(questions)).toEqual(['weight', 'distance']);
+  });
+
+  test('takes the units that the user gives', async () => {
+    const { totals } = await read(STRONG, { weight: 'lb', distance: 'mi' });
+    expect(totals.volumeKg).toBeCloseTo(540.909);
+    expect(totals.distanceM).toBeCloseTo(8368.589);
+  });
+
+  test.each([
+    'Date,Nom de l’entraînement,Durée,Nom de l’exercice,Ordre de la série,Poids,Réps,Distance,Secondes,Notes,Notes de séance,RPE',
+    '日付,ワークアウト名,時間,エクササイズ名,セット順,重量,回数,距離,秒,メモ,ワークアウトメモ,RPE',
+  ])('reads a translated header by position: %s', async (header) => {
+    const translated = await read(withHeader(STRONG, header).replace('Rest Timer', '休憩タイマー'));
+    expect(translated.workouts).toEqual((await read(STRONG)).workouts);
+  });
+
+  test.each([
+    [
+      'Date;Workout Name;Exercise Name;Set Order;Weight;Weight Unit;Reps;RPE;Distance;Distance Unit;Seconds;Notes;Workout Notes;Workout Duration',
+      'Fecha;Nombre;Ejercicio;Orden;Peso;Unidad;Reps.;RPE;Distancia;Unidad;Segundos;Notas;Notas 2;Duración',
+      '2026-03-01 10:00:00;"A";"Curl";1;12,5;kg;8;;;;0;"he said "slow" twice";"";45m',
+    ],
+    [
+      '"Workout #";"Date";"Workout Name";"Duration (sec)";"Exercise Name";"Set Order";"Weight (kg)";"Reps";"RPE";"Distance (meters)";"Seconds";"Notes";"Workout Notes"',
+      'Nr.;Datum;Name;Dauer (s);Übung;Satz;Gewicht (kg);Wdh.;RPE;Distanz (Meter);Sekunden;Notizen;Notizen 2',
+      '"7";"2026-03-01 10:00:00";"A";"2700";"Curl";"1";"12.5";"8";"";"";"";"";""',
+    ],
+    [
+      'Date,Workout Name,Exercise Name,Set Order,kg,Reps,km,Seconds,Notes',
+      'Datum,Namn,Övning,Set,kg,Rep.,km,Sekunder,Anteckningar',
+      '2026-03-01 10:00:00,"A","Curl",0,12.5,8,0.0,0,""',
+    ],
+  ])('asks nothing where the file has its units: %s', async (english, translated, row) => {
+    for (const header of [english, translated]) {
+      const { totals, questions } = await read(`${header}\n${row}`, { weight: 'lb' });
+      expect([totals.volumeKg, questions]).toEqual([100, {}]);
+    }
+  });
+
+  test('an exercise that comes back is a new entry, and equal rows are separate sets', async () => {
+    const [header, , squat, , bridge] = STRONG.split('\n');
+    const { workouts } = await read([header, squat, squat, bridge, squat].join('\n'));
+    expect(workouts[0]!.entries.map(({ sets }) => sets.length)).toEqual([2, 1, 1]);
+  });
+});
+
+test('Hevy: superset 0 is a superset, and a blank weight is no weight', async () => {
+  const { workouts, questions } = await read(HEVY);
+  const [bench, pullUp] = workouts[0]!.entries;
+  expect(workouts[0]!.durationSec).toBe(3000);
+  expect(bench!.sets[1]).toMatchObject({ kind: 'failure', effort: 10, durationSec: null });
+  expect(bench!.sets[1]!.weightKg).toBeCloseTo(102.058);
+  expect(pullUp).toMatchObject({ group: bench!.group, sets: [{ weightKg: null, reps: 8 }] });
+  expect([bench!.group?.kind, questions]).toEqual(['superset', {}]);
+});
+
+describe('FitNotes', () => {
+  test('Android: a day is a workout, named for what was trained', async () => {
+    const { workouts, totals } = await read(FIT_NOTES);
+    expect(workouts).toMatchObject([{ name: 'Legs, Cardio', start: { date: '2026-12-14' } }]);
+    expect(totals).toMatchObject({ volumeKg: 500, distanceM: 8000 });
+  });
+
+  test('Android: asks about metres that can only be miles or kilometres', async () => {
+    const { totals, questions } = await read(FIT_NOTES.replace('8.0,km', '3.25,m'), { distance: 'mi' });
+    expect(questions).toEqual({ distance: '3.25' });
+    expect(totals.distanceM).toBeCloseTo(5230.368);
+  });
+
+  test('iOS: lists the sets that were not done', async () => {
+    const { workouts, leftOut } = await read(
+      `Name,StartTime,EndTime,BodyWeight,Exercise,Equipment,Reps,Weight,Time,Distance,Status,IsWarmup,RPE,RIR,Categories,Note
+A,2026-02-28T11:00:00Z,2026-02-28T11:45:00Z,"70,0",Chest Fly,Cable,8,"17,5",,,Done,true,,2,Chest,
+A,2026-02-28T11:00:00Z,2026-02-28T11:45:00Z,"70,0",Chest Fly,Cable,8,"20,0",,,NotStarted,false,,,Chest,`,
+    );
+    expect(workouts[0]!.entries).toMatchObject([
+      { name: 'Chest Fly (Cable)', sets: [{ weightKg: 17.5, kind: 'warmup', effort: 8 }] },
+    ]);
+    expect(leftOut).toMatchObject([{ line: 3, cause: 'The set was not done: its status is “NotStarted”.' }]);
+  });
+});
+
+describe('Strava', () => {
+  test('takes the second distance and the moving time, in UTC', async () => {
+    expect((await read(STRAVA)).workouts[0]).toMatchObject({
+      start: { utcMs: Date.parse('2026-12-18T23:30:00Z') },
+      durationSec: 3000,
+      avgHeartRate: 151,
+      climbM: 84,
+      notes: 'Icy',
+      entries: [{ name: 'Run', sets: [{ distanceM: 10020.5 }] }],
+    });
+  });
+
+  test('finds the second distance under a translated header', async () => {
+    const { workouts } = await read(
+      `Aktivitäts-ID,Datum,Name,Art,Beschreibung,Verstrichene Zeit,Distanz,Pendeln,Ausrüstung,Dateiname,Gewicht,Radgewicht,Verstrichene Zeit,Bewegungszeit,Distanz,Tempo,Schnitt,Höhe
+9100000001,"09.12.2026, 15:24:49",Bahnen,Schwimmen,,2000,1.500,false,,,,,2000.0,1800.0,1500.0,,,12.0`,
+    );
+    expect(workouts[0]).toMatchObject({
+      start: { utcMs: Date.parse('2026-12-09T15:24:49Z') },
+      climbM: 12,
+      entries: [{ sets: [{ distanceM: 1500, durationSec: 1800 }] }],
+    });
+  });
+
+  test.each([
+    [
+      'id,date,name,type,description,elapsed_time,distance,commute,gear,filename',
+      'Ride,,1468,6075.0,true,,',
+      6075,
+    ],
+    [STRAVA.split(',Filename')[0], 'Ride,,1468,6.07', 6070],
+    [STRAVA.split(',Filename')[0], 'Swim,,1468,"1,250"', 1250],
+  ])('reads an old layout with one distance: %s', async (header, cells, metres) => {
+    const { totals } = await read(`${header}\n9100000001,2018-11-27 19:11:32,Evening,${cells}`);
+    expect(totals.distanceM).toBe(metres);
+  });
+});
+
+describe('Garmin Connect', () => {
+  test('tells long distances from short ones, and follows miles with feet', async () => {
+    const [run, swim] = (await read(GARMIN, { distance: 'mi', pool: 'yd' })).workouts;
+    expect(run!.entries[0]!.sets[0]!.distanceM).toBeCloseTo(16125.627);
+    expect(run!.climbM).toBeCloseTo(330.403);
+    expect(swim!.entries[0]!.sets[0]).toMatchObject({ distanceM: 1371.6, durationSec: 1930.5 });
+  });
+
+  test('reads a translation with decimal commas, and a sport that it does not know', async () => {
+    const { workouts } = await read(
+      `Aktivitätstyp,Datum,Favorit,Titel,Distanz,Kalorien,Zeit,Ø Herzfrequenz,Anstieg gesamt
+Laufen,2026-12-19 09:00:00,false,"A","3,40","255","00:17:01,5","130","21"
+Úszkálás,2026-12-20 09:00:00,false,"B","1.000","240","00:27:47","--","--"`,
+    );
+    expect(workouts.map(({ entries }) => entries[0]!.sets[0]!.distanceM)).toEqual([3400, 1000]);
+    expect(workouts[0]).toMatchObject({ avgHeartRate: 130, climbM: 21 });
+  });
+});

@@ -1,0 +1,28 @@
+import { ImportDraft } from '@/state/transfer/ImportDraft';
+import type { TestApp } from './testApp';
+import { aFile, atOnce } from './transferFixtures';
+
+/** Lets work that shares the thread run to its end on the fake clock. */
+export async function finished<T>(work: Promise<T>): Promise<T> {
+  let isOver = false;
+  const watched = work.finally(() => (isOver = true));
+  while (!isOver) await jest.advanceTimersByTimeAsync(0);
+  return watched;
+}
+
+/** A preview of the files, for someone in Berlin. */
+export async function draftOf(app: TestApp, ...contents: (string | Uint8Array)[]): Promise<ImportDraft> {
+  const draft = await ImportDraft.open(
+    app,
+    contents.map((content) => aFile(content)),
+    atOnce,
+  );
+  await finished(draft.choose({ zone: 'Europe/Berlin' }));
+  return draft;
+}
+
+/** Gives the import's id. */
+export async function importFiles(app: TestApp, ...contents: (string | Uint8Array)[]): Promise<string> {
+  await (await draftOf(app, ...contents)).save();
+  return app.db.get('imports').at(-1)!.id;
+}
