@@ -1,4 +1,5 @@
 import { action, computed, makeObservable, observableRef, reaction, runInAction } from 'mobx';
+import { sortBy } from 'remeda';
 import { addDays, dateInWeek, datesBetween, startOfWeek, weekDates, weekdayOf } from '@/domain/calendar';
 import type { IsoDate, Workout } from '@/domain/model';
 import { moveExercise, type EntryDestination, type EntryRef } from '@/domain/week/moveExercise';
@@ -61,8 +62,11 @@ export class WeekStore {
     return this.isLoaded && this.workouts.length === 0;
   }
 
+  /** In the library's order of sports, so that each keeps its place from week to week. */
   get totals(): SportTotal[] {
-    return sportTotals(this.workouts, this.core.catalog.exercise, this.core.settings.current.unitSystem);
+    const { catalog, settings } = this.core;
+    const totals = sportTotals(this.workouts, catalog.exercise, settings.current.unitSystem);
+    return sortBy(totals, ({ typeId }) => catalog.types.findIndex(({ id }) => id === typeId));
   }
 
   select(date: IsoDate): void {

@@ -1,54 +1,65 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
-import { chunk } from 'remeda';
-import { describeSportTotal, formatSportTotal, shareDone } from '@/domain/week/sportTotals';
+import { chunk, sumBy } from 'remeda';
+import { describeSportTotal, formatSportTotal, shareDone, type SportTotal } from '@/domain/week/sportTotals';
 import { Icon } from '@/ui/Icon';
 import { Row, Stack } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { SPORT_GLYPHS } from '@/ui/sport';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
-import { space } from '@/ui/tokens';
+import { space, typography } from '@/ui/tokens';
 import { useStores } from '../useStores';
+import { textWidth } from './textWidth';
 import { useWeekLayout } from './useWeekLayout';
 
-const ROOM_PER_SPORT = 92;
+const ICON_SIZE = 13;
+
+function widthOf(total: SportTotal): number {
+  return ICON_SIZE + space.xxs + textWidth(formatSportTotal(total)) * typography.tiny.fontSize + space.sm;
+}
+
+/** One row where they fit, and else rows of equal length, so that no sport stands alone. */
+function inRows(totals: SportTotal[], room: number): SportTotal[][] {
+  if (sumBy(totals, widthOf) <= room) return [totals];
+  const mostPerRow = Math.max(1, Math.floor(room / Math.max(...totals.map(widthOf))));
+  return chunk(totals, Math.ceil(totals.length / Math.ceil(totals.length / mostPerRow)));
+}
+
+const Total = observer(function Total({ total, isInGrid }: { total: SportTotal; isInGrid: boolean }) {
+  const { name, icon, color } = useStores().catalog.type(total.typeId);
+  const colors = useTheme().sports[color];
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${name}: ${describeSportTotal(total)}`}
+      style={[styles.total, isInGrid && styles.gridCell]}
+    >
+      <Row gap="xxs">
+        <Icon glyph={SPORT_GLYPHS[icon]} size={ICON_SIZE} color={colors.solid} />
+        <Text variant="tiny" style={styles.figure}>
+          {formatSportTotal(total)}
+        </Text>
+      </Row>
+      <ProgressBar fraction={shareDone(total)} colors={colors} height={4} />
+    </View>
+  );
+});
 
 /** Planned against done for each sport of the week. */
 export const SportTotals = observer(function SportTotals() {
-  const { catalog, week } = useStores();
-  const { sports } = useTheme();
+  const { totals } = useStores().week;
   const { textRoom } = useWeekLayout();
-  const { totals } = week;
   if (totals.length === 0) return null;
-  // Rows of equal length, so that a fifth sport does not stand alone.
-  const rowCount = Math.ceil(totals.length / Math.max(1, Math.floor(textRoom / ROOM_PER_SPORT)));
-  const rows = chunk(totals, Math.ceil(totals.length / rowCount));
-
+  const rows = inRows(totals, textRoom - 2 * space.lg + space.sm);
   return (
     <Stack gap="sm" role="group" aria-label="Planned against done" style={styles.totals}>
-      {rows.map((row) => (
-        <Row key={row[0].typeId} gap="md">
-          {row.map((total) => {
-            const { name, icon, color } = catalog.type(total.typeId);
-            return (
-              <View
-                key={total.typeId}
-                accessible
-                role="img"
-                aria-label={`${name}: ${describeSportTotal(total)}`}
-                style={styles.total}
-              >
-                <Row gap="xs">
-                  <Icon glyph={SPORT_GLYPHS[icon]} size={14} color={sports[color].solid} />
-                  <Text variant="small" style={styles.figure}>
-                    {formatSportTotal(total)}
-                  </Text>
-                </Row>
-                <ProgressBar fraction={shareDone(total)} colors={sports[color]} height={4} />
-              </View>
-            );
-          })}
+      {rows.map((row, position) => (
+        <Row key={position}>
+          {row.map((total) => (
+            <Total key={total.typeId} total={total} isInGrid={rows.length > 1} />
+          ))}
         </Row>
       ))}
     </Stack>
@@ -56,7 +67,8 @@ export const SportTotals = observer(function SportTotals() {
 });
 
 const styles = StyleSheet.create({
-  totals: { paddingHorizontal: space.lg, paddingBottom: space.md },
-  total: { flexGrow: 1, flexShrink: 1, gap: space.xs },
-  figure: { flexShrink: 1, fontWeight: '600' },
+  totals: { paddingHorizontal: space.lg, paddingTop: space.xxs, paddingBottom: space.md },
+  total: { flexGrow: 1, flexShrink: 1, gap: 5 },
+  gridCell: { flexBasis: 0 },
+  figure: { flexShrink: 1, paddingLeft: 1 },
 });

@@ -17,12 +17,11 @@ import { radius, space, TOUCH_SIZE, typography } from '@/ui/tokens';
 import { pickDate } from '../dates';
 import { useStores } from '../useStores';
 import { useDrag } from './drag/DragState';
+import { textWidth } from './textWidth';
 import { useWeekClipboard } from './useWeekClipboard';
 import { BOARD_WIDTH, useWeekLayout } from './useWeekLayout';
 
 const TOOLS_AND_PADDING = 5 * TOUCH_SIZE + space.lg + space.xs;
-/** The width of an average character of the title, as a share of its font size. */
-const CHARACTER_WIDTH = 0.56;
 
 /** It lights up during a drag, when holding over it turns the week. */
 const Arrow = observer(function Arrow({ weeks }: { weeks: 1 | -1 }) {
@@ -50,9 +49,7 @@ export const WeekHeader = observer(function WeekHeader() {
   const { copy, paste } = useWeekClipboard();
   const title = formatWeek(week.firstDay);
   const caption = weekCaption(week.firstDay, clock.today);
-  const fittingSize = isCramped
-    ? Infinity
-    : (textRoom - TOOLS_AND_PADDING) / (title.length * CHARACTER_WIDTH);
+  const fittingSize = isCramped ? Infinity : (textRoom - TOOLS_AND_PADDING) / textWidth(title);
 
   async function goToDate(): Promise<void> {
     const date = await pickDate('Go to date', week.selectedDate);

@@ -3,7 +3,7 @@ import { countOf } from '@/domain/text';
 import type { PasteOptions } from '@/domain/week/clipboard';
 import { lazyComponent } from '@/ui/lazyComponent';
 import { openOverlay } from '@/ui/overlay/overlays';
-import { showToast } from '@/ui/toast';
+import { hideToast, showToast } from '@/ui/toast';
 import { useStores } from '../useStores';
 import { useUndo } from '../useUndo';
 
@@ -28,6 +28,8 @@ export function useWeekClipboard(): { copy: () => Promise<void>; paste: () => Pr
       showToast({ title: 'Nothing to paste', message: 'Go to a week with workouts and copy it first.' });
       return;
     }
+    // "Copied" would cover the sheet.
+    hideToast();
     const options = await openOverlay<PasteOptions>((close) => (
       <PasteSheet contents={contents} onPaste={close} />
     ));

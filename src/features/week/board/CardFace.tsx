@@ -16,6 +16,7 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { radius, space, typography, type Colors, type SportColors } from '@/ui/tokens';
 import { useStores } from '../../useStores';
+import { textWidth } from '../textWidth';
 import { useWeekLayout } from '../useWeekLayout';
 
 const MARKS: Partial<Record<Standing, Glyph>> = {
@@ -29,8 +30,6 @@ const LISTED_EXERCISES = 5;
 /** What a narrow column loses to its own padding, and its card's border and padding. */
 const NARROW_INSET = 11;
 const SMALLEST_NAME = 9;
-/** The width of an average letter, as a share of the font size. */
-const LETTER_WIDTH = 0.56;
 
 function lookOf(standing: Standing, { solid, soft }: SportColors, colors: Colors): [ViewStyle, ink: string] {
   switch (standing) {
@@ -49,7 +48,7 @@ function lookOf(standing: Standing, { solid, soft }: SportColors, colors: Colors
 
 /** Shrinks a little rather than break a word. A first word that is still too long is cut short. */
 function NarrowName({ name, color, room }: { name: string; color: string; room: number }): ReactElement {
-  const sizes = name.split(/\s+/, 2).map((word) => room / (word.length * LETTER_WIDTH));
+  const sizes = name.split(/\s+/, 2).map((word) => room / textWidth(word));
   const fontSize = clamp(Math.min(...sizes), { min: SMALLEST_NAME, max: typography.tiny.fontSize });
   return (
     <Text

@@ -14,7 +14,7 @@ import { useDrag } from './DragState';
 import type { DragMotion } from './useDragMotion';
 
 /** A row as wide as the screen would hide the columns, so it travels as a chip, clear of the thumb. */
-const CHIP = { width: 168, aboveFinger: 64 };
+const CHIP = { width: 152, aboveFinger: 64 };
 const LIFT_SPRING = { duration: 260, dampingRatio: 0.6 };
 
 interface FollowerProps {

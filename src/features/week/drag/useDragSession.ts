@@ -5,6 +5,7 @@ import type { AnimatedRef } from 'react-native-reanimated';
 import { moveFor, type Move } from '@/domain/week/dropZones';
 import type { Hover } from '@/domain/week/geometry';
 import { haptics } from '@/platform/haptics';
+import { hideToast } from '@/ui/toast';
 import { useStores } from '../../useStores';
 import type { DragState } from './DragState';
 import { useDragMotion, type DragMotion } from './useDragMotion';
@@ -51,6 +52,8 @@ export function useDragSession(
           measure();
           motion.start();
           haptics.lift();
+          // The last move's toast would cover the caption.
+          hideToast();
         },
       ),
       reaction(

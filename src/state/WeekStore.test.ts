@@ -1,0 +1,193 @@
+import fc from 'fast-check';
+import { sortBy, sumBy } from 'remeda';
+import { addDays, datesBetween, weekNumber } from '@/domain/calendar';
+import type { Workout } from '@/domain/model';
+import { allSets } from '@/domain/workout/entries';
+import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
+import { openTestApp, type TestApp } from '@/testing/testApp';
+import type { Commit } from './data/Database';
+
+const MONDAY = '2027-01-04';
+const run = (km: number) => anEntry('run', [{ distanceM: km * 1000 }]);
+const squats = () => anEntry('squat', [{ reps: 5 }, { reps: 3 }]);
+
+test('a turn keeps the weekday, loads the week, and comes back to today', async () => {
+  const first = await openTestApp();
+  await first.workouts.add([aWorkout('2027-02-05')]);
+  const { week } = await first.restart();
+  week.select('2027-01-08');
+  week.turn(4);
+  expect([week.selectedDate, week.isEmpty]).toEqual(['2027-02-05', false]);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(week.workouts).toHaveLength(1);
+  week.turn(-4);
+  expect([week.selectedDate, week.isEmpty]).toEqual(['2027-01-06', true]);
+});
+
+test('the selection follows today over midnight, unless another day was chosen', async () => {
+  const { week } = await openTestApp();
+  const nextDay = () => {
+    jest.setSystemTime(Date.now() + 86_400_000);
+    return jest.advanceTimersByTimeAsync(60_000);
+  };
+  await nextDay();
+  expect(week.selectedDate).toBe('2027-01-07');
+  week.select(MONDAY);
+  await nextDay();
+  expect(week.selectedDate).toBe(MONDAY);
+});
+
+test('a week that cannot be read is not shown as empty, and can be tried again', async () => {
+  const { week, services } = await openTestApp();
+  const read = jest.spyOn(services.store, 'read').mockRejectedValue(new Error('No disk'));
+  week.turn(10);
+  await jest.advanceTimersByTimeAsync(0);
+  expect([week.hasFailedToLoad, week.isEmpty]).toEqual([true, false]);
+  read.mockRestore();
+  await week.reload();
+  expect([week.hasFailedToLoad, week.isEmpty]).toEqual([false, true]);
+});
+
+test.each([
+  [0, '2026-12-27', 3],
+  [1, '2026-12-28', 7],
+  [2, '2026-12-29', 7],
+  [3, '2026-12-30', 7],
+  [4, '2026-12-31', 7],
+  [5, '2026-12-25', 1],
+  [6, '2026-12-26', 3],
+])(
+  '@faults around New Year, totals match the days shown when weeks start on day %i',
+  async (weekStart, firstDay, km) => {
+    const { settings, week, workouts } = await openTestApp();
+    const logs = Object.entries({ '2026-12-31': 1, '2027-01-01': 2, '2027-01-03': 4 });
+    await workouts.add(
+      logs.map(([date, length]) => aCompletedWorkout(date, [run(length)], { typeId: 'running' })),
+    );
+    settings.update({ weekStart });
+    week.select('2026-12-31');
+    await week.load();
+    expect([week.firstDay, weekNumber(week.firstDay)]).toEqual([firstDay, 53]);
+    expect(week.totals).toEqual([{ typeId: 'running', unit: 'km', planned: km, done: km }]);
+  },
+);
+
+test('the clipboard is a snapshot that outlives an edit, a restart and the copy of an empty week', async () => {
+  const first = await openTestApp();
+  const legs = aWorkout('2027-01-05', [squats()], { name: 'Legs' });
+  await first.workouts.add([legs]);
+  await first.clipboard.copy(MONDAY);
+  first.workouts.remove(legs.id);
+  expect(await first.clipboard.copy(MONDAY)).toBe(0);
+
+  const { clipboard, db } = await first.restart();
+  await clipboard.paste({ firstDay: '2027-06-07', mode: 'append', basis: 'planned' });
+  expect(db.day('2027-06-08')).toMatchObject([
+    { name: 'Legs', entries: [{ sets: [{ reps: 5 }, { reps: 3 }] }] },
+  ]);
+});
+
+test('a drop on its own place is no change, so it offers nothing to undo', async () => {
+  const { week, workouts } = await openTestApp();
+  const legs = aWorkout(MONDAY, [squats()]);
+  await workouts.add([legs]);
+  expect(await week.moveWorkout(legs.id, MONDAY, 0)).toBeNull();
+  expect(
+    await week.moveExercise({ workout: legs, entryId: legs.entries[0]!.id }, { workout: legs }),
+  ).toBeNull();
+});
+
+describe('any sequence of moves, pastes and undos', () => {
+  const DATES = datesBetween(MONDAY, addDays(MONDAY, 20));
+  const KINDS = [
+    'workout',
+    'exercise',
+    'exerciseToDay',
+    'copy',
+    'append',
+    'replace',
+    'undo',
+    'restart',
+  ] as const;
+  const step = fc.record({
+    kind: fc.constantFrom(...KINDS),
+    what: fc.nat(),
+    where: fc.nat(),
+    slot: fc.nat(3),
+  });
+  type Step = typeof step extends fc.Arbitrary<infer T> ? T : never;
+
+  const pick = <T>(items: readonly T[], number: number) => items[number % items.length];
+  const setsOf = (workouts: readonly Workout[]) => workouts.flatMap(({ entries }) => allSets(entries));
+  const logOf = (workouts: readonly Workout[]) =>
+    sortBy(setsOf(workouts), ({ id }) => id).map(({ id, reps, distanceM, done }) => ({
+      id,
+      reps,
+      distanceM,
+      done,
+    }));
+  const weekFor = (number: number) => addDays(MONDAY, (number % 3) * 7);
+  const stored = async (app: TestApp) => (await app.db.readAll()).workouts;
+
+  function move({ week }: TestApp, workouts: Workout[], { kind, what, where, slot }: Step) {
+    const [workout, target, date] = [pick(workouts, what)!, pick(workouts, where)!, pick(DATES, where)!];
+    if (kind === 'workout') return week.moveWorkout(workout.id, date, slot);
+    const from = { workout, entryId: pick(workout.entries, slot)?.id ?? 'none' };
+    return week.moveExercise(from, kind === 'exercise' ? { workout: target, index: slot } : { date });
+  }
+
+  async function checkedPaste(app: TestApp, before: Workout[], firstDay: string, mode: 'append' | 'replace') {
+    const isReplaced = ({ status, date }: Workout) =>
+      mode === 'replace' && status === 'planned' && date >= firstDay && date < addDays(firstDay, 7);
+    const kept = before.filter((workout) => !isReplaced(workout));
+    const commit = await app.clipboard.paste({ firstDay, mode, basis: 'planned' });
+    const after = await stored(app);
+    expect(after).toEqual(expect.arrayContaining(kept));
+    const setCount = sumBy([kept, app.clipboard.contents!.workouts], (workouts) => setsOf(workouts).length);
+    expect(setsOf(after)).toHaveLength(setCount);
+    expect(new Set(setsOf(after).map(({ id }) => id)).size).toBe(setCount);
+    return commit;
+  }
+
+  test('loses and duplicates no set, and deletes no completed workout', async () => {
+    const property = fc.asyncProperty(fc.array(step, { minLength: 8, maxLength: 25 }), async (steps) => {
+      let app = await openTestApp();
+      const completed = aCompletedWorkout(MONDAY, [squats(), run(2)]);
+      await app.workouts.add([
+        completed,
+        aWorkout(MONDAY, [run(5)]),
+        aWorkout('2027-01-06', [squats(), squats()], { status: 'in_progress' }),
+        aWorkout('2027-01-12', [squats()], { status: 'skipped' }),
+        aWorkout('2027-01-13', [squats(), run(1)]),
+      ]);
+      await app.clipboard.copy(MONDAY);
+      const undoable: { commit: Commit; before: Workout[] }[] = [];
+
+      for (const each of steps) {
+        await app.db.loadDays(DATES);
+        const before = await stored(app);
+        if (each.kind === 'restart') {
+          app = await app.restart();
+          undoable.length = 0;
+          expect(await stored(app)).toEqual(before);
+        } else if (each.kind === 'undo') {
+          const last = undoable.pop();
+          if (last) expect(app.db.undo(last.commit)).toBe(true);
+          expect(await stored(app)).toEqual(last?.before ?? before);
+        } else if (each.kind === 'copy') {
+          await app.clipboard.copy(weekFor(each.what));
+        } else if (each.kind === 'append' || each.kind === 'replace') {
+          undoable.push({ commit: await checkedPaste(app, before, weekFor(each.where), each.kind), before });
+        } else {
+          const commit = await move(app, before, each);
+          if (commit) undoable.push({ commit, before });
+          expect(logOf(await stored(app))).toEqual(logOf(before));
+        }
+        expect(await stored(app)).toContainEqual(
+          expect.objectContaining({ id: completed.id, status: 'completed' }),
+        );
+      }
+    });
+    await fc.assert(property, { numRuns: 40 });
+  });
+});
