@@ -1,7 +1,9 @@
-import { insertAt, removeById, type NewId } from '../lists';
+import { removeById, type NewId } from '../lists';
 import type { Days, Entry, ExerciseLookup, IsoDate, SetRecord, Workout, WorkoutRef } from '../model';
 import { findWorkout, putWorkouts } from '../workout/days';
+import { detached, dissolveLoneGroups, insertOutsideGroups, reorderEntry } from '../workout/groups';
 import { withPlanKept } from '../workout/sets';
+import { hasBegun } from '../workout/status';
 import { newWorkout, withEntries } from '../workout/workouts';
 
 export interface EntryRef {
@@ -11,48 +13,6 @@ export interface EntryRef {
 
 /** A place in a workout, counted without the moved entry and by default the last; or a new workout on a day. */
 export type EntryDestination = { workout: WorkoutRef; index?: number } | { date: IsoDate };
-
-function withoutGroup({ group: _group, ...entry }: Entry): Entry {
-  return entry;
-}
-
-/** An EMOM or AMRAP can be one exercise alone; a superset or circuit cannot. */
-function dissolveLoneGroups(entries: readonly Entry[]): Entry[] {
-  return entries.map((entry) => {
-    const { group } = entry;
-    const needsPartner = group?.kind === 'superset' || group?.kind === 'circuit';
-    const hasPartner = entries.some((other) => other !== entry && other.group?.id === group?.id);
-    return needsPartner && !hasPartner ? withoutGroup(entry) : entry;
-  });
-}
-
-/** An entry leaves its partners' group behind, but takes along one that was its own. */
-function detached(entry: Entry, others: readonly Entry[], newId: NewId): Entry {
-  const { group } = entry;
-  const isOwnGroup = group && !others.some((other) => other.group?.id === group.id);
-  return isOwnGroup ? { ...entry, group: { ...group, id: newId() } } : withoutGroup(entry);
-}
-
-/** An entry that lands inside a group goes after it, so that it neither joins nor splits it. */
-function insertOutsideGroups(entries: readonly Entry[], index: number, entry: Entry): Entry[] {
-  let place = Math.min(index, entries.length);
-  const groupId = entries[place - 1]?.group?.id;
-  while (groupId && entries[place]?.group?.id === groupId) place += 1;
-  return dissolveLoneGroups(insertAt(entries, place, entry));
-}
-
-function reordered(others: readonly Entry[], index: number, entry: Entry, newId: NewId): Entry[] {
-  const place = Math.min(index, others.length);
-  const neighbours = [others[place - 1], others[place]];
-  const staysInGroup = entry.group && neighbours.some((other) => other?.group?.id === entry.group?.id);
-  return staysInGroup
-    ? insertAt(others, place, entry)
-    : insertOutsideGroups(others, place, detached(entry, others, newId));
-}
-
-function hasBegun({ status }: Workout): boolean {
-  return status === 'in_progress' || status === 'completed';
-}
 
 /** A logged set moves untouched. Any other keeps its plan apart only while its workout has begun. */
 function setFor(set: SetRecord, source: Workout, target: Workout): SetRecord {
@@ -89,7 +49,9 @@ export function moveExercise(
   const index = ('workout' in to ? to.index : undefined) ?? Infinity;
   if (target === source) {
     if (Math.min(index, others.length) === source.entries.indexOf(entry)) return days;
-    return putWorkouts(days, [withEntries(source, reordered(others, index, entry, newId), exerciseOf)]);
+    return putWorkouts(days, [
+      withEntries(source, reorderEntry(source.entries, entry.id, index, newId), exerciseOf),
+    ]);
   }
 
   const sets = entry.sets.map((set) => setFor(set, source, target));

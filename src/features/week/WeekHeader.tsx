@@ -1,15 +1,12 @@
-import CalendarSearch from 'lucide-react-native/icons/calendar-search';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
-import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { observer } from 'mobx-react-lite';
 import { View } from 'react-native';
 import { formatWeek } from '@/domain/calendar';
 import { weekCaption } from '@/domain/week/caption';
 import { IconButton } from '@/ui/Button';
-import { showMenu } from '@/ui/overlay/dialogs';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
@@ -20,6 +17,7 @@ import { useDrag } from './drag/DragState';
 import { textWidth } from './textWidth';
 import { useWeekClipboard } from './useWeekClipboard';
 import { BOARD_WIDTH, useWeekLayout } from './useWeekLayout';
+import { WeekMenuButton } from './WeekMenuButton';
 
 const TOOLS_AND_PADDING = 5 * TOUCH_SIZE + space.lg + space.xs;
 
@@ -56,9 +54,6 @@ export const WeekHeader = observer(function WeekHeader() {
     if (date) week.select(date);
   }
 
-  const showMore = (): Promise<void> =>
-    showMenu(title, [{ label: 'Go to date', icon: CalendarSearch, onPress: goToDate }]);
-
   return (
     <View style={[styles.header, isCramped && styles.stacked]}>
       <View role="heading" aria-level={1} style={styles.heading}>
@@ -84,7 +79,7 @@ export const WeekHeader = observer(function WeekHeader() {
         <Arrow weeks={1} />
         <IconButton label="Copy week" icon={Copy} onPress={copy} />
         <IconButton label="Paste week" icon={ClipboardPaste} onPress={paste} />
-        <IconButton label="More for this week" icon={Ellipsis} onPress={showMore} />
+        <WeekMenuButton />
       </View>
     </View>
   );

@@ -8,6 +8,7 @@ import { columnStyle } from '@/ui/Screen';
 import { themedStyles } from '@/ui/theme';
 import { showError } from '@/ui/toast';
 import { space } from '@/ui/tokens';
+import { EmptyWeekOffer, WeekNotices } from '../planning';
 import { RecapCard } from '../recap';
 import { useStores } from '../useStores';
 import { Board } from './board/Board';
@@ -22,7 +23,7 @@ const BelowBoard = observer(function BelowBoard() {
   const styles = useStyles();
   const { week } = useStores();
   return (
-    <Stack style={[columnStyle, styles.below]}>
+    <Stack gap="xs" style={[columnStyle, styles.below]}>
       {week.hasFailedToLoad && !week.isLoaded && (
         <Banner
           alert
@@ -32,8 +33,17 @@ const BelowBoard = observer(function BelowBoard() {
         />
       )}
       <RecapCard />
-      <DayHeading />
-      {week.isEmpty ? <EmptyState title="No workouts this week. Tap + on a day." /> : <SelectedDay />}
+      <WeekNotices firstDay={week.firstDay} />
+      <Stack>
+        <DayHeading />
+        {week.isEmpty ? (
+          <EmptyState title="No workouts this week. Tap + on a day.">
+            <EmptyWeekOffer firstDay={week.firstDay} />
+          </EmptyState>
+        ) : (
+          <SelectedDay />
+        )}
+      </Stack>
     </Stack>
   );
 });
@@ -58,5 +68,5 @@ export function WeekScreen(): ReactElement {
 const useStyles = themedStyles(({ colors }) => ({
   screen: { flex: 1, backgroundColor: colors.background },
   content: { width: '100%', maxWidth: BOARD_WIDTH, alignSelf: 'center' },
-  below: { paddingHorizontal: space.lg, paddingBottom: space.xl },
+  below: { paddingHorizontal: space.lg, paddingTop: space.xs, paddingBottom: space.xl },
 }));

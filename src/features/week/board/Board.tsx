@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet, View } from 'react-native';
+import { useHintedIds } from '../../planning';
 import { useStores } from '../../useStores';
 import { useWeekLayout } from '../useWeekLayout';
 import { DayColumn } from './DayColumn';
@@ -8,11 +9,12 @@ import { DayColumn } from './DayColumn';
 export const Board = observer(function Board() {
   const { week } = useStores();
   const { boardPadding } = useWeekLayout();
+  const hintedIds = useHintedIds(week.firstDay);
   return (
     <View style={[styles.board, { paddingHorizontal: boardPadding }]}>
       {week.dates.map((date, position) => (
         // Keyed by position, so that a turn of the week keeps the columns and the focus within them.
-        <DayColumn key={position} date={date} isSelected={date === week.selectedDate} />
+        <DayColumn key={position} date={date} isSelected={date === week.selectedDate} hintedIds={hintedIds} />
       ))}
     </View>
   );

@@ -23,7 +23,12 @@ const MAX_FONT_SCALE = 1.2;
 
 const listed = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(', ');
 
-const WorkoutCard = observer(function WorkoutCard({ workout }: { workout: Workout }) {
+interface WorkoutCardProps {
+  workout: Workout;
+  isHinted: boolean;
+}
+
+const WorkoutCard = observer(function WorkoutCard({ workout, isHinted }: WorkoutCardProps) {
   const styles = useStyles();
   const { catalog, clock, week } = useStores();
   const { open } = useWorkoutActions();
@@ -34,6 +39,7 @@ const WorkoutCard = observer(function WorkoutCard({ workout }: { workout: Workou
     catalog.type(workout.typeId).name,
     standingOf(workout, clock.today),
     workout.pinned && 'pinned',
+    isHinted && 'has a hint',
   );
   function press(): void {
     week.select(workout.date);
@@ -43,18 +49,19 @@ const WorkoutCard = observer(function WorkoutCard({ workout }: { workout: Workou
     <View ref={ref} collapsable={false} style={isLifted && styles.lifted}>
       <Tappable aria-label={label} style={styles.card} onPress={press} {...handle}>
         <CardFace workout={workout} />
+        {isHinted && <View style={styles.hintDot} />}
       </Tappable>
     </View>
   );
 });
 
-export const DayColumn = observer(function DayColumn({
-  date,
-  isSelected,
-}: {
+interface DayColumnProps {
   date: IsoDate;
   isSelected: boolean;
-}) {
+  hintedIds: ReadonlySet<string>;
+}
+
+export const DayColumn = observer(function DayColumn({ date, isSelected, hintedIds }: DayColumnProps) {
   const styles = useStyles();
   const { clock, db, week } = useStores();
   const { isWide } = useWeekLayout();
@@ -88,7 +95,7 @@ export const DayColumn = observer(function DayColumn({
       </Tappable>
       <View style={[styles.cards, isWide && styles.wideCards]}>
         {db.day(date)?.map((workout) => (
-          <WorkoutCard key={workout.id} workout={workout} />
+          <WorkoutCard key={workout.id} workout={workout} isHinted={hintedIds.has(workout.id)} />
         ))}
       </View>
       <Tappable
@@ -125,6 +132,15 @@ const useStyles = themedStyles(({ colors }) => ({
   cards: { gap: 3 },
   wideCards: { gap: 6, paddingHorizontal: space.xxs },
   card: { paddingHorizontal: 1.5 },
+  hintDot: {
+    position: 'absolute',
+    right: 8,
+    bottom: 9,
+    width: 6,
+    height: 6,
+    borderRadius: radius.round,
+    backgroundColor: colors.warning,
+  },
   lifted: { opacity: 0.3 },
   blank: { flexGrow: 1 },
   add: { height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },

@@ -3,6 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { useEffect, useState } from 'react';
 import { formatDate, weekDates } from '@/domain/calendar';
 import type { EntryDestination, EntryRef } from '@/domain/week/moveExercise';
+import { nudgeEntry } from '@/domain/workout/groups';
 import { Button, IconButton } from '@/ui/Button';
 import { Row, Stack } from '@/ui/layout';
 import { Divided, ListRow } from '@/ui/ListRow';
@@ -25,12 +26,16 @@ export const MoveExerciseSheet = observer(function MoveExerciseSheet({
   from,
   onPick,
 }: MoveExerciseSheetProps) {
-  const { catalog, db, week, workouts } = useStores();
+  const { catalog, db, newId, week, workouts } = useStores();
   const [firstDay, setFirstDay] = useState(week.firstDay);
   useEffect(() => void db.loadDays(weekDates(firstDay)).catch(showError), [db, firstDay]);
   const entries = workouts.get(from.workout.id)?.entries ?? [];
   const index = entries.findIndex(({ id }) => id === from.entryId);
-  const shift = (by: number): void => onPick({ workout: from.workout, index: index + by });
+
+  function shift(by: -1 | 1): void {
+    const nudged = nudgeEntry(entries, from.entryId, by, newId);
+    onPick({ workout: from.workout, index: nudged.findIndex(({ id }) => id === from.entryId) });
+  }
 
   return (
     <Sheet title={`Move ${name} to…`}>

@@ -5,6 +5,7 @@ import { dateOf, type Draggable, type Place } from '@/domain/week/dropZones';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
+import { DragHint } from '../../planning';
 import { useStores } from '../../useStores';
 import { useDrag } from './DragState';
 
@@ -14,6 +15,7 @@ export const DragCaption = observer(function DragCaption() {
   const { workouts } = useStores();
   const { lifted, hover, hoveredZone } = useDrag();
   if (!lifted) return null;
+  const workout = lifted.item.kind === 'workout' && workouts.get(lifted.item.workout.id);
 
   function describe(item: Draggable, place: Place | undefined): string {
     if (hover?.weeks) return `Hold for the ${hover.weeks > 0 ? 'next' : 'previous'} week`;
@@ -30,6 +32,7 @@ export const DragCaption = observer(function DragCaption() {
         <Text variant="label" center>
           {describe(lifted.item, hoveredZone?.place)}
         </Text>
+        {workout && hoveredZone && <DragHint workout={workout} date={dateOf(hoveredZone.place)} />}
       </View>
     </View>
   );

@@ -36,6 +36,8 @@ export function DragSurface({ header, onDrop, children }: DragSurfaceProps): Rea
           <View ref={drag.landmark('viewport')} collapsable={false} style={styles.fill}>
             <Animated.ScrollView
               ref={scroller}
+              onScroll={motion.onScroll}
+              scrollEventThrottle={1}
               showsVerticalScrollIndicator={false}
               contentContainerStyle={styles.grow}
               onContentSizeChange={() => drag.layoutChanged()}

@@ -4,10 +4,11 @@ import type Animated from 'react-native-reanimated';
 import {
   scrollTo,
   useAnimatedReaction,
+  useAnimatedScrollHandler,
   useFrameCallback,
-  useScrollOffset,
   useSharedValue,
   type AnimatedRef,
+  type ScrollHandlerProcessed,
   type SharedValue,
 } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
@@ -32,6 +33,7 @@ interface Options {
 
 export interface DragMotion {
   gesture: PanGesture;
+  onScroll: ScrollHandlerProcessed;
   /** Where the finger went down and where it is, on the drag surface. */
   origin: SharedValue<Point>;
   finger: SharedValue<Point>;
@@ -53,7 +55,8 @@ export function useDragMotion({ scroller, onHover, onRelease }: Options): DragMo
   const isDown = useSharedValue(false);
   const isLifted = useSharedValue(false);
   const map = useSharedValue<DragMap | null>(null);
-  const scrollY = useScrollOffset(scroller);
+  const scrollY = useSharedValue(0);
+  const onScroll = useAnimatedScrollHandler(({ contentOffset }) => scrollY.set(contentOffset.y), []);
 
   const gesture = useMemo(
     () =>
@@ -116,6 +119,6 @@ export function useDragMotion({ scroller, onHover, onRelease }: Options): DragMo
       edgeScroll.setActive(false);
       map.set(null);
     }
-    return { gesture, origin, finger, isLifted, map, start, stop };
-  }, [gesture, origin, finger, isDown, isLifted, map, edgeScroll, onRelease]);
+    return { gesture, onScroll, origin, finger, isLifted, map, start, stop };
+  }, [gesture, onScroll, origin, finger, isDown, isLifted, map, edgeScroll, onRelease]);
 }
