@@ -1,5 +1,4 @@
-import { formatDuration } from '../duration';
-import type { Equipment, Exercise, Group, Measure, Muscle } from '../model';
+import type { Equipment, Exercise, Measure, Muscle } from '../model';
 import { joinDetails } from '../text';
 import { DEFAULT_TYPE_ID } from './builtIn';
 
@@ -53,9 +52,4 @@ export function describeExercise(exercise: Exercise, typeName: string, categoryN
     MUSCLE_LABELS[muscle],
     equipment && equipment !== 'other' && EQUIPMENT_LABELS[equipment],
   );
-}
-
-export function describeGroup({ kind, seconds }: Group): string {
-  const name = { superset: 'Superset', circuit: 'Circuit', emom: 'EMOM', amrap: 'AMRAP' }[kind];
-  return joinDetails(name, seconds ? formatDuration(seconds) : null);
 }

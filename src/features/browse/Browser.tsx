@@ -1,7 +1,6 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { Platform, View } from 'react-native';
+import { FlatList, Platform, View } from 'react-native';
 import { once } from 'remeda';
 import { applyFilter, isFiltering, NO_FILTER } from '@/domain/library/browse';
 import type { Browsable, Filter, Section } from '@/domain/library/browse';
@@ -56,7 +55,7 @@ export function Browser<T extends Browsable>(props: BrowserProps<T>): ReactEleme
   const { noun, items, createSearch, preferred, sectionsOf, renderItem, renderOffer, chips, header, onCard } =
     props;
   const styles = useStyles();
-  const list = useRef<FlashListRef<Line<T>>>(null);
+  const list = useRef<FlatList<Line<T>>>(null);
   const [text, setText] = useState('');
   const [filter, setFilter] = useState(NO_FILTER);
   const search = useMemo(() => once(() => createSearch(items)), [createSearch, items]);
@@ -64,7 +63,9 @@ export function Browser<T extends Browsable>(props: BrowserProps<T>): ReactEleme
     const timer = setTimeout(search, INDEX_AFTER_MS);
     return () => clearTimeout(timer);
   }, [search]);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text, filter]);
+  useEffect(() => {
+    list.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [text, filter]);
 
   const query = text.trim();
   // Results are keyed by place, so that a keystroke rewrites the rows on screen and mounts none.
@@ -84,12 +85,13 @@ export function Browser<T extends Browsable>(props: BrowserProps<T>): ReactEleme
         {chips}
       </ChipRow>
       <Stack grow style={onCard && styles.card}>
-        <FlashList
+        {/* Not FlashList 2.0, which throws in a browser when its data shrinks while a row is being measured. */}
+        <FlatList
           ref={list}
           data={lines}
           keyExtractor={(line) => line.key}
-          getItemType={(line) => ('item' in line ? 'item' : 'title')}
-          maintainVisibleContentPosition={{ disabled: true }}
+          initialNumToRender={14}
+          windowSize={5}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={DISMISS_KEYBOARD}
           contentContainerStyle={onCard ? styles.cardContent : styles.sheetContent}
