@@ -8,9 +8,20 @@ const FOLDER = '.cache/phones';
 
 /** Bytecode keeps its strings as text, so one string tells whether a module is in the bundle. */
 const CONTENTS = [
-  { what: "the store's purchases", text: 'pro_yearly', isWanted: true },
-  { what: 'a way to grant PRO without paying', text: 'local-pro-grant', isWanted: false },
+  { what: "the store's purchases", source: 'listing.ts', text: 'pro_yearly', isWanted: true },
+  {
+    what: 'a way to grant PRO without paying',
+    source: 'localPurchases.ts',
+    text: 'local-pro-grant',
+    isWanted: false,
+  },
 ];
+
+for (const { source, text } of CONTENTS) {
+  const code = readFileSync(`src/platform/purchases/${source}`, 'utf8');
+  if (!code.includes(`'${text}'`))
+    throw new Error(`${source} no longer has '${text}': choose another string.`);
+}
 
 // Hermes ships its Linux compiler for x64 only. Elsewhere the bundles are checked as JavaScript.
 const hasCompiler = process.platform !== 'linux' || process.arch === 'x64';
