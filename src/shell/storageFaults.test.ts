@@ -140,6 +140,7 @@ describe('@faults a commit stopped at each of its writes, and again at each writ
       ['finish', 0],
       ['start', 3],
       ['tick', 0],
+      ['rename', 4],
     ] as const;
     for (const [name, amount] of history) {
       const move = await prepare(name, { ...input, amount }, app, before);

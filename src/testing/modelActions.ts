@@ -99,7 +99,8 @@ export const ACTIONS = {
     expect: (_model, { amount }, workout) => (workout.name = `No. ${amount}`),
   },
   changeWeights: {
-    needs: any,
+    // The model keeps one weight a set, and an unticked set of a live workout would need its plan too.
+    needs: ({ status }) => status !== 'in_progress',
     run: (app, { amount }, { id }) =>
       app.workouts.updateEntries(id, (entries) => mapSets(entries, (set) => ({ ...set, weightKg: amount }))),
     expect: (_model, { amount }, { sets }) => sets.forEach((set) => (set.kg = amount)),

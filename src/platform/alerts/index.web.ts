@@ -9,13 +9,17 @@ import { VIBRATION } from './tones';
 export function createAlerts(): Alerts {
   let pending: Cue[] = [];
   let timer: ReturnType<typeof setTimeout> | undefined;
+  /** With notifications off, the app signals a missed cue on the user's return, yet this page has sounded it. */
+  let hasSounded = false;
 
   function deliverDue(): void {
     const [due, later] = partition(pending, (cue) => cue.at <= Date.now());
     pending = later;
     // A page that was asleep may find several due, and only the last is still true.
     const cue = due.at(-1);
-    if (cue && !lifecycle.isForeground()) announce(cue);
+    if (!cue || lifecycle.isForeground()) return;
+    announce(cue);
+    hasSounded = cue.sound;
   }
 
   function waitForNext(): void {
@@ -37,6 +41,7 @@ export function createAlerts(): Alerts {
     async replaceCues(cues) {
       // The caller's own timer for the same moment may have run just before this one.
       deliverDue();
+      if (lifecycle.isForeground()) hasSounded = false;
       pending = cues.filter((cue) => cue.at > Date.now()).sort((a, b) => a.at - b.at);
       waitForNext();
       // Opening the audio device is slow, so the tap is painted first.
@@ -44,7 +49,8 @@ export function createAlerts(): Alerts {
     },
     signal(signal, { sound }) {
       vibrateInBrowser(VIBRATION[signal].slice(1));
-      if (sound) playSound(signal);
+      if (sound && !hasSounded) playSound(signal);
+      hasSounded = false;
     },
   };
 }
