@@ -1,4 +1,4 @@
-import { clamp, unique } from 'remeda';
+import { clamp, sumBy, unique } from 'remeda';
 import { z } from 'zod';
 import { weightSchema, type ExerciseLookup } from '../model';
 import type { ExerciseLine, WorkoutLine } from '../summary/lines';
@@ -24,7 +24,7 @@ export function mainLiftsOf(plan: Pick<TrainingPlan, 'days'>): string[] {
   return unique(stepsOf(plan).flatMap(({ share, exerciseId }) => (share ? exerciseId : [])));
 }
 
-/** The longest completed outing in each sport that has one. A swim counts as far as it went without a stop. */
+/** The longest completed outing in each sport that has one. */
 export function longestIn(lines: readonly WorkoutLine[], exerciseOf: ExerciseLookup): Partial<Longest> {
   const completed = lines.filter(({ status }) => status === 'completed');
   const usual = usualOf(completed, exerciseOf);
@@ -34,9 +34,7 @@ export function longestIn(lines: readonly WorkoutLine[], exerciseOf: ExerciseLoo
   return {
     running: longestBy((line) => lengthOfLine(line, 'running', usual, exerciseOf)),
     cycling: longestBy((line) => lengthOfLine(line, 'cycling', usual, exerciseOf)),
-    swimming: longestBy((line) =>
-      Math.max(0, ...line.exercises.filter(isSwim).map(({ bests }) => bests?.farthestM ?? 0)),
-    ),
+    swimming: longestBy((line) => sumBy(line.exercises.filter(isSwim), ({ distanceM }) => distanceM)),
   };
 }
 

@@ -132,6 +132,6 @@ test('the starting point is read from what was completed', () => {
     run(1, 20),
     workout('Gym', day(2), { status: 'completed', entries }),
   ].map(lineOf);
-  expect(longestIn(lines, exerciseOf)).toEqual({ running: 8000, swimming: 300 });
+  expect(longestIn(lines, exerciseOf)).toEqual({ running: 8000, swimming: 900 });
   expect(oneRepMaxesIn(lines).squat).toBeCloseTo(116.67);
 });

@@ -38,5 +38,6 @@ function figureOf(
 export function describeProgression({ exercise, growth, from, to }: Progression, system: UnitSystem): string {
   const [start] = figureOf(from, growth, exercise, system);
   const [peak, unit] = figureOf(to, growth, exercise, system);
-  return start === peak ? peak + unit : `${start} → ${peak}${unit}`;
+  if (start !== peak) return `${start} → ${peak}${unit}`;
+  return peak === '0' ? 'Bodyweight' : peak + unit;
 }

@@ -44,7 +44,7 @@ test('over 8 weeks with every 4th easy, a 102.5 kg squat peaks at 117.5 kg and a
   const peaks = progressionsOf([legDay(0), run(1, 5), run(6, 16)], options, tools).map(
     ({ to }) => to.sets[0],
   );
-  expect(peaks).toMatchObject([{ distanceM: 21_400 }, { weightKg: 117.5 }]);
+  expect(peaks).toMatchObject([{ weightKg: 117.5 }, { distanceM: 21_400 }]);
 });
 
 test('warm-ups and the length of intervals never change, and an easy week has fewer repeats', () => {

@@ -1,4 +1,4 @@
-import { range, uniqueBy } from 'remeda';
+import { range, sortBy, uniqueBy } from 'remeda';
 import { addDays, dateInWeek, weekdayOf } from '../calendar';
 import type { NewId } from '../lists';
 import type { Entry, Exercise, ExerciseLookup, IsoDate, Workout } from '../model';
@@ -106,13 +106,21 @@ export interface Progression {
   to: Entry;
 }
 
-function sizeOf({ sets }: Entry): number {
-  return Math.max(
-    ...sets.filter(isWorkingSet).map((set) => set.weightKg || set.distanceM || set.durationSec || 0),
-  );
+function sizeOf({ from }: Progression): number {
+  const sets = from.sets.filter(isWorkingSet);
+  return Math.max(...sets.map((set) => set.weightKg || set.distanceM || set.durationSec || 0));
 }
 
-/** One line for each exercise. Of several entries, the biggest that grows by default speaks for it. */
+const isDefault = ({ growth, exercise }: Progression): boolean => growsByDefault(growth, exercise);
+
+/** Of each group, the biggest that grows by default. The order is kept. */
+function biggestBy(all: readonly Progression[], keyOf: (each: Progression) => string): Progression[] {
+  const biggestFirst = sortBy(all, [isDefault, 'desc'], [sizeOf, 'desc']);
+  const biggest = uniqueBy(biggestFirst, keyOf);
+  return all.filter((each) => biggest.includes(each));
+}
+
+/** One for each exercise, with those that grow by default first. */
 export function progressionsOf(
   source: readonly Workout[],
   options: RepeatOptions,
@@ -128,7 +136,16 @@ export function progressionsOf(
       const isOn = options.switched[exercise.id] ?? growsByDefault(growth, exercise);
       return { exercise, growth, isOn, from, to: entryAt(peak, from, options, tools) };
     });
-  const byDefault = ({ growth, exercise }: Progression): number => Number(growsByDefault(growth, exercise));
-  all.sort((a, b) => byDefault(b) - byDefault(a) || sizeOf(b.from) - sizeOf(a.from));
-  return uniqueBy(all, ({ exercise }) => exercise.id);
+  return sortBy(
+    biggestBy(all, ({ exercise }) => exercise.id),
+    [isDefault, 'desc'],
+  );
+}
+
+/** One for each sport, to sum a repeat up. */
+export function headlinesOf(progressions: readonly Progression[]): Progression[] {
+  return biggestBy(
+    progressions.filter(({ isOn }) => isOn),
+    ({ exercise }) => exercise.typeId,
+  );
 }

@@ -3,7 +3,7 @@ import { addDays, weekDates } from '../calendar';
 import type { IsoDate, LaidPlan, Workout } from '../model';
 import { hintsIfMoved } from './hints';
 import type { Move } from './moves';
-import { movedTo, type Session } from './sessions';
+import { busynessFor, movedTo, type Session } from './sessions';
 
 /** Older ones are shown only in their own week. */
 export const MISSED_OVER_DAYS = 28;
@@ -17,7 +17,11 @@ export function catchUp(missed: readonly Session[], sessions: readonly Session[]
       firstBy(
         weekDates(today),
         (date) => hintsIfMoved(placed, session, date).filter(({ kind }) => kind === 'crowdedLegs').length,
-        (date) => placed.filter((other) => other.date === date && !other.isStated).length,
+        (date) =>
+          busynessFor(
+            session,
+            placed.filter((other) => other.date === date && !other.isStated),
+          ),
       ) ?? today;
     placed.push(movedTo(session, to));
     return { id: session.id, name: session.name, date: session.date, to };

@@ -40,6 +40,15 @@ export function movedTo(session: Session, date: IsoDate): Session {
   return { ...session, date, day: dayNumber(date) };
 }
 
+/** How full a day is for one more workout. Another of its own kind, such as a second leg day, counts triple. */
+export function busynessFor(session: Session, onThatDay: readonly Session[]): number {
+  const isAlike = (other: Session): boolean =>
+    (session.heavyLegs && other.heavyLegs) ||
+    (session.demand !== null && other.demand !== null) ||
+    (session.runM > 0 && other.runM > 0);
+  return onThatDay.length + 2 * onThatDay.filter(isAlike).length;
+}
+
 export interface Surroundings {
   /** The days in question and one more on each side. */
   workouts: readonly Workout[];

@@ -11,7 +11,7 @@ import {
   longRunJumpId,
 } from './hints';
 import type { Move } from './moves';
-import type { Session } from './sessions';
+import { busynessFor, type Session } from './sessions';
 
 const MOST_MOVES = 3;
 
@@ -42,16 +42,20 @@ export interface TidyOptions {
 
 const isMovable = (piece: Piece): boolean => piece.targets.length > 0;
 
-/** Only days that already hold a workout are targets, so rest days stay free. The quietest come first. */
+/** Only days that already hold a workout are targets, so rest days stay free. */
 function piecesOf(sessions: readonly Session[], { firstDay, today }: TidyOptions): Piece[] {
   const lastDay = addDays(firstDay, 6);
   const isOpen = ({ date }: Session): boolean => date >= firstDay && date >= today && date <= lastDay;
-  const busyDays = sessions.filter((session) => isOpen(session) && !session.isStated).map(({ day }) => day);
-  const targetsFor = ({ day: home }: Session): number[] =>
+  const open = sessions.filter((session) => isOpen(session) && !session.isStated);
+  const targetsFor = (session: Session): number[] =>
     sortBy(
-      unique(busyDays).filter((day) => day !== home),
-      (day) => busyDays.filter((busy) => busy === day).length,
-      (day) => Math.abs(day - home),
+      unique(open.map(({ day }) => day)).filter((day) => day !== session.day),
+      (day) =>
+        busynessFor(
+          session,
+          open.filter((other) => other.day === day),
+        ),
+      (day) => Math.abs(day - session.day),
     );
   // Lifting comes first, and so moves first: a long run is more often tied to its day.
   return sortBy(sessions, ({ heavyLegs }) => !heavyLegs).map((session) => ({

@@ -1,5 +1,5 @@
 import CircleCheck from 'lucide-react-native/icons/circle-check';
-import X from 'lucide-react-native/icons/x';
+import EyeOff from 'lucide-react-native/icons/eye-off';
 import { observer } from 'mobx-react-lite';
 import type { IsoDate } from '@/domain/model';
 import { describeHint } from '@/domain/planning/hints';
@@ -8,7 +8,7 @@ import { PlanningStore } from '@/state/planning/PlanningStore';
 import type { Stores } from '@/state/Stores';
 import { Button, IconButton } from '@/ui/Button';
 import { Divider, Row, Stack } from '@/ui/layout';
-import { EmptyState } from '@/ui/notices';
+import { Banner, EmptyState } from '@/ui/notices';
 import { openOverlay } from '@/ui/overlay/overlays';
 import { Sheet } from '@/ui/overlay/Sheet';
 import { Heading, Text } from '@/ui/Text';
@@ -42,14 +42,20 @@ const HintsSheet = observer(function HintsSheet({
 
   const { moves, cleared } = planning.tidy(firstDay);
   const tidy = (): Promise<void> => apply(`Moved ${countOf(moves.length, 'workout')}`, planning.move(moves));
-  const share =
-    cleared < hints.length ? `${cleared} of ${hints.length} hints` : cleared > 1 ? 'them all' : 'it';
+  const share = hints.length > 1 ? `${cleared} of ${hints.length} hints` : 'this hint';
   return (
     <Sheet
       title="Hints"
-      subtitle="Only suggestions. You can turn them off in Settings."
+      subtitle="You can turn these off in Settings"
       footer={moves.length > 0 && <Button large look="primary" label="Tidy my week" onPress={tidy} />}
     >
+      {moves.length > 0 && (
+        <>
+          <Heading>{`${countOf(moves.length, 'move')} would clear ${share}`}</Heading>
+          <WorkoutList items={moves} />
+          <Divider />
+        </>
+      )}
       {hints.map((hint) => {
         const { title, finding, reason } = describeHint(hint, stores.settings.units.distance);
         return (
@@ -63,24 +69,18 @@ const HintsSheet = observer(function HintsSheet({
             </Stack>
             <IconButton
               label={`Dismiss hint: ${title}`}
-              icon={X}
+              icon={EyeOff}
               tone="muted"
               onPress={() => offerUndo('Hint dismissed', stores.hints.dismiss(hint))}
             />
           </Row>
         );
       })}
-      <Divider />
-      {moves.length > 0 ? (
-        <>
-          <Heading>{`${moves.length === 1 ? 'One move clears' : `${moves.length} moves clear`} ${share}`}</Heading>
-          <WorkoutList items={moves} />
-        </>
-      ) : (
-        <Text variant="caption" tone="muted">
-          No move helps without touching a rest day, a past day or a pinned workout. You could make a workout
-          lighter or shorter, or keep the week as it is.
-        </Text>
+      {moves.length === 0 && (
+        <Banner
+          title="No move would help"
+          message="Rest days, past days and pinned workouts are left alone. You could make a workout lighter or shorter, or keep the week as it is."
+        />
       )}
     </Sheet>
   );

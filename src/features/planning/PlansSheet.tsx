@@ -27,7 +27,6 @@ function PlansSheet({ onPick }: { onPick: (plan: TrainingPlan) => unknown }): Re
           <ListRow
             key={plan.id}
             strong
-            chevron
             title={plan.name}
             subtitle={`${plan.phases.length} weeks · ${plan.fewestDays} to ${plan.days.length} days a week\n${plan.summary}`}
             leading={<SportBadge type={catalog.type(plan.typeId)} />}

@@ -2,11 +2,17 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { uniqueBy } from 'remeda';
+
 import { addDays, formatNearDate, formatWeek, startOfWeek, weekNumber } from '@/domain/calendar';
 import type { IsoDate } from '@/domain/model';
 import { describeProgression } from '@/domain/planning/preview';
-import { progressionsOf, repeatWeek, type Progression, type RepeatOptions } from '@/domain/planning/repeat';
+import {
+  headlinesOf,
+  progressionsOf,
+  repeatWeek,
+  type Progression,
+  type RepeatOptions,
+} from '@/domain/planning/repeat';
 import { countOf, joinDetails } from '@/domain/text';
 import { fieldValue, toStored } from '@/domain/units';
 import { allSets } from '@/domain/workout/entries';
@@ -56,10 +62,7 @@ const RepeatSheet = observer(function RepeatSheet({
   const source = planning.workoutsInWeek(sourceDay);
   const progressions = progressionsOf(source, options, planning.previewTools);
   const describe = (each: Progression): string => describeProgression(each, system);
-  const headlines = uniqueBy(
-    progressions.filter(({ isOn }) => isOn),
-    ({ growth }) => growth,
-  ).map((each) => `${each.exercise.name} ${describe(each)}`);
+  const headlines = headlinesOf(progressions).map((each) => `${each.exercise.name} ${describe(each)}`);
   const weeks = countOf(options.weeks, 'week');
 
   function plan(): Promise<void> {
@@ -110,7 +113,7 @@ const RepeatSheet = observer(function RepeatSheet({
         {source.some(({ entries }) => allSets(entries).some(differsFromPlan)) && (
           <SwitchRow
             label="Use what I did"
-            detail="Start from the log, where it differs from the plan"
+            detail="Start from the log, not the plan"
             value={options.basis === 'done'}
             onChange={(usesLog) => change({ basis: usesLog ? 'done' : 'planned' })}
           />
@@ -126,7 +129,7 @@ const RepeatSheet = observer(function RepeatSheet({
         <Divided>
           <ListRow
             title="Exercises that progress"
-            subtitle={joinDetails(...headlines) || 'None'}
+            subtitle={joinDetails(...headlines.slice(0, 3)) || 'None'}
             aria-expanded={showsExercises}
             trailing={<Icon glyph={showsExercises ? ChevronUp : ChevronDown} tone="muted" />}
             onPress={() => setShowsExercises(!showsExercises)}

@@ -1,4 +1,5 @@
 import { observer } from 'mobx-react-lite';
+import { StyleSheet } from 'react-native';
 import { chunk } from 'remeda';
 import {
   answerSchemas,
@@ -58,7 +59,7 @@ export const StartingPoint = observer(function StartingPoint({
   const questions = {
     running: { label: 'Longest run in the last month', unit: runUnit, format: unitFormat(runUnit) },
     cycling: { label: 'Longest ride in the last month', unit: 'min', format: minutesFormat },
-    swimming: { label: 'Farthest swim without a stop', unit: poolUnit, format: unitFormat(poolUnit) },
+    swimming: { label: 'Longest swim in the last month', unit: poolUnit, format: unitFormat(poolUnit) },
   };
   return (
     <Stack gap="md">
@@ -81,7 +82,7 @@ export const StartingPoint = observer(function StartingPoint({
         </Text>
       </Stack>
       {chunk(mainLiftsOf(plan), 2).map((pair) => (
-        <Row key={pair[0]} gap="md" style={{ alignItems: 'flex-start' }}>
+        <Row key={pair[0]} gap="md" style={styles.pair}>
           {pair.map((id) => {
             const exercise = catalog.exercise(id);
             const unit = settings.unitsFor(exercise).weight;
@@ -106,3 +107,5 @@ export const StartingPoint = observer(function StartingPoint({
     </Stack>
   );
 });
+
+const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' } });

@@ -16,13 +16,21 @@ import { radius, space, TOUCH_SIZE } from '@/ui/tokens';
 import { useStores } from '../useStores';
 import { loadSheets } from './loadSheets';
 
-function Notice({ icon, label, onPress }: { icon: Glyph; label: string; onPress: Action }): ReactElement {
+interface NoticeProps {
+  icon: Glyph;
+  label: string;
+  /** Shown in place of the label, where two notices share the line. */
+  short?: string;
+  onPress: Action;
+}
+
+function Notice({ icon, label, short, onPress }: NoticeProps): ReactElement {
   const styles = useStyles();
   return (
-    <Tappable style={styles.notice} onPress={onPress}>
+    <Tappable aria-label={label} style={styles.notice} onPress={onPress}>
       <Icon glyph={icon} size={16} tone="warning" />
       <Text variant="caption" style={styles.label}>
-        {label}
+        {short ?? label}
       </Text>
       <Icon glyph={ChevronRight} size={16} tone="muted" />
     </Tappable>
@@ -45,6 +53,7 @@ export const WeekNotices = observer(function WeekNotices({ firstDay }: { firstDa
         <Notice
           icon={CalendarClock}
           label={countOf(missed.length, 'missed workout')}
+          short={hint && `${missed.length} missed`}
           onPress={async () => (await loadSheets()).openMissed(stores, missed)}
         />
       )}

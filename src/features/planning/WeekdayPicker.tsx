@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite';
+import { useWindowDimensions, View } from 'react-native';
 import { range } from 'remeda';
 import { WEEKDAY_NAMES } from '@/domain/calendar';
 import { Field } from '@/ui/fields/Input';
-import { Row } from '@/ui/layout';
+import { SHEET_PADDING } from '@/ui/overlay/Sheet';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
@@ -18,9 +19,11 @@ interface WeekdayPickerProps {
 export const WeekdayPicker = observer(function WeekdayPicker({ value, error, onChange }: WeekdayPickerProps) {
   const styles = useStyles();
   const { weekStart } = useStores().settings.current;
+  // On the narrowest phones, seven full targets need some of the sheet's padding.
+  const overhang = Math.max(0, SHEET_PADDING + (7 * TOUCH_SIZE - useWindowDimensions().width) / 2);
   return (
     <Field label="Training days" error={error}>
-      <Row gap="xxs" role="group" aria-label="Training days">
+      <View role="group" aria-label="Training days" style={[styles.days, { marginHorizontal: -overhang }]}>
         {range(0, 7).map((offset) => {
           const weekday = (weekStart + offset) % 7;
           const name = WEEKDAY_NAMES[weekday] ?? '';
@@ -40,14 +43,17 @@ export const WeekdayPicker = observer(function WeekdayPicker({ value, error, onC
             </Tappable>
           );
         })}
-      </Row>
+      </View>
     </Field>
   );
 });
 
 const useStyles = themedStyles(({ colors }) => ({
+  days: { flexDirection: 'row' },
   day: {
     flex: 1,
+    borderWidth: 2,
+    borderColor: colors.surface,
     minHeight: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -41,7 +41,7 @@ export const WeeksChart = observer(function WeeksChart({ planning, weeks, number
       <StackedBars
         label={`Estimated training time by sport, over ${countOf(weeks.length, 'week')}`}
         unit="Hours, estimated"
-        height={120}
+        height={140}
         bars={bars}
       />
       <Legend items={types.map(({ name, color }) => ({ label: name, color: sports[color].solid }))} />

@@ -20,7 +20,7 @@ export function useReplacing(
     replaceSwitch: planned.length > 0 && (
       <SwitchRow
         label="Replace what is planned"
-        detail={replaces ? `Deletes ${count} in these weeks` : `These weeks already hold ${count}`}
+        detail={replaces ? `Deletes ${count}` : `${count} in these weeks`}
         value={replaces}
         onChange={setReplaces}
       />

@@ -89,7 +89,7 @@ export const sprintTriathlon: TrainingPlan = {
   ],
   fewestDays: 4,
   usualDays: 5,
-  writtenFor: { running: 4000, cycling: 45 * 60, swimming: 400 },
+  writtenFor: { running: 4000, cycling: 45 * 60, swimming: 800 },
   days: [
     { role: 'long', sessions: [brick] },
     { role: 'other', sessions: [swimRepeats, easyRun(km([4, 4.3, 4.6, 3.5, 5, 5.5, 6, 4, 6.5, 6.5, 5, 3]))] },

@@ -1,0 +1,63 @@
+import { screen } from '@testing-library/react-native';
+import type { Workout } from '@/domain/model';
+import { day, legDay, run } from '@/testing/planningFixtures';
+import { renderApp, tap, type } from '@/testing/renderApp';
+import { openTestApp, type TestApp } from '@/testing/testApp';
+import { workout } from '@/testing/weekFixtures';
+
+async function renderWith(...workouts: Workout[]) {
+  const app = await openTestApp();
+  await app.workouts.add(workouts);
+  return renderApp(app);
+}
+
+const workoutsOf = async (app: TestApp) => (await app.db.readAll()).workouts;
+
+test('a plan is sized by the answers, and held back while one is wrong', async () => {
+  const app = await renderWith();
+  await tap('Start a plan');
+  await tap(/^Hybrid start/);
+  await type('Longest run in the last month', '0');
+  await tap('Monday', 'checkbox');
+  await tap('Tuesday', 'checkbox');
+  expect(screen.getByText('Enter at least 2 km (1.25 mi).')).toBeTruthy();
+  expect(screen.getByText('Choose 3 to 5 days.')).toBeTruthy();
+  await tap('Plan 8 weeks');
+  expect(await workoutsOf(app)).toEqual([]);
+
+  await tap('Tuesday', 'checkbox');
+  await type('Longest run in the last month', '6');
+  await type('Squat', '100');
+  await tap('Plan 8 weeks');
+  const workouts = await workoutsOf(app);
+  const firstSetOf = (name: string) => workouts.find((each) => each.name === name)?.entries[0]?.sets[0];
+  expect(workouts).toHaveLength(24);
+  expect(firstSetOf('Long run')).toMatchObject({ distanceM: 6000 });
+  expect(firstSetOf('Full body A')).toMatchObject({ reps: 8, weightKg: 75 });
+});
+
+test('a week is repeated with one exercise switched out', async () => {
+  const app = await renderWith(legDay(3), run(6, 16));
+  await tap('More for this week');
+  await tap('Repeat this week');
+  await tap(/^Exercises that progress/);
+  await tap('Squat', 'switch');
+  await tap('Plan 8 weeks');
+  const peak = (await workoutsOf(app)).slice(14, 16).map(({ entries }) => entries[0]?.sets[0]);
+  expect(peak).toMatchObject([{ weightKg: 102.5 }, { distanceM: 21_400 }]);
+});
+
+test('a missed workout is moved forward, and a hint is tidied away', async () => {
+  const app = await renderWith(run(0, 16), workout('Swim', day(3)), legDay(5), run(6, 16));
+  await tap('1 missed workout');
+  await tap('Move 1 workout');
+  await tap('Hint: Heavy legs before a long run');
+  await tap('Tidy my week');
+  expect((await workoutsOf(app)).map(({ name, date }) => [name, date])).toEqual([
+    ['Run 16', day(2)],
+    ['Swim', day(3)],
+    ['Leg day', day(3)],
+    ['Run 16', day(6)],
+  ]);
+  expect(screen.queryByRole('button', { name: /hint|missed workout/i })).toBeNull();
+});
