@@ -1,28 +1,22 @@
 import { pickBy } from 'remeda';
 import type { Exercise, Measure, Muscle } from '../model';
-import type { Filter } from './browse';
-import { DEFAULT_TYPE_ID } from './builtIn';
-
-/** How a sport is usually measured, going by its first exercise: a run by distance, yoga by time. */
-export function usualMeasure(typeId: string, exercises: readonly Exercise[]): Measure | undefined {
-  return exercises.find((exercise) => exercise.typeId === typeId)?.measure;
-}
-
-/** The start of an exercise that was searched for and not found. */
-export function draftFor(name: string, filter: Filter, exercises: readonly Exercise[]): Partial<Exercise> {
-  const typeId = filter.typeId ?? DEFAULT_TYPE_ID;
-  return {
-    name,
-    typeId,
-    categoryId: filter.categoryId,
-    measure: usualMeasure(typeId, exercises) ?? 'strength',
-  };
-}
 
 /** A change of measure drops what only made sense for the old one. */
 export function withMeasure(exercise: Exercise, measure: Measure): Exercise {
   if (measure === exercise.measure) return exercise;
   return { ...exercise, measure, loading: undefined, distanceScale: undefined, paceStyle: undefined };
+}
+
+/**
+ * Gives a new exercise a type. While it is measured as its old sport usually is, it takes on the way of the
+ * new one, going by that sport's first exercise: a swim by metres and time, yoga by time alone.
+ */
+export function withTypeFollowed(draft: Exercise, typeId: string, exercises: readonly Exercise[]): Exercise {
+  const [before, after] = [draft.typeId, typeId].map((id) => exercises.find((each) => each.typeId === id));
+  const follows = after && (!before || before.measure === draft.measure);
+  return follows
+    ? { ...withMeasure(draft, after.measure), typeId, distanceScale: after.distanceScale }
+    : { ...draft, typeId };
 }
 
 export function withMainMuscle(exercise: Exercise, muscle: Muscle | null): Exercise {

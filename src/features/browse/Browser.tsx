@@ -42,12 +42,16 @@ interface BrowserProps<T> {
   onCard?: boolean;
 }
 
-/** A section's title or an item, under a key that is unique even where an item is listed twice. */
-type Line<T> = { key: string; title: string } | { key: string; item: T };
+/** A section's title, or an item. */
+type Line<T> = string | T;
 
-function linesOf<T extends Browsable>({ title, items }: Section<T>): Line<T>[] {
-  const lines = items.map((item) => ({ key: `${title}/${item.id}`, item }));
-  return items.length > 0 ? [{ key: title, title }, ...lines] : [];
+function linesOf<T>({ title, items }: Section<T>): Line<T>[] {
+  return items.length > 0 ? [title, ...items] : [];
+}
+
+/** Rows are keyed by place, so that a keystroke rewrites the ones on screen and mounts none. */
+function keyOf(_line: unknown, place: number): string {
+  return String(place);
 }
 
 /** A long list with search and filters, for exercises and templates alike. */
@@ -68,9 +72,8 @@ export function Browser<T extends Browsable>(props: BrowserProps<T>): ReactEleme
   }, [text, filter]);
 
   const query = text.trim();
-  // Results are keyed by place, so that a keystroke rewrites the rows on screen and mounts none.
   const lines: Line<T>[] = query
-    ? applyFilter(search()(query, preferred), filter).map((item, place) => ({ key: String(place), item }))
+    ? applyFilter(search()(query, preferred), filter)
     : sectionsOf(applyFilter(items, filter), isFiltering(filter)).flatMap(linesOf);
   const offer = query ? renderOffer?.(query, filter, lines.length > 0) : null;
   const inset = onCard ? space.lg : SHEET_PADDING;
@@ -89,18 +92,18 @@ export function Browser<T extends Browsable>(props: BrowserProps<T>): ReactEleme
         <FlatList
           ref={list}
           data={lines}
-          keyExtractor={(line) => line.key}
+          keyExtractor={keyOf}
           initialNumToRender={14}
-          windowSize={5}
+          windowSize={3}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={DISMISS_KEYBOARD}
           contentContainerStyle={onCard ? styles.cardContent : styles.sheetContent}
           renderItem={({ item: line }) =>
-            'item' in line ? (
-              renderItem(line.item)
+            typeof line !== 'string' ? (
+              renderItem(line)
             ) : (
               <Heading variant="label" tone="muted" style={styles.title}>
-                {line.title}
+                {line}
               </Heading>
             )
           }

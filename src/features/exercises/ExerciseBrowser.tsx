@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement, ReactNode } from 'react';
 import type { Filter } from '@/domain/library/browse';
-import { draftFor } from '@/domain/library/exerciseDraft';
+import { withTypeFollowed } from '@/domain/library/exerciseDraft';
 import { createExerciseSearch } from '@/domain/library/exerciseSearch';
 import { describeExercise } from '@/domain/library/labels';
 import { exerciseSections } from '@/domain/library/sections';
@@ -45,10 +45,13 @@ export const ExerciseBrowser = observer(function ExerciseBrowser({
     );
   }
 
-  function renderOffer(name: string, filter: Filter, hasResults: boolean): ReactNode {
+  function renderOffer(name: string, { typeId, categoryId }: Filter, hasResults: boolean): ReactNode {
     if (library.hasExerciseNamed(name)) return null;
     async function create(): Promise<void> {
-      const saved = await openExerciseEditor(library.newExercise(draftFor(name, filter, catalog.exercises)));
+      const draft = library.newExercise({ name, categoryId });
+      const saved = await openExerciseEditor(
+        withTypeFollowed(draft, typeId ?? draft.typeId, catalog.exercises),
+      );
       if (saved) onPress(saved.id);
     }
     return (

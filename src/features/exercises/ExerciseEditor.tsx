@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { isDeepEqual } from 'remeda';
-import { usualMeasure, withMeasure } from '@/domain/library/exerciseDraft';
+import { withMeasure, withTypeFollowed } from '@/domain/library/exerciseDraft';
 import { MEASURE_LABELS } from '@/domain/library/labels';
-import { notesSchema, problemWith, type Exercise, type Measure } from '@/domain/model';
+import { notesSchema, problemWith, type Exercise } from '@/domain/model';
 import { Button } from '@/ui/Button';
 import { Field } from '@/ui/fields/Input';
 import { useProblems } from '@/ui/fields/NumberField';
@@ -32,8 +32,6 @@ function ExerciseEditor({ initial, onSaved }: ExerciseEditorProps): ReactElement
   const { db, catalog, library } = useStores();
   const [draft, setDraft] = useState(initial);
   const [showsDetails, setShowsDetails] = useState(false);
-  // A blank exercise's measure follows its type, until one is chosen.
-  const [isMeasureChosen, setIsMeasureChosen] = useState(initial.cue !== undefined);
   const problems = useProblems();
   const isNew = !db.get('exercises').some(({ id }) => id === initial.id);
   const nameProblem = library.problemWithName('exercises', draft);
@@ -41,13 +39,7 @@ function ExerciseEditor({ initial, onSaved }: ExerciseEditorProps): ReactElement
   const change = (values: Partial<Exercise>): void => setDraft((current) => ({ ...current, ...values }));
 
   function chooseType(typeId: string): void {
-    const measure = isNew && !isMeasureChosen ? usualMeasure(typeId, catalog.exercises) : undefined;
-    setDraft({ ...withMeasure(draft, measure ?? draft.measure), typeId });
-  }
-
-  function chooseMeasure(measure: Measure): void {
-    setIsMeasureChosen(true);
-    setDraft(withMeasure(draft, measure));
+    setDraft(isNew ? withTypeFollowed(draft, typeId, catalog.exercises) : { ...draft, typeId });
   }
 
   function save(): void {
@@ -73,7 +65,7 @@ function ExerciseEditor({ initial, onSaved }: ExerciseEditorProps): ReactElement
             error={wasTried ? nameProblem : null}
             onChangeText={(name) => change({ name })}
           />
-          <Row>
+          <Row top>
             <TypeField grow value={draft.typeId} onChange={chooseType} />
             <CategoryField grow value={draft.categoryId} onChange={(categoryId) => change({ categoryId })} />
           </Row>
@@ -85,7 +77,7 @@ function ExerciseEditor({ initial, onSaved }: ExerciseEditorProps): ReactElement
               label="Measured as"
               options={MEASURES}
               value={draft.measure}
-              onChange={chooseMeasure}
+              onChange={(measure) => setDraft(withMeasure(draft, measure))}
             />
           </Field>
           <PreferenceFields values={draft} onChange={change} onRestProblem={problems.of('rest')} />

@@ -2,7 +2,7 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState, type ReactElement } from 'react';
 import { countOf } from '@/domain/text';
-import { Button, IconButton } from '@/ui/Button';
+import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/fields/Chip';
 import { Sheet } from '@/ui/overlay/Sheet';
 import { useStores } from '../useStores';
@@ -16,7 +16,7 @@ export interface PickerOptions {
 }
 
 export function ExercisePicker(props: PickerOptions & { onPick: (ids: string[]) => void }): ReactElement {
-  const { title = 'Choose an exercise', single, onPick } = props;
+  const { title = 'Exercises', single, onPick } = props;
   const { library } = useStores();
   /** Undefined while one tap picks and closes. */
   const [checkedIds, setCheckedIds] = useState<string[]>();
@@ -43,7 +43,7 @@ export function ExercisePicker(props: PickerOptions & { onPick: (ids: string[]) 
     <Sheet
       full
       title={title}
-      actions={<IconButton label="New exercise" icon={Plus} onPress={create} />}
+      actions={<Button label="New" aria-label="New exercise" icon={Plus} onPress={create} />}
       footer={
         checkedIds && (
           <Button

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { isDeepEqual } from 'remeda';
-import { notesSchema, problemWith, type Exercise } from '@/domain/model';
+import { exercisePreferenceSchema, notesSchema, problemWith, type Exercise } from '@/domain/model';
 import { useProblems } from '@/ui/fields/NumberField';
 import { useDismiss } from '@/ui/overlay/overlays';
 import { FormSheet } from '../FormSheet';
@@ -11,7 +11,8 @@ export function PreferencesEditor({ exercise }: { exercise: Exercise }): ReactEl
   const { library } = useStores();
   const dismiss = useDismiss();
   const problems = useProblems();
-  const [draft, setDraft] = useState(exercise);
+  const initial = exercisePreferenceSchema.parse(exercise);
+  const [draft, setDraft] = useState(initial);
 
   function save(): void {
     library.setPreferences(exercise.id, draft);
@@ -22,7 +23,7 @@ export function PreferencesEditor({ exercise }: { exercise: Exercise }): ReactEl
     <FormSheet
       title="Your preferences"
       subtitle={exercise.name}
-      isChanged={!isDeepEqual(draft, exercise) || problems.first !== null}
+      isChanged={!isDeepEqual(draft, initial) || problems.first !== null}
       problem={problems.first ?? problemWith(notesSchema, draft.notes)}
       onSave={save}
     >

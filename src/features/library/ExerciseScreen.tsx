@@ -1,6 +1,3 @@
-import Copy from 'lucide-react-native/icons/copy';
-import Pencil from 'lucide-react-native/icons/pencil';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { observer } from 'mobx-react-lite';
 import { joinDetails } from '@/domain/text';
 import { Button } from '@/ui/Button';
@@ -52,10 +49,10 @@ export const ExerciseScreen = observer(function ExerciseScreen({
         <Banner title="Deleted from your library" message="It stays in the workouts that have it." />
       )}
       <ExerciseAbout exercise={exercise} />
-      <Row wrap>
-        {isEditable && <Button label="Edit" icon={Pencil} onPress={() => editExercise(exercise)} />}
-        <Button label="Duplicate" icon={Copy} onPress={duplicate} />
-        {isEditable && <Button look="danger" label="Delete" icon={Trash} onPress={remove} />}
+      <Row>
+        {isEditable && <Button label="Edit" grow onPress={() => editExercise(exercise)} />}
+        <Button label="Duplicate" grow onPress={duplicate} />
+        {isEditable && <Button look="danger" label="Delete" grow onPress={remove} />}
       </Row>
       <ExerciseHistory key={id} exerciseId={id} />
     </Screen>

@@ -28,6 +28,11 @@ export function LibraryScreen(): ReactElement {
   const roomFor = useRoomFor();
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]['value']>('exercises');
 
+  async function newExercise(): Promise<void> {
+    const saved = await editExercise(library.newExercise());
+    if (saved) navigator.navigate('Exercise', { id: saved.id });
+  }
+
   async function newTemplate(): Promise<void> {
     if (await roomFor('templates')) navigator.navigate('Template', {});
   }
@@ -50,7 +55,7 @@ export function LibraryScreen(): ReactElement {
       scroll={false}
       actions={
         segment === 'exercises' ? (
-          <IconButton label="New exercise" icon={Plus} onPress={() => editExercise(library.newExercise())} />
+          <IconButton label="New exercise" icon={Plus} onPress={newExercise} />
         ) : (
           <IconButton label="New template" icon={Plus} onPress={newTemplate} />
         )

@@ -13,11 +13,11 @@ test('an exercise that is not found is created under the typed name', async () =
   await type('Search exercises', 'Zombie Hop');
   await tap('Create “Zombie Hop”');
   await tap('Type: Strength');
-  await tap('Running', 'radio');
+  await tap('Swimming', 'radio');
   await tap('Save');
 
   expect(app.db.get('exercises')).toMatchObject([
-    { name: 'Zombie Hop', typeId: 'running', measure: 'endurance' },
+    { name: 'Zombie Hop', typeId: 'swimming', measure: 'endurance', distanceScale: 'short' },
   ]);
   expect(screen.getByRole('heading', { name: 'Zombie Hop' })).toBeOnTheScreen();
 });
