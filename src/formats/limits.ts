@@ -10,6 +10,7 @@ export const FILE_LIMITS = {
   filesInZip: 100_000,
   archiveDepth: 4,
   rows: 500_000,
+  rowLength: 1_000_000,
 } as const;
 
 /** Why a file cannot be read, in words for the user. */
@@ -21,5 +22,11 @@ export class PastLimit extends Refusal {}
 export function checkSize(what: string, bytes: number, limit: number): void {
   if (bytes > limit) {
     throw new PastLimit(`${what} is larger than the limit of ${(limit / MB).toLocaleString('en-US')} MB.`);
+  }
+}
+
+export function checkRows(what: string, rows: number): void {
+  if (rows > FILE_LIMITS.rows) {
+    throw new PastLimit(`${what} has more than ${FILE_LIMITS.rows.toLocaleString('en-US')} rows.`);
   }
 }

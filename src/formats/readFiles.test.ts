@@ -91,6 +91,7 @@ describe('a refusal names its cause', () => {
     [zipSync({ 'xl/workbook.xml': strToU8('<a/>') }), /Save it as CSV/],
     [zipSync({ 'a.csv': strToU8(STRONG) }).slice(0, -30), /damaged, cut short/],
     [gzipSync(strToU8(STRONG)).slice(0, -30), /damaged, cut short/],
+    [`${STRONG}2026-12-20,"${'x'.repeat(3_000_000)}`, /Line 7 never ends/],
     [nested, /nested more than 4 deep/],
     [swollen, /Unpacked, a.csv is larger than the limit of 100 MB/],
     [STRONG + 'x\n'.repeat(FILE_LIMITS.rows), /more than 500,000 rows/],

@@ -1,8 +1,9 @@
+import { sumBy } from 'remeda';
 import type { Answers, Reading, Remark } from '@/domain/transfer/imported';
 import type { PickedFile } from '@/platform/fileTypes';
 import { gunzip, isGzip, isZip, listZip, unzip } from './archives';
 import { Cancelled, partOf, type Job } from './job';
-import { checkSize, FILE_LIMITS, PastLimit, Refusal } from './limits';
+import { checkRows, checkSize, FILE_LIMITS, PastLimit, Refusal } from './limits';
 import { readFile } from './readFile';
 
 /** A reading that rests on answers keeps its file, so that other answers can be tried. */
@@ -18,6 +19,7 @@ export interface Batch {
 interface Unpacking extends Batch {
   answers: Answers;
   unpackedBytes: number;
+  rows: number;
 }
 
 function causeOf(error: unknown): string {
@@ -60,11 +62,14 @@ async function readPacked(
     return readPacked(fileName, content, depth + 1, into, partOf(job, 0.2, 1));
   }
   const reading = await readFile(fileName, bytes, into.answers, job);
+  const entries = reading.workouts.flatMap((workout) => workout.entries);
+  into.rows += reading.leftOut.length + sumBy(entries, ({ sets }) => sets.length);
+  checkRows('This import', into.rows);
   into.readings.push(Object.keys(reading.questions).length > 0 ? { ...reading, bytes } : reading);
 }
 
 async function readChosen(file: PickedFile, answers: Answers, job: Job): Promise<Batch> {
-  const into: Unpacking = { readings: [], refused: [], answers, unpackedBytes: 0 };
+  const into: Unpacking = { readings: [], refused: [], answers, unpackedBytes: 0, rows: 0 };
   try {
     const limit = /\.zip$/i.test(file.name) ? FILE_LIMITS.zipBytes : FILE_LIMITS.fileBytes;
     checkSize('This file', file.size, limit);

@@ -1,4 +1,4 @@
-import { firstBy, sortBy } from 'remeda';
+import { firstBy, sortBy, sumBy } from 'remeda';
 import type { ImportedEntry, ImportedSet, Reading } from './imported';
 
 /** A set that the user will recognise, and so can tell at a glance whether it was read right. */
@@ -7,22 +7,22 @@ export interface Sample {
   set: ImportedSet;
 }
 
-/** For each of the exercises most often logged with this amount, its largest. */
+/** The largest set of each exercise that has the most of this amount in all: the main lifts, or the main sports. */
 export function samplesOf(
   readings: readonly Reading[],
   field: 'weightKg' | 'distanceM',
   count: number,
 ): Sample[] {
-  const byName = new Map<string, Sample & { uses: number }>();
+  const byName = new Map<string, Sample & { total: number }>();
   for (const entry of readings.flatMap(({ workouts }) => workouts.flatMap(({ entries }) => entries))) {
     const set = firstBy(entry.sets, (each) => -(each[field] ?? 0));
     if (!set?.[field]) continue;
-    const best = byName.get(entry.name) ?? { entry, set, uses: 0 };
+    const best = byName.get(entry.name) ?? { entry, set, total: 0 };
     byName.set(entry.name, {
       entry,
       set: set[field] > (best.set[field] ?? 0) ? set : best.set,
-      uses: best.uses + 1,
+      total: best.total + sumBy(entry.sets, (each) => each[field] ?? 0),
     });
   }
-  return sortBy([...byName.values()], ({ uses }) => -uses).slice(0, count);
+  return sortBy([...byName.values()], ({ total }) => -total).slice(0, count);
 }

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
@@ -10,6 +10,15 @@ import { fitFile, STRONG } from '@/testing/transferFixtures';
 // The file system is Expo's own in-memory stand-in. The picker and the share sheet are the system's.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => undefined) }));
+
+// A phone has no Buffer. Seeing Node's, the library would take Expo's UTF-8-only TextDecoder for Node's too.
+jest.mock('@exodus/bytes/encoding.js', () => {
+  const nodeBuffer = globalThis.Buffer;
+  Object.assign(globalThis, { Buffer: undefined });
+  const library = jest.requireActual('@exodus/bytes/encoding.js');
+  Object.assign(globalThis, { Buffer: nodeBuffer });
+  return library;
+});
 
 function willPick(...contents: (string | Uint8Array)[]) {
   jest.mocked(getDocumentAsync).mockImplementationOnce(async () => ({
@@ -41,16 +50,27 @@ test('imports picked files after a preview', async () => {
   expect(workouts[1]!.entries[0]!.sets[1]!.weightKg).toBeCloseTo(46.493);
 });
 
+test.each(['latin1', 'utf16le'] as const)(
+  'reads %s, which a phone’s own decoder cannot',
+  async (encoding) => {
+    const { db } = await openSettings();
+    willPick(new Uint8Array(Buffer.from(encoding === 'latin1' ? STRONG : `\ufeff${STRONG}`, encoding)));
+    await tap(/^Import workouts/);
+    await tap('Import 2 workouts');
+    expect(db.get('exercises')).toMatchObject([{ name: 'Pont très lent' }]);
+  },
+);
+
 test('shares a backup that restores, and leaves no copy once they are cleared', async () => {
   const app = await openSettings();
-  await app.workouts.add([aWorkout('2027-01-08', [], { name: 'Größe 💪' })]);
+  await act(() => app.workouts.add([aWorkout('2027-01-08', [], { name: 'Größe 💪' })]));
   await tap(/^Save a backup/);
   const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
   expect(options).toMatchObject({ mimeType: 'application/json', UTI: 'public.json' });
   expect(screen.getByText('Last backup: today')).toBeOnTheScreen();
 
   willPick(await new File(uri).text());
-  await app.workouts.add([aWorkout('2027-01-09')]);
+  await act(() => app.workouts.add([aWorkout('2027-01-09')]));
   await tap(/^Restore a backup/);
   expect(screen.getByLabelText('Workouts: 2 here now, 1 in the backup')).toBeOnTheScreen();
   await tap('Replace everything');

@@ -7,6 +7,7 @@ import { ImportDraft } from '@/state/transfer/ImportDraft';
 import { Button } from '@/ui/Button';
 import { openOverlay, useDismiss } from '@/ui/overlay/overlays';
 import { Sheet } from '@/ui/overlay/Sheet';
+import { hideToast } from '@/ui/toast';
 import { useUndo } from '../useUndo';
 import { ImportDetails } from './ImportDetails';
 import { ImportQuestions } from './ImportQuestions';
@@ -45,12 +46,13 @@ export async function previewImport(stores: Stores, files: readonly PickedFile[]
     ImportDraft.open(stores, files, job),
   );
   if (!draft) return;
+  // An Undo left from an earlier import would pull exercises from under this one.
+  hideToast();
+  const sources = draft.sources.join(', ');
+  const [title, subtitle] =
+    draft.sources.length === 1 ? [`Import from ${sources}`, draft.title] : [`Import ${draft.title}`, sources];
   await openOverlay(() => (
-    <Sheet
-      title={`Import from ${draft.sources.join(', ')}`}
-      subtitle={draft.title}
-      footer={<ImportButton draft={draft} />}
-    >
+    <Sheet title={title} subtitle={subtitle} footer={<ImportButton draft={draft} />}>
       <ImportTotals draft={draft} />
       <ImportQuestions draft={draft} />
       <ImportSamples draft={draft} />

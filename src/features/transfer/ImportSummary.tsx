@@ -30,7 +30,7 @@ export const ImportTotals = observer(function ImportTotals({ draft }: { draft: I
   ].filter(({ value }) => value > 0);
   return (
     <Stack gap="sm">
-      <Row wrap style={styles.figures}>
+      <Row wrap gap="xl" style={styles.figures}>
         {figures.map(({ value, label }) => (
           <Stack key={label} accessible>
             <Text variant="heading" tabular>
@@ -103,7 +103,7 @@ export const ImportSamples = observer(function ImportSamples({ draft }: { draft:
 });
 
 const styles = StyleSheet.create({
-  figures: { columnGap: space.xl },
+  figures: { rowGap: space.sm, marginTop: space.xs },
   heading: { marginTop: space.sm },
   amounts: { maxWidth: '55%', textAlign: 'right' },
 });

@@ -1,7 +1,6 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
-import { countOf, joinDetails } from '@/domain/text';
 import type { Match } from '@/domain/transfer/matches';
 import type { ImportDraft } from '@/state/transfer/ImportDraft';
 import { ListRow } from '@/ui/ListRow';
@@ -31,15 +30,12 @@ export const MatchesSheet = observer(function MatchesSheet({ draft }: { draft: I
   return (
     <ListSheet
       title="Exercises"
-      subtitle="Tap one to correct its match."
+      subtitle="The most logged first. Tap one to correct it."
       items={draft.preview.matches}
       renderItem={(match) => (
         <ListRow
           title={match.name || 'No sport given'}
-          subtitle={joinDetails(
-            match.isNew ? 'New exercise' : `Becomes ${match.exercise.name}`,
-            !match.isActivity && countOf(match.sets, 'set'),
-          )}
+          subtitle={match.isNew ? 'New exercise' : `Becomes ${match.exercise.name}`}
           leading={<SportBadge type={catalog.type(match.exercise.typeId)} size={32} solid={!match.isNew} />}
           chevron
           onPress={() => correctMatch(draft, match)}

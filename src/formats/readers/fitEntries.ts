@@ -40,10 +40,13 @@ function exerciseOf(set: FitSet, file: ParsedFit): string {
   );
   const [category] = guesses;
   if (!category || guesses.length > 1) return 'Unnamed exercise';
+  const variant = set.category_subtype?.[set.category?.indexOf(category) ?? 0];
+  if (typeof variant !== 'number') return inWords(category);
   const title = file.messages?.exercise_title?.find(
-    (known) => known.exercise_category === category && known.exercise_name === set.category_subtype?.[0],
+    (known) => known.exercise_category === category && known.exercise_name === variant,
   );
-  return title?.wkt_step_name ?? inWords(category);
+  // A variant of the squat may be a leg press, so one that the file does not name must match nothing.
+  return title?.wkt_step_name ?? `${inWords(category)}, variant ${variant}`;
 }
 
 function liftsOf(sets: readonly FitSet[], file: ParsedFit): ImportedEntry[] {

@@ -30,6 +30,8 @@ function distanceColumn(
 ): Column<number | null> {
   const text = table.text('distance');
   const checked = table.number('distance');
+  // A spreadsheet turns 5.00 into 5, and then only the speed tells kilometres from metres.
+  const keepsZeros = table.hasCell('distance', /[.,]\d0$/);
   return (row) => {
     const value = checked(row) && parseNumber(text(row));
     if (!value) return null;
@@ -37,7 +39,10 @@ function distanceColumn(
     const hours = (time(row) || 36_000) / 3600;
     const isTooFar = value / hours > FASTEST_KM_PER_HOUR || (isSwim && value >= 25);
     const hasDecimals = /[.,]\d\d$/.test(text(row));
-    if (!isTooFar || (hasDecimals && value < 400)) return toStored(value, table.ask('distance', text(row)));
+    const isShort = hasDecimals
+      ? isTooFar && value >= 400
+      : isTooFar || (keepsZeros && Number.isInteger(value));
+    if (!isShort) return toStored(value, table.ask('distance', text(row)));
     return isSwim ? toStored(value, table.ask('pool', text(row))) : value;
   };
 }

@@ -1,7 +1,7 @@
 import type { SetKind } from '@/domain/model';
 import { looksLikeDate, startOf } from '../dates';
 import { isNumberOrBlank, isWord, type Shape, type TableFormat } from '../table/format';
-import { unitNamed, type Heading } from '../table/header';
+import { findHeading, unitNamed, type Heading } from '../table/header';
 import { parseSpelledDuration } from '../table/numbers';
 import { optional } from '../table/Table';
 import { addNote, SetLog, withoutZeros } from './SetLog';
@@ -50,10 +50,19 @@ function namesByPosition(header: readonly Heading[], has: Shape): string[] | nul
   return fits ? [...names, ...amountNames(header.slice(weightAt), isNumbered, hasUnits)] : null;
 }
 
+/** The old Android app does not double the quotes within a note, as in: box at 24" */
+function repair(text: string, header: readonly Heading[]): string {
+  if (findHeading(header, ['weight unit']) < 0) return text;
+  return text.replace(/;"([^"]*(?:"(?![;\n]|$)[^"]*)*)("?)/g, (cell, content: string, closing: string) =>
+    content.replaceAll('""', '').includes('"') ? `;"${content.replaceAll('"', '""')}${closing}` : cell,
+  );
+}
+
 export const strong: TableFormat = {
   source: 'Strong',
   required: [['date'], ['exercise name'], ['set order'], WEIGHT, ['reps']],
   namesByPosition,
+  repair,
   reader(table) {
     const date = table.moment('date');
     const name = table.text('workout name');

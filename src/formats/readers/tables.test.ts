@@ -53,6 +53,16 @@ describe('Strong', () => {
     }
   });
 
+  test('a note that ends in an undoubled quote swallows no row', async () => {
+    const { workouts, totals } = await read(
+      `Date;Workout Name;Exercise Name;Set Order;Weight;Weight Unit;Reps;Distance;Distance Unit;Seconds;Notes;Workout Notes
+2026-03-01 10:00:00;"A";"Box Jump";1;;;5;;;0;"box at 24"";"a ""good"" day"
+2026-03-01 10:00:00;"A";"Box Jump";2;;;5;;;0;;`,
+    );
+    expect(totals.sets).toBe(2);
+    expect(workouts[0]).toMatchObject({ notes: 'a "good" day', entries: [{ notes: 'box at 24"' }] });
+  });
+
   test('an exercise that comes back is a new entry, and equal rows are separate sets', async () => {
     const [header, , squat, , bridge] = STRONG.split('\n');
     const { workouts } = await read([header, squat, squat, bridge, squat].join('\n'));

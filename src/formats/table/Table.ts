@@ -57,6 +57,10 @@ export class Table {
     return index < 0 ? () => '' : (row) => row.cells[index]?.trim() ?? '';
   }
 
+  hasCell(place: Place, pattern: RegExp): boolean {
+    return this.rows.map(this.text(place)).some((cell) => pattern.test(cell));
+  }
+
   number(place: Place): Column<number | null> {
     const text = this.text(place);
     const decimalMark = once(() => this.decimalMarkOf(text));

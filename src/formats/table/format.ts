@@ -18,6 +18,8 @@ export interface TableFormat {
   required: readonly (readonly string[])[];
   /** For a translated header: the English names of its columns, from their order and content. */
   namesByPosition?(header: readonly Heading[], has: Shape): string[] | null;
+  /** Mends text that the app is known to write as invalid CSV. */
+  repair?(text: string, header: readonly Heading[]): string;
   reader(table: Table): RowReader;
 }
 

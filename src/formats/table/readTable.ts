@@ -2,7 +2,7 @@ import type { Answers, Reading, Remark } from '@/domain/transfer/imported';
 import { forEachInSteps, partOf, type Job } from '../job';
 import type { TableFormat } from './format';
 import { recogniseTable } from './recognise';
-import { allRows, checkRowCount, type Row } from './rows';
+import { allRows, checkLineCount, type Row } from './rows';
 import { RowProblem, Table } from './Table';
 
 /** CSV allows no space between a separator and an opening quote, but people type one. */
@@ -31,9 +31,9 @@ export async function readTable(
   const text = content.replace(/\r\n?/g, '\n').replace(SPACE_BEFORE_QUOTED_CELL, '$1');
   const layout = recogniseTable(text, formats);
   if (!layout) return null;
-  checkRowCount(text);
+  checkLineCount(text);
   const { format, delimiter, header, headerLine } = layout;
-  const parsed = await allRows(text, delimiter, partOf(job, 0.1, 0.4));
+  const parsed = await allRows(format.repair?.(text, header) ?? text, delimiter, partOf(job, 0.1, 0.4));
   const rows = parsed.filter(({ line }) => line > headerLine);
   const table = new Table(header, rows, delimiter, answers);
   const reader = format.reader(table);

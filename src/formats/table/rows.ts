@@ -1,6 +1,6 @@
 import Papa from 'papaparse';
 import type { Job } from '../job';
-import { FILE_LIMITS, PastLimit } from '../limits';
+import { checkRows, FILE_LIMITS, Refusal } from '../limits';
 
 const WINDOW_LENGTH = 65_536;
 
@@ -49,6 +49,11 @@ export async function allRows(text: string, delimiter: string, job: Job): Promis
       if (last) last.isUnclosed = errors.some(({ code }) => code === 'MissingQuotes');
       break;
     }
+    if (meta.cursor === 0 && length > FILE_LIMITS.rowLength) {
+      throw new Refusal(
+        `Line ${line} never ends: it is far too long, or a quotation mark in it is not closed.`,
+      );
+    }
     from += meta.cursor;
     length = meta.cursor === 0 ? length * 2 : WINDOW_LENGTH;
   }
@@ -56,12 +61,7 @@ export async function allRows(text: string, delimiter: string, job: Job): Promis
 }
 
 /** Counts lines without parsing them, so that the refusal is quick. */
-export function checkRowCount(text: string): void {
+export function checkLineCount(text: string): void {
   let lines = 0;
-  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) {
-    lines += 1;
-    if (lines > FILE_LIMITS.rows) {
-      throw new PastLimit(`This file has more than ${FILE_LIMITS.rows.toLocaleString('en-US')} rows.`);
-    }
-  }
+  for (let at = text.indexOf('\n'); at >= 0; at = text.indexOf('\n', at + 1)) checkRows('This file', ++lines);
 }
