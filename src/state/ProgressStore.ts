@@ -6,7 +6,7 @@ import { loadTrend, type LoadTrend } from '@/domain/progress/loadTrend';
 import { setsPerMuscle, type MuscleSets } from '@/domain/progress/muscles';
 import { rangeStart, type Range } from '@/domain/progress/ranges';
 import { recentRecords, type RecentRecord } from '@/domain/progress/records';
-import { totalsBySport, type SportTotals } from '@/domain/progress/totals';
+import { totalsBySport, type Quantity, type SportTotals } from '@/domain/progress/totals';
 import type { WorkoutLine } from '@/domain/summary/lines';
 import type { Core } from './Core';
 import { MonthSpan } from './MonthSpan';
@@ -19,11 +19,17 @@ const LOOK_AHEAD_DAYS = 16 * 7;
 /** The figures behind the Progress segment, for the chosen range. They are empty until `span` is loaded. */
 export class ProgressStore {
   range: Range = '12w';
+  quantity: Quantity = 'time';
+  /** A date in the month that the calendar shows. */
+  calendarDate: IsoDate;
 
   constructor(private readonly core: Core) {
+    this.calendarDate = core.clock.today;
     makeObservable<this, 'lines' | 'context'>(this, {
       range: observableRef,
-      setRange: action,
+      quantity: observableRef,
+      calendarDate: observableRef,
+      show: action,
       span: computed,
       lines: computed,
       context: computed,
@@ -36,8 +42,8 @@ export class ProgressStore {
     });
   }
 
-  setRange(range: Range): void {
-    this.range = range;
+  show(view: Partial<Pick<ProgressStore, 'range' | 'quantity' | 'calendarDate'>>): void {
+    Object.assign(this, view);
   }
 
   get span(): MonthSpan {

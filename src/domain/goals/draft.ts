@@ -1,7 +1,15 @@
 import { startOfMonth, startOfWeek } from '../calendar';
-import { goalSchema, problemWith, weightSchema, type Goal, type IsoDate } from '../model';
+import {
+  goalSchema,
+  problemWith,
+  weightSchema,
+  type Goal,
+  type GoalMetric,
+  type GoalUnit,
+  type IsoDate,
+} from '../model';
 import { problemWithName } from '../text';
-import { toGoalStored, typedTarget } from './metrics';
+import { METRICS, toGoalStored, typedTarget } from './metrics';
 
 /** A goal being edited. Its target is the number in the field, so it stays put when the unit changes. */
 export interface GoalDraft extends Omit<Goal, 'target'> {
@@ -31,6 +39,19 @@ export function newGoalDraft(id: string, today: IsoDate, weekStart: number): Goa
 export function draftOf(goal: Goal): GoalDraft {
   const { target: _target, ...rest } = goal;
   return { ...rest, typedTarget: typedTarget(goal) };
+}
+
+/** The unit stays where it still fits, and the target unless it changes between a time and a number. */
+export function withMetric(draft: GoalDraft, metric: GoalMetric, usualUnit: GoalUnit): GoalDraft {
+  const unit = METRICS[metric].units.includes(draft.unit) ? draft.unit : usualUnit;
+  const isTypedAlike = (unit === 'clock') === (draft.unit === 'clock');
+  return { ...draft, metric, unit, typedTarget: isTypedAlike ? draft.typedTarget : null };
+}
+
+/** A weekly goal starts with a whole week, so that its first one can be reached like any other. */
+export function withRepeat(draft: GoalDraft, repeat: Goal['repeat'], weekStart: number): GoalDraft {
+  const startDate = repeat === 'weekly' ? startOfWeek(draft.startDate, weekStart) : draft.startDate;
+  return { ...draft, repeat, startDate };
 }
 
 /** The goal that a draft describes, whether or not it is fit to save. */

@@ -1,9 +1,11 @@
 import { formatClock, formatDuration } from '../duration';
-import type { Exercise, IsoDate, UnitSystem } from '../model';
+import type { Exercise, IsoDate, UnitSystem, Workout } from '../model';
 import { formatPace, paceStyleOf, paceUnit } from '../pace';
-import type { ExerciseLine, MonthLines, WorkoutLine } from '../summary/lines';
+import { doneSets, type ExerciseLine, type MonthLines, type WorkoutLine } from '../summary/lines';
 import { countOf } from '../text';
-import { formatNumber, formatQuantity, fromStored, toStored, unitsFor, type Unit } from '../units';
+import { formatQuantity, fromStored, toStored, unitsFor, type Unit } from '../units';
+import { describeSet } from '../workout/describe';
+import { isWorkingSet } from '../workout/sets';
 
 /** A completed workout in which an exercise was done, and the exercise's part of it. */
 export interface PastSession {
@@ -18,9 +20,10 @@ export interface Trend {
   points: { date: IsoDate; value: number }[];
   /** A value with its unit. */
   format: (value: number) => string;
-  /** A value on the axis. */
-  formatTick: (value: number) => string;
-  lessIsBetter: boolean;
+  /** A value on the axis, where it is no plain number. */
+  formatTick?: (value: number) => string;
+  isWhole?: boolean;
+  lessIsBetter?: boolean;
 }
 
 interface Figure extends Omit<Trend, 'points'> {
@@ -38,12 +41,22 @@ export function sessionsOf(months: readonly MonthLines[], exerciseId: string): P
   return sessions;
 }
 
+/** The working sets that were done, then the notes on the exercise and on its workout, a line for each. */
+export function describeSession(workout: Workout, exercise: Exercise, appSystem: UnitSystem): string {
+  const entries = workout.entries.filter((entry) => entry.exerciseId === exercise.id);
+  const units = unitsFor(exercise, appSystem);
+  const sets = entries.flatMap((entry) => doneSets(entry, workout)).filter(isWorkingSet);
+  // A set stays on one line.
+  const figures = sets.map((set) => describeSet(set, units).replaceAll(' ', '\u00A0')).filter(Boolean);
+  const notes = [...entries, workout].map((each) => each.notes.trim()).filter(Boolean);
+  return [figures.join(', '), ...notes.map((note) => `“${note}”`)].filter(Boolean).join('\n');
+}
+
 function quantity(label: string, unit: Unit, read: Figure['read'], lessIsBetter = false): Figure {
   return {
     label,
     unit,
     lessIsBetter,
-    formatTick: formatNumber,
     format: (value) => formatQuantity(toStored(value, unit), unit),
     read: (done) => {
       const stored = read(done);
@@ -60,7 +73,7 @@ function pace(exercise: Exercise, system: UnitSystem): Figure {
     label: isSpeed ? 'Speed' : 'Pace',
     unit,
     lessIsBetter: !isSpeed,
-    formatTick: isSpeed ? formatNumber : formatClock,
+    ...(!isSpeed && { formatTick: formatClock, isWhole: true }),
     format: (value) => formatPace(((isSpeed ? 3600 / value : value) * 1000) / metres, style, system),
     read: ({ paceSecPerKm }) => {
       const seconds = paceSecPerKm && (paceSecPerKm * metres) / 1000;
@@ -72,8 +85,6 @@ function pace(exercise: Exercise, system: UnitSystem): Figure {
 const DURATION: Figure = {
   label: 'Duration',
   unit: 'min',
-  lessIsBetter: false,
-  formatTick: formatNumber,
   format: (minutes) => formatDuration(minutes * 60),
   read: (done) => done.durationSec / 60 || undefined,
 };
@@ -81,8 +92,7 @@ const DURATION: Figure = {
 const REPS: Figure = {
   label: 'Reps',
   unit: 'reps',
-  lessIsBetter: false,
-  formatTick: formatNumber,
+  isWhole: true,
   format: (reps) => countOf(reps, 'rep'),
   read: (done) => done.bests?.mostReps,
 };

@@ -9,8 +9,7 @@ import {
 } from '../calendar';
 import type { IsoDate } from '../model';
 
-export const RANGES = ['4w', '12w', '6m', '1y', 'all'] as const;
-export type Range = (typeof RANGES)[number];
+export type Range = '4w' | '12w' | '6m' | '1y' | 'all';
 
 const RANGE_WEEKS = { '4w': 4, '12w': 12, '6m': 26, '1y': 52 };
 

@@ -8,6 +8,7 @@ export interface Names {
 }
 
 const EXCERPT_LEAD = 30;
+const EXCERPT_LENGTH = 110;
 
 /** Without case or accents. */
 function fold(text: string): string {
@@ -29,7 +30,8 @@ export function excerptOf({ notes }: WorkoutLine, query: string): string | null 
     const at = words.map((word) => folded.indexOf(word)).find((index) => index >= 0);
     if (at === undefined) continue;
     const start = at > EXCERPT_LEAD ? note.lastIndexOf(' ', at - EXCERPT_LEAD) + 1 : 0;
-    return start > 0 ? `…${note.slice(start)}` : note;
+    const end = start + EXCERPT_LENGTH;
+    return `${start > 0 ? '…' : ''}${note.slice(start, end)}${end < note.length ? '…' : ''}`;
   }
   return null;
 }

@@ -4,8 +4,7 @@ import type { WorkoutLine } from '../summary/lines';
 import { loadOf, type LoadContext } from './load';
 import { bucketSizeFor, bucketStarts, type BucketSize } from './ranges';
 
-export const QUANTITIES = ['time', 'distance', 'volume', 'load'] as const;
-export type Quantity = (typeof QUANTITIES)[number];
+export type Quantity = 'time' | 'distance' | 'volume' | 'load';
 
 /** Seconds, metres, kilograms or load, by the id of the sport. */
 export type BySport = Record<string, number>;

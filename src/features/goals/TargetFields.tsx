@@ -1,0 +1,74 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { capitalize } from 'remeda';
+import { DEFAULT_RACE_DISTANCE_M, type GoalDraft } from '@/domain/goals/draft';
+import { METRICS } from '@/domain/goals/metrics';
+import { goalSchema } from '@/domain/model';
+import { nameOfDistance, STANDARD_DISTANCES } from '@/domain/summary/bests';
+import { Field } from '@/ui/fields/Input';
+import { NumberField } from '@/ui/fields/NumberField';
+import { clockFormat, decimalFormat, wholeFormat } from '@/ui/fields/numberFormats';
+import { Segmented } from '@/ui/fields/Segmented';
+import { SelectField } from '@/ui/fields/SelectField';
+import { Row, Stack } from '@/ui/layout';
+import { TOUCH_SIZE } from '@/ui/tokens';
+
+const DISTANCES = STANDARD_DISTANCES.map((value: number) => ({
+  value,
+  label: capitalize(nameOfDistance(value)),
+}));
+
+interface TargetFieldsProps {
+  draft: GoalDraft;
+  error: string | undefined;
+  onChange: (values: Partial<GoalDraft>) => void;
+  onProblem: (problem: string | null) => void;
+}
+
+/** The target, with its unit or, for a time, its distance. */
+export function TargetFields({ draft, error, onChange, onProblem }: TargetFieldsProps): ReactElement {
+  const { metric, unit, typedTarget, distanceM = DEFAULT_RACE_DISTANCE_M } = draft;
+  const { units } = METRICS[metric];
+  const isTime = unit === 'clock';
+  return (
+    <Row style={styles.row}>
+      {isTime && (
+        <SelectField
+          grow
+          label="Distance"
+          options={DISTANCES}
+          value={distanceM}
+          onChange={(value) => onChange({ distanceM: value })}
+        />
+      )}
+      <NumberField
+        // A time and a number are not typed alike, so neither keeps the other's text.
+        key={String(isTime)}
+        grow
+        label="Target"
+        unit={unit === 'sessions' ? unit : undefined}
+        placeholder={isTime ? 'h:mm:ss' : undefined}
+        format={isTime ? clockFormat : unit === 'sessions' ? wholeFormat : decimalFormat}
+        schema={goalSchema.shape.target}
+        value={typedTarget}
+        error={error}
+        onChange={(value) => onChange({ typedTarget: value })}
+        onProblem={onProblem}
+      />
+      {units.length > 1 && (
+        <Stack style={{ width: Math.max(units.length, 3) * TOUCH_SIZE }}>
+          <Field label="Unit">
+            <Segmented
+              label="Unit"
+              options={units.map((value) => ({ value, label: value }))}
+              value={unit}
+              onChange={(value) => onChange({ unit: value })}
+            />
+          </Field>
+        </Stack>
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });
