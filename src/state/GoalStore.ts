@@ -1,10 +1,11 @@
-import { computed, makeObservable, reaction } from 'mobx';
+import { autorun, computed, makeObservable } from 'mobx';
 import { firstBy, partition } from 'remeda';
 import { addMonths } from '@/domain/calendar';
 import { Ledger } from '@/domain/goals/Ledger';
 import { moveBy, type GoalMove } from '@/domain/goals/moves';
 import { inListOrder, standingOn, type Standing } from '@/domain/goals/standing';
 import { recentPeriods, streakOf, type PeriodResult } from '@/domain/goals/streak';
+import { stretchesOf, type Stretch } from '@/domain/goals/stretches';
 import { removeById, upsert } from '@/domain/lists';
 import type { Goal, WorkoutRef } from '@/domain/model';
 import type { Core } from './Core';
@@ -13,20 +14,22 @@ import { MonthSpan } from './MonthSpan';
 
 /** How far ahead a goal with no deadline looks for planned workouts. */
 const MONTHS_AHEAD = 12;
+/** Long enough after Start, or a launch in mid-workout, for the screen to be up. */
+const PREPARE_AFTER_MS = 2000;
 
 /** The user's goals and where they stand. Only the goals are stored; the rest follows from the workouts. */
 export class GoalStore {
   constructor(private readonly core: Core) {
     const kept = computed({ keepAlive: true });
-    makeObservable<this, 'months' | 'ledgerOf'>(this, {
+    makeObservable<this, 'history' | 'ledgerOf'>(this, {
       span: kept,
-      months: kept,
+      history: kept,
       ledgerOf: kept,
       standings: computed,
     });
-    // Read while the workout is under way, so that Finish does not wait. Whoever needs them reports a failure.
-    const preload = (isLive: boolean): void => void (isLive && this.span.load().catch(() => undefined));
-    core.lifetime.add(reaction(() => core.db.live.length > 0, preload));
+    // Whoever needs the figures loads them again, and reports a failure then.
+    const prepareIfLive = (): void => void (core.db.live.length > 0 && this.prepare().catch(() => undefined));
+    core.lifetime.add(autorun(prepareIfLive, { delay: PREPARE_AFTER_MS }));
   }
 
   get all(): readonly Goal[] {
@@ -46,31 +49,37 @@ export class GoalStore {
     return this.span.load();
   }
 
+  /** Reads the goals' history while a workout is under way, so that Finish has only one month left to read. */
+  async prepare(): Promise<void> {
+    await this.load();
+    for (const goal of this.all) standingOn(this.ledgerOf(goal), this.history ?? [], this.core.clock.today);
+  }
+
   /** In the order of the list. Undefined until loaded. */
   get standings(): readonly Standing[] | undefined {
-    const { months } = this;
+    const { history } = this;
     const { today } = this.core.clock;
     return (
-      months &&
+      history &&
       inListOrder(
-        this.all.map((goal) => standingOn(this.ledgerOf(goal), months, today)),
+        this.all.map((goal) => standingOn(this.ledgerOf(goal), history, today)),
         today,
       )
     );
   }
 
   streakOf(goal: Goal): number {
-    return streakOf(this.ledgerOf(goal), this.months ?? [], this.core.clock.today);
+    return streakOf(this.ledgerOf(goal), this.history ?? [], this.core.clock.today);
   }
 
   recentPeriods(goal: Goal, count: number): PeriodResult[] {
-    return recentPeriods(this.ledgerOf(goal), this.months ?? [], this.core.clock.today, count);
+    return recentPeriods(this.ledgerOf(goal), this.history ?? [], this.core.clock.today, count);
   }
 
   /** The goals that a completed workout moved, those it reached first. Empty until loaded. */
   movesBy(workout: WorkoutRef): GoalMove[] {
-    const { months = [] } = this;
-    const moves = this.all.flatMap((goal) => moveBy(this.ledgerOf(goal), months, workout) ?? []);
+    const { history = [] } = this;
+    const moves = this.all.flatMap((goal) => moveBy(this.ledgerOf(goal), history, workout) ?? []);
     return partition(moves, (move) => move.isReached).flat();
   }
 
@@ -84,7 +93,8 @@ export class GoalStore {
 
   /** Where a goal that is not saved yet would stand. Undefined until its span is loaded. */
   preview(goal: Goal, { months }: MonthSpan): Standing | undefined {
-    return months && standingOn(this.ledgerOf(goal), months, this.core.clock.today);
+    const { today } = this.core.clock;
+    return months && standingOn(this.ledgerOf(goal), stretchesOf(months, today), today);
   }
 
   save(goal: Goal): Commit {
@@ -95,8 +105,9 @@ export class GoalStore {
     return this.core.db.commit({ goals: removeById(this.all, id) });
   }
 
-  private get months(): MonthSpan['months'] {
-    return this.span.months;
+  private get history(): readonly Stretch[] | undefined {
+    const { months } = this.span;
+    return months && stretchesOf(months, this.core.clock.today);
   }
 
   /** Ledgers remember what they have read, so they last until something they read by has changed. */

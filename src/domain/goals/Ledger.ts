@@ -1,8 +1,9 @@
-import type { Goal } from '../model';
-import type { MonthLines, WorkoutLine } from '../summary/lines';
+import type { Goal, IsoDate } from '../model';
+import type { WorkoutLine } from '../summary/lines';
 import { amountReader, type TypeOfExercise } from './amounts';
-import { combine } from './metrics';
+import { combine, mergerOf } from './metrics';
 import { isWithin, periodIndexOf, type Period } from './periods';
+import type { Stretch } from './stretches';
 
 /** What one workout brings to a goal, or would once it is done. */
 export interface Contribution {
@@ -12,6 +13,8 @@ export interface Contribution {
 
 /** What a stretch of history brings to one period of a goal. */
 export interface Tally {
+  /** The period's number. */
+  index: number;
   value: number | null;
   /** Completed workouts, by date and then by when they were finished. */
   done: Contribution[];
@@ -19,21 +22,28 @@ export interface Tally {
   open: Contribution[];
 }
 
-/** By period number. */
-type Tallies = ReadonlyMap<number, Tally>;
+/** Workouts come in order of date and slot, so only one finished before another of its day has to move up. */
+function addInFinishOrder(done: Contribution[], contribution: Contribution): void {
+  const { date, finishedAt } = contribution.line;
+  let place = done.length;
+  for (let before; (before = done[place - 1]?.line); place -= 1) {
+    if (before.date !== date || (before.finishedAt ?? '') <= (finishedAt ?? '')) break;
+  }
+  if (place === done.length) done.push(contribution);
+  else done.splice(place, 0, contribution);
+}
 
-function byFinish({ line: a }: Contribution, { line: b }: Contribution): number {
-  if (a.date !== b.date) return a.date < b.date ? -1 : 1;
-  return a.finishedAt === b.finishedAt ? 0 : (a.finishedAt ?? '') < (b.finishedAt ?? '') ? -1 : 1;
+function endsBefore(stretch: Stretch, date: IsoDate): boolean {
+  return (stretch.at(-1)?.date ?? date) < date;
 }
 
 /**
- * One goal's account of history. It reads a month once and remembers it for as long as the month's lines stay
+ * One goal's account of history. It reads a stretch once and remembers it for as long as the stretch stays
  * the same array, so finishing a workout costs one month's reading however old the goal is.
  */
 export class Ledger {
   private readonly amountOf: (line: WorkoutLine) => number | null;
-  private readonly byMonth = new WeakMap<MonthLines, Tallies>();
+  private readonly known = new WeakMap<Stretch, readonly Tally[]>();
 
   constructor(
     readonly goal: Goal,
@@ -43,26 +53,23 @@ export class Ledger {
     this.amountOf = amountReader(goal, typeOf);
   }
 
-  /** A period's tallies, one for each month that has any, in order of date. */
-  talliesIn(months: readonly MonthLines[], period: Period): Tally[] {
+  /** A period's tallies, one for each stretch that has any, in order of date. */
+  talliesIn(history: readonly Stretch[], period: Period): Tally[] {
     const tallies: Tally[] = [];
-    const from = period.from.slice(0, 7);
-    // From the newest back, since a repeating goal asks about this week and need not see the years before it.
-    for (let index = months.length - 1; index >= 0; index -= 1) {
-      const month = months[index] ?? [];
-      if (month[0] && month[0].date < from) break;
-      const tally = this.read(month).get(period.index);
+    for (const stretch of history.toReversed()) {
+      if (endsBefore(stretch, period.from)) break;
+      const tally = this.read(stretch).find(({ index }) => index === period.index);
       if (tally) tallies.push(tally);
     }
     return tallies.reverse();
   }
 
-  /** The value of each period with a completed workout, newest first. Months are read only as far as it is asked. */
-  *valuesBackward(months: readonly MonthLines[]): Generator<{ index: number; value: number }> {
+  /** The value of each period with a completed workout, newest first. History is read only as far as it is asked. */
+  *valuesBackward(history: readonly Stretch[]): Generator<{ index: number; value: number }> {
     let current: { index: number; value: number } | undefined;
-    for (const month of months.toReversed()) {
-      if (month[0] && month[0].date < this.goal.startDate.slice(0, 7)) break;
-      for (const [index, { value }] of Array.from(this.read(month)).reverse()) {
+    for (const stretch of history.toReversed()) {
+      if (endsBefore(stretch, this.goal.startDate)) break;
+      for (const { index, value } of this.read(stretch).toReversed()) {
         if (value === null) continue;
         if (current && current.index !== index) yield current;
         current = {
@@ -74,28 +81,29 @@ export class Ledger {
     if (current) yield current;
   }
 
-  private read(month: MonthLines): Tallies {
-    let tallies = this.byMonth.get(month);
-    if (!tallies) this.byMonth.set(month, (tallies = this.tally(month)));
+  private read(stretch: Stretch): readonly Tally[] {
+    let tallies = this.known.get(stretch);
+    if (!tallies) this.known.set(stretch, (tallies = this.tally(stretch)));
     return tallies;
   }
 
-  private tally(month: MonthLines): Tallies {
-    const tallies = new Map<number, Tally>();
-    for (const line of month) {
-      const amount = line.status !== 'skipped' && isWithin(this.goal, line.date) ? this.amountOf(line) : null;
-      if (amount === null) continue;
-      const index = periodIndexOf(this.goal, line.date, this.weekStart);
-      let tally = tallies.get(index);
-      if (!tally) tallies.set(index, (tally = { value: null, done: [], open: [] }));
+  private tally(stretch: Stretch): Tally[] {
+    const { goal, weekStart, amountOf } = this;
+    const merge = mergerOf(goal);
+    const tallies: Tally[] = [];
+    let tally: Tally | undefined;
+    stretch.forEach((line) => {
+      const amount = line.status !== 'skipped' && isWithin(goal, line.date) ? amountOf(line) : null;
+      if (amount === null) return;
+      const index = goal.repeat ? periodIndexOf(goal, line.date, weekStart) : 0;
+      if (tally?.index !== index) tallies.push((tally = { index, value: null, done: [], open: [] }));
       if (line.status === 'completed') {
-        tally.done.push({ line, amount });
-        tally.value = combine(this.goal, tally.value, amount);
+        addInFinishOrder(tally.done, { line, amount });
+        tally.value = tally.value === null ? amount : merge(tally.value, amount);
       } else {
         tally.open.push({ line, amount });
       }
-    }
-    for (const { done } of tallies.values()) done.sort(byFinish);
+    });
     return tallies;
   }
 }

@@ -1,7 +1,7 @@
 import type { Goal } from '../model';
 import { fastestAt } from '../summary/bests';
 import type { ExerciseLine, WorkoutLine } from '../summary/lines';
-import { combine } from './metrics';
+import { mergerOf } from './metrics';
 
 /** Gives the id of an exercise's type. */
 export type TypeOfExercise = (exerciseId: string) => string;
@@ -32,16 +32,19 @@ function figureReader(goal: Goal): (line: ExerciseLine) => number | undefined {
 export function amountReader(goal: Goal, typeOf: TypeOfExercise): (line: WorkoutLine) => number | null {
   const { exerciseId, typeId } = goal;
   const countsSessions = goal.metric === 'sessions_count';
+  const byType = exerciseId === null && typeId !== null;
+  const merge = mergerOf(goal);
   const figureOf = figureReader(goal);
   return (workout) => {
     if (countsSessions && exerciseId === null && (typeId === null || typeId === workout.typeId)) return 1;
     let amount: number | null = null;
-    for (const line of workout.exercises) {
+    // Twenty goals pass over every exercise of ten years, and an interpreter is slow with iterators.
+    for (let index = 0, line; (line = workout.exercises[index]); index += 1) {
       if (exerciseId !== null && line.exerciseId !== exerciseId) continue;
       const figure = figureOf(line);
-      if (!figure || (exerciseId === null && typeId !== null && typeOf(line.exerciseId) !== typeId)) continue;
+      if (!figure || (byType && typeOf(line.exerciseId) !== typeId)) continue;
       if (countsSessions) return 1;
-      amount = combine(goal, amount, figure);
+      amount = amount === null ? figure : merge(amount, figure);
     }
     return amount;
   };

@@ -56,12 +56,15 @@ export function isSum({ metric }: Pick<Goal, 'metric'>): boolean {
   return METRICS[metric].rule === 'sum';
 }
 
+const MERGERS = { sum: (a: number, b: number): number => a + b, highest: Math.max, lowest: Math.min };
+
+export function mergerOf({ metric }: Pick<Goal, 'metric'>): (a: number, b: number) => number {
+  return MERGERS[METRICS[metric].rule];
+}
+
 /** The goal's value after one more amount. Null is no value yet. */
-export function combine({ metric }: Pick<Goal, 'metric'>, value: number | null, amount: number): number {
-  if (value === null) return amount;
-  const { rule } = METRICS[metric];
-  if (rule === 'sum') return value + amount;
-  return rule === 'highest' ? Math.max(value, amount) : Math.min(value, amount);
+export function combine(goal: Pick<Goal, 'metric'>, value: number | null, amount: number): number {
+  return value === null ? amount : mergerOf(goal)(value, amount);
 }
 
 /** How much better `value` is than `other`; negative when it is worse. */

@@ -1,10 +1,8 @@
-import { monthOf } from '../calendar';
 import type { Goal, WorkoutRef } from '../model';
-import type { MonthLines } from '../summary/lines';
 import type { Ledger } from './Ledger';
 import { combine, reaches } from './metrics';
-import { isWithin } from './periods';
-import { standingOn } from './standing';
+import { isWithin, periodOn } from './periods';
+import type { Stretch } from './stretches';
 
 /** What one completed workout did for a goal. */
 export interface GoalMove {
@@ -21,17 +19,16 @@ export interface GoalMove {
 /** Null when the workout leaves the goal as it was, or the goal had been reached without it. */
 export function moveBy(
   ledger: Ledger,
-  months: readonly MonthLines[],
+  history: readonly Stretch[],
   { id, date }: WorkoutRef,
 ): GoalMove | null {
   const { goal } = ledger;
   if (!isWithin(goal, date)) return null;
-  const { tallies, value: after, status } = standingOn(ledger, months, date);
   let before: number | null = null;
   let amount: number | undefined;
-  for (const { value, done } of tallies) {
+  for (const { value, done } of ledger.talliesIn(history, periodOn(goal, date, ledger.weekStart))) {
     if (value === null) continue;
-    if (!done[0]?.line.date.startsWith(monthOf(date))) {
+    if ((done.at(-1)?.line.date ?? date) < date) {
       before = combine(goal, before, value);
       continue;
     }
@@ -40,6 +37,7 @@ export function moveBy(
       else before = combine(goal, before, each.amount);
     }
   }
-  if (amount === undefined || after === null || after === before || reaches(goal, before)) return null;
-  return { goal, amount, before, after, isReached: status === 'achieved' };
+  if (amount === undefined || reaches(goal, before)) return null;
+  const after = combine(goal, before, amount);
+  return after === before ? null : { goal, amount, before, after, isReached: reaches(goal, after) };
 }

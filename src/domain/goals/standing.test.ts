@@ -9,6 +9,7 @@ import { Ledger } from './Ledger';
 import { shareOf } from './metrics';
 import { moveBy } from './moves';
 import { standingOn, stepsOf } from './standing';
+import { stretchesOf } from './stretches';
 
 const standing = (goal: Goal, workouts: Workout[], today = '2027-01-20') =>
   standingOn(ledgerOf(goal), monthsOf(workouts), today);
@@ -97,6 +98,16 @@ it('reads only the month that changed', () => {
     15_000,
   );
   expect(typeOf).toHaveBeenCalledTimes(1);
+});
+
+it('keeps an earlier year as one stretch until a month of it changes', () => {
+  const months = monthsOf(
+    ['2025-03-01', '2025-07-01', '2026-02-01', '2026-12-01', '2027-01-02'].map((date) => aRun(date, 5)),
+  );
+  const before = stretchesOf(months, '2027-01-06');
+  const after = stretchesOf(months.toSpliced(1, 1, ...monthsOf([aRun('2025-07-01', 9)])), '2027-01-06');
+  expect(before.map((stretch) => stretch.length)).toEqual([2, 1, 1, 1]);
+  expect(after.map((stretch, index) => stretch === before[index])).toEqual([false, true, true, true]);
 });
 
 describe('against the raw sets', () => {
@@ -196,7 +207,11 @@ describe('against the raw sets', () => {
     const history = fc.array(workout, { maxLength: 25, size: 'max' });
     fc.assert(
       fc.property(goal, history, date, fc.integer({ min: 0, max: 6 }), (goal, workouts, today, weekStart) => {
-        const result = standingOn(ledgerOf(goal, weekStart), monthsOf(workouts), today);
+        const result = standingOn(
+          ledgerOf(goal, weekStart),
+          stretchesOf(monthsOf(workouts), addDays(today, 60)),
+          today,
+        );
         const expected = naive(goal, workouts, today, weekStart);
         expect(result.value ?? 0).toBe(expected);
         expect(stepsOf(result).at(-1)?.value ?? 0).toBe(expected);

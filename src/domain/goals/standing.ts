@@ -1,9 +1,10 @@
 import { sortBy } from 'remeda';
 import type { Goal, IsoDate } from '../model';
-import type { MonthLines, WorkoutLine } from '../summary/lines';
+import type { WorkoutLine } from '../summary/lines';
 import type { Contribution, Ledger, Tally } from './Ledger';
 import { combine, reaches } from './metrics';
 import { periodOn, type Period } from './periods';
+import type { Stretch } from './stretches';
 
 export type GoalStatus = 'active' | 'achieved' | 'expired';
 
@@ -42,10 +43,10 @@ export function stepsOf({ goal, tallies }: Standing): Step[] {
   );
 }
 
-export function standingOn(ledger: Ledger, months: readonly MonthLines[], date: IsoDate): Standing {
+export function standingOn(ledger: Ledger, history: readonly Stretch[], date: IsoDate): Standing {
   const { goal } = ledger;
   const period = periodOn(goal, date, ledger.weekStart);
-  const tallies = ledger.talliesIn(months, period);
+  const tallies = ledger.talliesIn(history, period);
   let value: number | null = null;
   let achievedBy: WorkoutLine | null = null;
   for (const tally of tallies) {

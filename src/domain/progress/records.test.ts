@@ -67,6 +67,14 @@ it('keeps fastest times for sets within 2% of a standard distance', () => {
   expect(records('run', before, [{ distanceM: 4850, durationSec: 1300 }])).toEqual([]);
 });
 
+it('takes laps with no rest between them as one effort too', () => {
+  const laps = Array.from({ length: 5 }, () => ({ distanceM: 1000, durationSec: 300 }));
+  const bests = (restSec: number) =>
+    lineOf(aCompletedWorkout('2027-01-01', [anEntry('run', laps, { restSec })])).exercises[0]?.bests;
+  expect(bests(0)).toEqual({ farthestM: 5000, longestSec: 1500, 'fastest:1000': 300, 'fastest:5000': 1500 });
+  expect(bests(90)).toEqual({ farthestM: 1000, longestSec: 300, 'fastest:1000': 300 });
+});
+
 it("lists each exercise's latest record, and no first entry", () => {
   const summaries = summariesOf([
     aSquatDay('2026-11-01', 100),

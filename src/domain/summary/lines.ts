@@ -79,6 +79,19 @@ function meanPace(sets: readonly SetRecord[]): number | undefined {
   return paceOf(totalsOf(timed)) ?? undefined;
 }
 
+/** Sets with no rest between them, such as a watch's laps, are also one effort of their whole length. */
+function wholeEfforts(workout: Workout, exerciseId: string): SetRecord[] {
+  return workout.entries.flatMap((entry) => {
+    if (entry.exerciseId !== exerciseId || entry.restSec !== 0 || entry.group) return [];
+    const laps = doneSets(entry, workout).filter(isWorkingSet);
+    const [first] = laps;
+    const { distanceM, durationSec } = totalsOf(laps);
+    if (!first || laps.length === 1 || distanceM === 0) return [];
+    const isTimed = laps.every((lap) => lap.durationSec !== null);
+    return [{ ...first, ...NO_AMOUNTS, distanceM, durationSec: isTimed ? durationSec : null }];
+  });
+}
+
 function exerciseLines(workout: Workout): ExerciseLine[] {
   const isCompleted = workout.status === 'completed';
   const setsByExercise = new Map<string, SetRecord[]>();
@@ -91,7 +104,7 @@ function exerciseLines(workout: Workout): ExerciseLine[] {
     exerciseId,
     ...totalsOf(sets),
     restSec: workout.entries.find((entry) => entry.exerciseId === exerciseId)?.restSec ?? undefined,
-    bests: isCompleted ? bestsOf(sets) : undefined,
+    bests: isCompleted ? bestsOf([...sets, ...wholeEfforts(workout, exerciseId)]) : undefined,
     paceSecPerKm: isCompleted ? meanPace(sets) : undefined,
   }));
 }
