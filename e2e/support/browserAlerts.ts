@@ -10,15 +10,11 @@ declare global {
 export async function watchCues(page: Page, permission: NotificationPermission) {
   await page.addInitScript((initial) => {
     window.cues = [];
-    class Recorded {
-      static permission = initial;
-      static async requestPermission() {
-        return (Recorded.permission = 'granted');
-      }
-      constructor(title: string, { body }: NotificationOptions) {
-        window.cues.push(`${title}: ${body}`);
-      }
+    function Recorded(title: string, { body }: NotificationOptions) {
+      window.cues.push(`${title}: ${body}`);
     }
+    Recorded.permission = initial;
+    Recorded.requestPermission = async () => (Recorded.permission = 'granted');
     Object.assign(window, { Notification: Recorded });
     const { start } = AudioBufferSourceNode.prototype;
     AudioBufferSourceNode.prototype.start = function () {

@@ -58,10 +58,13 @@ interface Input {
   amount: number;
 }
 
+/** The commit, where the action offers Undo. */
+type Outcome = Commit | null | undefined;
+
 interface Action {
   /** Whether it works on a workout, which the test loads and hands over as a screen would. */
   needs?: (workout: PlainWorkout) => boolean;
-  run: (app: Stores, input: Input, workout: Workout) => Commit | null | void | Promise<Commit | void>;
+  run: (app: Stores, input: Input, workout: Workout) => Outcome | Promise<Outcome>;
   expect: (model: Model, input: Input, workout: PlainWorkout) => unknown;
 }
 
@@ -128,7 +131,7 @@ export const ACTIONS = {
   tick: {
     needs: ({ status, sets }) => status === 'in_progress' && sets.some((set) => !set.done),
     run: (app, _input, { id, entries }) =>
-      app.session.tick(id, entries[0]?.sets.find((set) => !set.done)?.id ?? ''),
+      void app.session.tick(id, entries[0]?.sets.find((set) => !set.done)?.id ?? ''),
     expect: (_model, _input, { sets }) => Object.assign(sets.find((set) => !set.done) ?? {}, { done: true }),
   },
   finish: {
@@ -175,13 +178,13 @@ export const ACTIONS = {
     expect: (model, { amount }) => (model.categories = [...model.categories.slice(-4), String(amount)]),
   },
   restore: {
-    run: (app, { amount }) =>
-      app.db.replaceAll({ workouts: DATES.map((date) => workoutOf({ date, amount })) }),
+    run: async (app, { amount }) =>
+      void (await app.db.replaceAll({ workouts: DATES.map((date) => workoutOf({ date, amount })) })),
     expect: (model, { amount }) =>
       Object.assign(model, EMPTY_MODEL, { workouts: DATES.map((date) => plainOf({ date, amount })) }),
   },
   deleteAll: {
-    run: (app) => app.db.replaceAll(),
+    run: async (app) => void (await app.db.replaceAll()),
     expect: (model) => Object.assign(model, EMPTY_MODEL),
   },
 } satisfies Record<string, Action>;
@@ -190,7 +193,7 @@ type ActionName = keyof typeof ACTIONS;
 
 export interface Move {
   after: Model;
-  run: () => Promise<Commit | null | void>;
+  run: () => Promise<Outcome>;
 }
 
 /** An action made ready on this state, or null if there is no workout that it applies to. */

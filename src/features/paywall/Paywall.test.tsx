@@ -1,5 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
-import { renderApp, settle, tap } from '@/testing/renderApp';
+import { fakeServices } from '@/testing/fakeServices';
+import { renderApp, settle, tap, type } from '@/testing/renderApp';
+import { openTestApp } from '@/testing/testApp';
 
 const UNAVAILABLE = 'Store unavailable, try again';
 const BUY = 'Subscribe for $19.99 a year';
@@ -90,4 +92,42 @@ test.each([
   await tap('Restore purchase');
   expect(screen.getByText(message)).toBeOnTheScreen();
   expect(pro.isPro).toBe(entitlement === 'entitled');
+});
+
+describe('at a limit', () => {
+  async function openFullCategories(entitlement: 'entitled' | 'notEntitled') {
+    const services = fakeServices();
+    services.purchases.entitlement = entitlement;
+    const app = await openTestApp(services);
+    for (const name of ['A', 'B', 'C', 'D', 'E']) app.library.saveCategory({ ...app.library.stamp(), name });
+    await renderApp(app);
+    await tap('Library', 'tab');
+    await tap(/Manage types/);
+    await tap('Categories', 'tab');
+    await tap('New category');
+    return app;
+  }
+
+  test('it opens in place of the editor, which follows a purchase', async () => {
+    await openFullCategories('notEntitled');
+    expect(screen.getByText('You have used your 5 free categories.')).toBeOnTheScreen();
+    await tap(BUY);
+    expect(screen.getByLabelText('Name')).toBeOnTheScreen();
+  });
+
+  test('a draft outlives a lapse and a dismissal, and is saved after a purchase', async () => {
+    const { services, pro, db } = await openFullCategories('entitled');
+    await type('Name', 'Off-season');
+    services.purchases.entitlement = 'notEntitled';
+    await act(() => pro.refresh());
+
+    await tap('Save');
+    await tap('Not now');
+    expect(db.get('categories')).toHaveLength(5);
+    expect(screen.getByLabelText('Name')).toHaveDisplayValue('Off-season');
+
+    await tap('Save');
+    await tap(BUY);
+    expect(db.get('categories').at(-1)?.name).toBe('Off-season');
+  });
 });

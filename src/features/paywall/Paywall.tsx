@@ -131,8 +131,13 @@ export const Paywall = observer(function Paywall({ reached, onClose }: PaywallPr
 function Links({ onManage }: { onManage?: () => Promise<void> }): ReactElement {
   return (
     <Row wrap gap="xxs" style={styles.links}>
-      <Button look="plain" label="Terms of use" onPress={() => showPolicy('terms')} />
-      <Button look="plain" label="Privacy policy" onPress={() => showPolicy('privacy')} />
+      <Button look="plain" label="Terms" aria-label="Terms of use" onPress={() => showPolicy('terms')} />
+      <Button
+        look="plain"
+        label="Privacy"
+        aria-label="Privacy policy"
+        onPress={() => showPolicy('privacy')}
+      />
       {onManage && <Button look="plain" label="Manage subscription" onPress={onManage} />}
     </Row>
   );
