@@ -4,7 +4,7 @@ import type { Goal, IsoDate } from '../model';
 import { countOf, joinDetails } from '../text';
 import { formatNumber, roundTo } from '../units';
 import { fromGoalStored, isSum, leadOver, reaches } from './metrics';
-import { scheduleOf, type Schedule } from './outlook';
+import { scheduleOf, type Projection, type Schedule } from './outlook';
 import { hasEnded, type Standing } from './standing';
 
 const REPEAT_WORDS = {
@@ -65,6 +65,11 @@ export function describeNeed(goal: Goal, { neededPerWeek, remaining, daysLeft }:
   const change = isSum(goal) ? amount : goal.unit === 'clock' ? `${amount} faster` : `${amount} more`;
   if (neededPerWeek !== null) return `${change} a week`;
   return daysLeft === 1 ? `${change} today` : `${change} in ${daysLeft} days`;
+}
+
+export function describeProjection(goal: Goal, { value, reachedOn }: Projection, today: IsoDate): string {
+  if (reachedOn) return `Reaches the target on ${formatNearDate(reachedOn, today)}`;
+  return `${formatAmount(goal, leadOver(goal, goal.target, value))} short of the target`;
 }
 
 /** "7 weeks", "1 month". */

@@ -4,7 +4,7 @@ import { addDays } from '../calendar';
 import type { Workout } from '../model';
 import { lineOf } from '../summary/lines';
 import { habitsOf, loadOf } from './load';
-import { averaged, loadTrend } from './loadTrend';
+import { averaged, describeLoadTrend, loadTrend } from './loadTrend';
 
 const contextOf = (history: Workout[] = []) => ({
   exerciseOf,
@@ -66,6 +66,13 @@ describe('recent and usual load', () => {
     const { past, planned } = trend(plan, '2027-01-05');
     expect(past.map((point) => point.recent)).toEqual([0]);
     expect(planned.map((point) => point.recent)).toEqual([56.25, 117.1875]);
+  });
+
+  it('say where the plan leads', () => {
+    const plan = ['2026-12-01', '2026-12-02'].map((date) => aPlannedRun(date, 30));
+    expect(describeLoadTrend(trend([...daily(61), ...plan], '2026-11-30'), '2026-11-30')).toBe(
+      'Recent load is close to your usual. Your plan takes it above your usual on 2 Dec.',
+    );
   });
 
   it('are averaged over whole weeks for a long range, ending today', () => {

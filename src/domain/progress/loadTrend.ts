@@ -1,5 +1,5 @@
 import { chunk, meanBy } from 'remeda';
-import { dayNumber } from '../calendar';
+import { dateOfDayNumber, dayNumber, formatNearDate } from '../calendar';
 import type { IsoDate } from '../model';
 import { isAhead, type WorkoutLine } from '../summary/lines';
 import { loadOf, type LoadContext } from './load';
@@ -16,7 +16,7 @@ export interface LoadPoint {
   usual: number;
 }
 
-export type LoadVerdict = 'above' | 'near' | 'below';
+type LoadVerdict = 'above' | 'near' | 'below';
 
 export interface LoadTrend {
   /** A point for each day from the first workout to today. */
@@ -45,7 +45,7 @@ function curve(loads: ReadonlyMap<number, number>, before: LoadPoint, lastDay: n
   return points;
 }
 
-export function verdictOf({ recent, usual }: LoadPoint): LoadVerdict {
+function verdictOf({ recent, usual }: LoadPoint): LoadVerdict {
   if (recent > usual * (1 + USUAL_BAND)) return 'above';
   return recent < usual * (1 - USUAL_BAND) ? 'below' : 'near';
 }
@@ -69,6 +69,18 @@ export function loadTrend(lines: readonly WorkoutLine[], today: IsoDate, context
   const planned = curve(expected, past.at(-2) ?? rested, Math.max(now, ...expected.keys())).slice(1);
   const latest = past.at(-1);
   return { past, planned, verdict: latest && past.length >= USUAL_DAYS ? verdictOf(latest) : null };
+}
+
+const VERDICT_WORDS = { above: 'above your usual', near: 'close to your usual', below: 'below your usual' };
+
+/** It describes, and never warns: the ratio of the two loads does not predict injury. */
+export function describeLoadTrend({ verdict, planned }: LoadTrend, today: IsoDate): string {
+  if (!verdict) return 'After 28 days of training, this compares your recent load with your usual.';
+  const now = `Recent load is ${VERDICT_WORDS[verdict]}.`;
+  const end = planned.at(-1);
+  if (!end) return now;
+  const change = verdictOf(end) === verdict ? 'leaves it there' : `takes it ${VERDICT_WORDS[verdictOf(end)]}`;
+  return `${now} Your plan ${change} on ${formatNearDate(dateOfDayNumber(end.day), today)}.`;
 }
 
 /** At most `most` points, each the mean of a run of days, so that years of them draw a line and not a blur. */

@@ -94,9 +94,9 @@ export const GoalChart = observer(function GoalChart({ standing, compact }: Goal
         <Legend
           items={[
             { label: 'Done', color: solid },
-            ...(ahead.length > 0 ? [{ label: 'Planned', color: solid, hollow: true }] : []),
-            ...(evenPace.length > 0 ? [{ label: 'Even pace', color: outline, hollow: true }] : []),
-            { label: 'Target', value: formatAmount(goal, goal.target), color: success, hollow: true },
+            ...(ahead.length > 0 ? [{ label: 'Planned', color: solid, dashed: true }] : []),
+            ...(evenPace.length > 0 ? [{ label: 'Even pace', color: outline, dashed: true }] : []),
+            { label: 'Target', value: formatAmount(goal, goal.target), color: success, dashed: true },
           ]}
         />
       )}

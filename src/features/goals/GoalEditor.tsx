@@ -13,6 +13,7 @@ import { TextField } from '@/ui/fields/TextField';
 import { Row } from '@/ui/layout';
 import { confirmDiscard } from '@/ui/overlay/dialogs';
 import { Sheet } from '@/ui/overlay/Sheet';
+import { space } from '@/ui/tokens';
 import { DateField } from '../dates';
 import { useRoomFor } from '../paywall';
 import { useStores } from '../useStores';
@@ -82,13 +83,14 @@ export const GoalEditor = observer(function GoalEditor({ initial, onClose }: Goa
         onChangeText={(title) => change({ title })}
       />
       <Field label="Metric" hint={METRICS[draft.metric].explanation}>
-        <Row wrap role="radiogroup" aria-label="Metric" style={styles.metrics}>
+        <Row wrap role="radiogroup" aria-label="Metric" gap="xxs">
           {entries(METRICS).map(([metric, { label }]) => (
             <Chip
               key={metric}
               role="radio"
               label={label}
               isOn={metric === draft.metric}
+              style={styles.metric}
               onPress={() => setDraft(withMetric(draft, metric, unitFor(metric, draft.exerciseId)))}
             />
           ))}
@@ -132,6 +134,6 @@ export const GoalEditor = observer(function GoalEditor({ initial, onClose }: Goa
 });
 
 const styles = StyleSheet.create({
-  metrics: { columnGap: 6, rowGap: 0 },
+  metric: { marginRight: space.xs },
   dates: { alignItems: 'flex-start' },
 });

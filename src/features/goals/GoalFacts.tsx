@@ -1,6 +1,12 @@
 import { observer } from 'mobx-react-lite';
 import { formatNearDate } from '@/domain/calendar';
-import { describeLead, describeNeed, describeStreak, formatValue } from '@/domain/goals/describe';
+import {
+  describeLead,
+  describeNeed,
+  describeProjection,
+  describeStreak,
+  formatValue,
+} from '@/domain/goals/describe';
 import { projectionOf, scheduleOf } from '@/domain/goals/outlook';
 import type { Standing } from '@/domain/goals/standing';
 import type { IsoDate } from '@/domain/model';
@@ -16,9 +22,6 @@ export const GoalFacts = observer(function GoalFacts({ standing }: { standing: S
   const schedule = scheduleOf(standing, clock.today);
   const projection = projectionOf(standing, clock.today);
   const isProjected = status === 'active' && goal.metric !== 'best_time';
-  const outcome = projection?.reachedOn
-    ? `Reaches the target on ${day(projection.reachedOn)}`
-    : 'Short of the target';
   return (
     <ListSection>
       {schedule && <ListRow title="Pace" value={describeLead(goal, schedule)} />}
@@ -30,7 +33,11 @@ export const GoalFacts = observer(function GoalFacts({ standing }: { standing: S
               ? `With ${countOf(projection.steps.length, 'planned workout')}`
               : 'Nothing planned toward it'
           }
-          subtitle={projection ? outcome : 'Workouts you plan will show where they take you.'}
+          subtitle={
+            projection
+              ? describeProjection(goal, projection, clock.today)
+              : 'Workouts you plan will show where they take you.'
+          }
           value={projection ? formatValue(goal, projection.value) : undefined}
         />
       )}

@@ -25,7 +25,7 @@ export const GoalSummary = observer(function GoalSummary({ goal, value, detail }
       <Row gap="md">
         <SportBadge type={sport} solid={isReached} />
         <Stack grow>
-          <Row wrap style={styles.titleAndFigure}>
+          <Row wrap gap="xxs" style={styles.titleAndFigure}>
             <Text variant="strong" style={styles.title}>
               {goal.title}
             </Text>
@@ -44,6 +44,6 @@ export const GoalSummary = observer(function GoalSummary({ goal, value, detail }
 });
 
 const styles = StyleSheet.create({
-  titleAndFigure: { justifyContent: 'space-between', columnGap: space.sm, rowGap: 0 },
-  title: { flexShrink: 1 },
+  titleAndFigure: { justifyContent: 'space-between' },
+  title: { flexShrink: 1, marginRight: space.sm },
 });

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { addMonths, formatDate, formatWeek, monthOf, startOfWeek, weekDates } from '@/domain/calendar';
 import { calendarOf, daysTrained, type CalendarDay } from '@/domain/progress/consistency';
 import { countOf } from '@/domain/text';
+import { formatNumber } from '@/domain/units';
 import { MonthSpan } from '@/state/MonthSpan';
 import type { ProgressStore } from '@/state/ProgressStore';
 import { IconButton } from '@/ui/Button';
@@ -71,8 +72,8 @@ export const ConsistencyCard = observer(function ConsistencyCard({ progress }: {
       <Stack>
         <Heading>Consistency</Heading>
         <Text variant="caption" tone="muted">
-          You trained on {countOf(daysTrained(completed), 'day')} of the last {countOf(days, 'day')}. Tap a
-          week to open it.
+          You trained on {formatNumber(daysTrained(completed))} of the last {countOf(days, 'day')}. Tap a week
+          to open it.
         </Text>
       </Stack>
       <Row style={styles.header}>

@@ -1,8 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { excerptOf, WorkoutSearch } from '@/domain/progress/search';
 import { countOf } from '@/domain/text';
 import { MonthSpan } from '@/state/MonthSpan';
@@ -38,7 +37,7 @@ const Results = observer(function Results({ query }: { query: string }) {
   if (lines.length === 0)
     return <EmptyState title="No workout matches" message="Try fewer or shorter words." />;
   return (
-    <FlashList
+    <FlatList
       data={lines}
       extraData={query}
       keyExtractor={(line) => line.id}
@@ -49,8 +48,7 @@ const Results = observer(function Results({ query }: { query: string }) {
         </Text>
       }
       ItemSeparatorComponent={Divider}
-      // New results start from the top, and do not follow a row that stayed.
-      maintainVisibleContentPosition={{ disabled: true }}
+      windowSize={5}
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.inset}

@@ -1,6 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { dateOfDayNumber, dayNumber, formatNearDate } from '@/domain/calendar';
-import { averaged, verdictOf, type LoadPoint } from '@/domain/progress/loadTrend';
+import { averaged, describeLoadTrend, type LoadPoint } from '@/domain/progress/loadTrend';
 import { joinDetails } from '@/domain/text';
 import type { ProgressStore } from '@/state/ProgressStore';
 import { dateTicks } from '@/ui/chart/dateTicks';
@@ -12,7 +12,6 @@ import { useTheme } from '@/ui/theme';
 import { useStores } from '../useStores';
 
 const MOST_POINTS = 120;
-const VERDICTS = { above: 'above your usual', near: 'close to your usual', below: 'below your usual' };
 
 const pointsOf = (points: readonly LoadPoint[], key: 'recent' | 'usual'): Point[] =>
   points.map((point) => ({ x: point.day, y: point[key] }));
@@ -21,7 +20,7 @@ const pointsOf = (points: readonly LoadPoint[], key: 'recent' | 'usual'): Point[
 export const LoadCard = observer(function LoadCard({ progress }: { progress: ProgressStore }) {
   const { today } = useStores().clock;
   const { colors, sports } = useTheme();
-  const { past, planned, verdict } = progress.load;
+  const { past, planned } = progress.load;
   const now = past.at(-1);
   const end = planned.at(-1);
   if (!now || (progress.completed.length === 0 && !end)) return null;
@@ -40,7 +39,7 @@ export const LoadCard = observer(function LoadCard({ progress }: { progress: Pro
       points: pointsOf(before, 'recent'),
       color: recent,
       filled: true,
-      dots: 'last',
+      dots: isAveraged ? undefined : 'last',
       describe: (index) => describe(before[index]),
     },
     {
@@ -54,21 +53,18 @@ export const LoadCard = observer(function LoadCard({ progress }: { progress: Pro
     { points: pointsOf(ahead, 'usual'), color: usual, look: 'planned' },
   ];
   const extent: [number, number] = [dayNumber(progress.from), (end ?? now).day];
-  const summary = verdict
-    ? `Recent load is ${VERDICTS[verdict]}.${end ? ` As planned, it is ${VERDICTS[verdictOf(end)]} on ${dayOf(end)}.` : ''}`
-    : 'After 28 days of training, this compares your recent load with your usual.';
 
   return (
     <Card gap="sm">
       <Stack>
         <Heading>Training load</Heading>
         <Text variant="caption" tone="muted">
-          {summary}
+          {describeLoadTrend(progress.load, today)}
         </Text>
       </Stack>
       <LineChart
         label="Recent against usual load"
-        unit="load a day"
+        unit={isAveraged ? 'load, smoothed' : 'load a day'}
         fromZero
         series={series}
         xExtent={extent}
@@ -78,7 +74,7 @@ export const LoadCard = observer(function LoadCard({ progress }: { progress: Pro
         items={[
           { label: 'Recent', value: String(Math.round(now.recent)), color: recent },
           { label: 'Usual', value: String(Math.round(now.usual)), color: usual },
-          ...(end ? [{ label: 'Planned', color: recent, hollow: true }] : []),
+          ...(end ? [{ label: 'Planned', color: recent, dashed: true }] : []),
         ]}
       />
       <Text variant="small" tone="muted">

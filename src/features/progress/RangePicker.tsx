@@ -21,7 +21,7 @@ export function RangePicker({
   onChange: (range: Range) => void;
 }): ReactElement {
   return (
-    <Row wrap role="radiogroup" aria-label="Range" style={styles.row}>
+    <Row wrap role="radiogroup" aria-label="Range" gap="xxs">
       {entries(LABELS).map(([range, label]) => (
         <Chip
           key={range}
@@ -36,4 +36,4 @@ export function RangePicker({
   );
 }
 
-const styles = StyleSheet.create({ row: { columnGap: 3, rowGap: 0 }, chip: { flexGrow: 1 } });
+const styles = StyleSheet.create({ chip: { flexGrow: 1 } });

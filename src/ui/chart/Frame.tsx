@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
 import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
 import { clamp } from 'remeda';
@@ -58,7 +58,13 @@ export function Frame({
   const { marks, labels, stops } = draw(plot);
   const last = stops.length - 1;
   const current = selected !== null && selected <= last ? selected : null;
-  const stopAt = (event: GestureResponderEvent): number => nearest(stops, event.nativeEvent.locationX);
+  const underFinger = useRef<number>(null);
+  /** A finger that lands on the value being shown puts it away. */
+  const touch = ({ nativeEvent }: GestureResponderEvent, isLanding: boolean): void => {
+    const stop = nearest(stops, nativeEvent.locationX);
+    if (isLanding || stop !== underFinger.current) onSelect(isLanding && stop === current ? null : stop);
+    underFinger.current = stop;
+  };
   const step = (name: string): void => {
     const by = STEPS[name];
     if (by) onSelect(clamp((current ?? last) + by, { min: 0, max: last }));
@@ -75,8 +81,8 @@ export function Frame({
       step(nativeEvent.actionName),
     onKeyDown: ({ nativeEvent }: { nativeEvent: { key: string } }) => step(nativeEvent.key),
     onStartShouldSetResponder: () => true,
-    onResponderGrant: (event: GestureResponderEvent) => onSelect(stopAt(event)),
-    onResponderMove: (event: GestureResponderEvent) => onSelect(stopAt(event)),
+    onResponderGrant: (event: GestureResponderEvent) => touch(event, true),
+    onResponderMove: (event: GestureResponderEvent) => touch(event, false),
     // The touch turned out to be a scroll.
     onResponderTerminate: () => onSelect(null),
   } as const;

@@ -9,17 +9,25 @@ export interface LegendItem {
   color: string;
   value?: string;
   /** For a broken line. */
-  hollow?: boolean;
+  dashed?: boolean;
 }
 
 /** Says what each colour of a chart stands for. */
 export function Legend({ items }: { items: readonly LegendItem[] }): ReactElement {
   return (
-    <Row wrap style={styles.legend}>
-      {items.map(({ label, color, value, hollow }) => (
+    <Row wrap gap="xs">
+      {items.map(({ label, color, value, dashed }) => (
         <Row key={label} gap="xs" style={styles.item}>
-          <View style={[styles.swatch, { borderColor: color }, !hollow && { backgroundColor: color }]} />
-          <Text variant="small" tone="muted" style={styles.item}>
+          {dashed ? (
+            <Row gap="xxs">
+              {[0, 1, 2].map((dash) => (
+                <View key={dash} style={[styles.dash, { backgroundColor: color }]} />
+              ))}
+            </Row>
+          ) : (
+            <View style={[styles.swatch, { backgroundColor: color }]} />
+          )}
+          <Text variant="small" tone="muted" style={styles.label}>
             {label}
           </Text>
           {value ? (
@@ -34,8 +42,9 @@ export function Legend({ items }: { items: readonly LegendItem[] }): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  legend: { columnGap: space.lg, rowGap: 6 },
-  item: { flexShrink: 1 },
-  swatch: { width: 10, height: 10, borderRadius: 3, borderWidth: 1.5, marginRight: space.xxs },
+  item: { flexShrink: 1, marginRight: space.md },
+  label: { flexShrink: 1 },
+  dash: { width: 3, height: 2 },
+  swatch: { width: 10, height: 10, borderRadius: 3, marginRight: space.xxs },
   value: { fontWeight: '600' },
 });
