@@ -111,11 +111,13 @@ export class CueStore {
 
   private async schedule(): Promise<void> {
     this.wakeForNext();
-    const failed = await this.alerts.replaceCues(this.pending).then(
+    const cues = this.pending;
+    const failed = await this.alerts.replaceCues(cues).then(
       () => false,
       () => true,
     );
-    runInAction(() => (this.schedulingFailed = failed));
+    // An empty list schedules nothing, so it says nothing of whether scheduling works.
+    if (cues.length > 0) runInAction(() => (this.schedulingFailed = failed));
   }
 
   private wakeForNext(): void {

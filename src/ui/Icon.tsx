@@ -7,8 +7,12 @@ export type Glyph = ComponentType<{
   size?: number;
   color?: string;
   strokeWidth?: number;
+  style?: { flexShrink: number };
   'aria-hidden'?: boolean;
 }>;
+
+/** A browser would let long text beside an icon squeeze it. */
+const RIGID = { flexShrink: 0 };
 
 interface IconProps {
   glyph: Glyph;
@@ -26,5 +30,7 @@ export function Icon({
   strokeWidth,
 }: IconProps): ReactElement {
   const { colors } = useTheme();
-  return <Drawing aria-hidden size={size} color={color ?? colors[tone]} strokeWidth={strokeWidth} />;
+  return (
+    <Drawing aria-hidden style={RIGID} size={size} color={color ?? colors[tone]} strokeWidth={strokeWidth} />
+  );
 }
