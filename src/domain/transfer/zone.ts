@@ -12,7 +12,7 @@ export function zoneNamed(name: string | null): Zone {
   if (name === null) return (utcMs) => new Date(utcMs).getTimezoneOffset() * -60_000;
   const clock = new Intl.DateTimeFormat('en-US', {
     timeZone: name,
-    hourCycle: 'h23',
+    hour12: false,
     year: 'numeric',
     month: 'numeric',
     day: 'numeric',

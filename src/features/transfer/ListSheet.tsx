@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { FlatList, StyleSheet } from 'react-native';
 import { Button } from '@/ui/Button';
 import { Divider } from '@/ui/layout';
 import { useDismiss } from '@/ui/overlay/overlays';
@@ -26,7 +25,9 @@ export function ListSheet<Item>(props: ListSheetProps<Item>): ReactElement {
       subtitle={subtitle}
       footer={<Button large label="Done" onPress={useDismiss()} />}
     >
-      <FlashList
+      <FlatList
+        initialNumToRender={14}
+        keyExtractor={(_, index) => String(index)}
         data={items}
         tabIndex={isReadOnly ? 0 : undefined}
         ListHeaderComponent={header}

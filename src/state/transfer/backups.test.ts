@@ -5,6 +5,7 @@ import { Refusal } from '@/formats/limits';
 import { readBackup } from '@/formats/readBackup';
 import { StorageError } from '@/platform/types';
 import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
+import formatOne from '@/testing/fixtures/backup-format-1.json';
 import { draftOf, importFiles } from '@/testing/importing';
 import { openTestApp, type TestApp } from '@/testing/testApp';
 import { aFile, atOnce, HEVY, STRAVA, STRONG } from '@/testing/transferFixtures';
@@ -24,6 +25,18 @@ beforeEach(async () => {
 });
 
 describe('backup', () => {
+  // The file uses every optional field of format 1. It is never edited: a change of format brings a migration.
+  test('a backup of format 1 is restored whole', async () => {
+    await restoreBackup(app, await readBackup(aFile(JSON.stringify(formatOne)), atOnce));
+    const reopened = await app.restart();
+    const { app: _app, format: _format, createdAt, ...data } = formatOne;
+    expect(await reopened.db.readAll()).toEqual(data);
+    expect([reopened.db.get('lastBackup'), reopened.db.live]).toEqual([
+      { at: createdAt },
+      [{ id: 'workout-5', date: '2027-01-06' }],
+    ]);
+  });
+
   test('back up, delete all, restore: every record is equal, and PRO does not travel @faults', async () => {
     const before = await app.db.readAll();
     await app.db.replaceAll();

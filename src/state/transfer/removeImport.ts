@@ -1,4 +1,5 @@
 import { unique } from 'remeda';
+import { refersToExercise } from '@/domain/library/references';
 import { withoutImport } from '@/domain/transfer/removeImport';
 import { workoutsIn } from '@/domain/workout/days';
 import type { Core } from '../Core';
@@ -14,18 +15,21 @@ export async function removeImport({ db, workouts }: Core, id: string): Promise<
   if (!record) return db.commit({});
 
   const { days, imports } = withoutImport(record, workouts.days(dates), db.get('imports'));
-  const holders = [
-    ...workoutsIn(days),
-    ...db.get('templates'),
-    ...(db.get('clipboard')?.workouts ?? []),
-    ...imports.flatMap((other) => other.replaced),
-  ];
-  const uses = [
+  const logged = [
     ...lines.flatMap((line) => (line.date in days ? [] : line.exercises)),
-    ...holders.flatMap((holder) => holder.entries),
-    ...db.get('goals'),
+    ...workoutsIn(days).flatMap(({ entries }) => entries),
   ];
-  const unused = new Set<string | null>(record.createdExerciseIds);
-  for (const { exerciseId } of uses) unused.delete(exerciseId);
-  return db.commit({ days, imports, exercises: db.get('exercises').filter((each) => !unused.has(each.id)) });
+  const loggedIds = new Set(logged.map(({ exerciseId }) => exerciseId));
+  const exercises = db.get('exercises');
+  const referrers = {
+    exercises,
+    imports,
+    templates: db.get('templates'),
+    goals: db.get('goals'),
+    clipboard: db.get('clipboard'),
+  };
+  const unused = new Set(
+    record.createdExerciseIds.filter((made) => !loggedIds.has(made) && !refersToExercise(referrers, made)),
+  );
+  return db.commit({ days, imports, exercises: exercises.filter((each) => !unused.has(each.id)) });
 }
