@@ -10,6 +10,7 @@ export const FILE_LIMITS = {
   filesInZip: 100_000,
   archiveDepth: 4,
   rows: 500_000,
+  exercisesInWorkout: 500,
   rowLength: 1_000_000,
 } as const;
 

@@ -59,6 +59,11 @@ export async function readFile(
 ): Promise<Reading> {
   checkSize('This file', bytes.length, FILE_LIMITS.fileBytes);
   const reading = await recognise(fileName, bytes, answers, job);
+  const crowded = reading.workouts.find(({ entries }) => entries.length > FILE_LIMITS.exercisesInWorkout);
+  if (crowded) {
+    const which = crowded.line ? `The workout on line ${crowded.line}` : 'A workout';
+    throw new Refusal(`${which} has more than ${FILE_LIMITS.exercisesInWorkout} exercises.`);
+  }
   if (reading.workouts.length > 0) return reading;
   const [first] = reading.leftOut;
   throw new Refusal(

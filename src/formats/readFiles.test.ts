@@ -92,6 +92,10 @@ describe('a refusal names its cause', () => {
     [zipSync({ 'a.csv': strToU8(STRONG) }).slice(0, -30), /damaged, cut short/],
     [gzipSync(strToU8(STRONG)).slice(0, -30), /damaged, cut short/],
     [`${STRONG}2026-12-20,"${'x'.repeat(3_000_000)}`, /Line 7 never ends/],
+    [
+      STRONG + `${STRONG.split('\n').slice(3, 5).join('\n')}\n`.repeat(250),
+      /line 2 has more than 500 exercises/,
+    ],
     [nested, /nested more than 4 deep/],
     [swollen, /Unpacked, a.csv is larger than the limit of 100 MB/],
     [STRONG + 'x\n'.repeat(FILE_LIMITS.rows), /more than 500,000 rows/],

@@ -30,9 +30,9 @@ export const ImportTotals = observer(function ImportTotals({ draft }: { draft: I
   ].filter(({ value }) => value > 0);
   return (
     <Stack gap="sm">
-      <Row wrap gap="xl" style={styles.figures}>
+      <Row wrap style={styles.figures}>
         {figures.map(({ value, label }) => (
-          <Stack key={label} accessible>
+          <Stack key={label} accessible style={styles.figure}>
             <Text variant="heading" tabular>
               {formatNumber(value)}
             </Text>
@@ -103,7 +103,8 @@ export const ImportSamples = observer(function ImportSamples({ draft }: { draft:
 });
 
 const styles = StyleSheet.create({
-  figures: { rowGap: space.sm, marginTop: space.xs },
+  figures: { marginTop: space.xs },
+  figure: { flexGrow: 1, paddingRight: space.xs },
   heading: { marginTop: space.sm },
   amounts: { maxWidth: '55%', textAlign: 'right' },
 });
