@@ -1,4 +1,5 @@
 import { createContext, useContext, type ReactNode } from 'react';
+import { hideToast } from '../toast';
 
 /** Closes an overlay, with its answer if it has one. */
 export type Close<T> = (result?: T) => void;
@@ -28,6 +29,8 @@ export const openOverlays = {
 
 /** Shows a sheet above everything. Resolves with its answer, or with undefined if it is dismissed. */
 export function openOverlay<T = void>(render: (close: Close<T>) => ReactNode): Promise<T | undefined> {
+  // A toast would sit on top of the sheet's buttons.
+  hideToast();
   return new Promise((resolve) => {
     const key = nextKey++;
     const close: Close<T> = (result) => {
