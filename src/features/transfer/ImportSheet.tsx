@@ -7,7 +7,6 @@ import { ImportDraft } from '@/state/transfer/ImportDraft';
 import { Button } from '@/ui/Button';
 import { openOverlay, useDismiss } from '@/ui/overlay/overlays';
 import { Sheet } from '@/ui/overlay/Sheet';
-import { hideToast } from '@/ui/toast';
 import { useUndo } from '../useUndo';
 import { ImportDetails } from './ImportDetails';
 import { ImportQuestions } from './ImportQuestions';
@@ -46,8 +45,6 @@ export async function previewImport(stores: Stores, files: readonly PickedFile[]
     ImportDraft.open(stores, files, job),
   );
   if (!draft) return;
-  // An Undo left from an earlier import would pull exercises from under this one.
-  hideToast();
   const sources = draft.sources.join(', ');
   const [title, subtitle] =
     draft.sources.length === 1 ? [`Import from ${sources}`, draft.title] : [`Import ${draft.title}`, sources];
