@@ -1,5 +1,5 @@
 import { sumBy } from 'remeda';
-import { formatClock } from '../duration';
+import { formatClock, formatDuration } from '../duration';
 import type { Entry, PlayerState, UnitSystem } from '../model';
 import { stepsOf, type Step } from '../session/order';
 import { countOf, joinDetails } from '../text';
@@ -23,8 +23,8 @@ export interface PlayerView {
   mode: PlayMode | 'wait';
   title: string;
   detail: string;
-  /** What comes next, or how it has gone so far. */
-  footnote: string;
+  /** How it has gone so far, and what comes next. */
+  notes: string[];
   /** Whether more timed work follows at once, which makes a tap on a stopwatch a split. */
   isSplit: boolean;
 }
@@ -46,16 +46,22 @@ function describeRound(entries: readonly Entry[], { entry }: Step, { exerciseOf 
   return joinDetails(...parts);
 }
 
-/** "Last 4:12 · total 31:40", over the times taken before this set. */
-function describeSplits(entries: readonly Entry[], current: Step): string {
+/** "Last 4:12" and "Total 31:40", over the times taken before this set. */
+function describeSplits(entries: readonly Entry[], current: Step): string[] {
   const steps = stepsOf(entries);
   const place = steps.findIndex(({ set }) => set.id === current.set.id);
   const splits = steps.slice(0, place).flatMap(({ set }) => (set.done && set.durationSec) || []);
   const last = splits.at(-1);
-  return joinDetails(
-    last !== undefined && `Last ${formatClock(last)}`,
-    splits.length > 1 && `total ${formatClock(sumBy(splits, (split) => split))}`,
-  );
+  if (last === undefined) return [];
+  const total = splits.length > 1 ? [`Total ${formatClock(sumBy(splits, (split) => split))}`] : [];
+  return [`Last ${formatClock(last)}`, ...total];
+}
+
+/** The words on the button that starts the player on a set. */
+export function describeStart(step: Step): string {
+  const { mode, seconds } = timingOf(step);
+  if (mode === 'amrap') return seconds ? `Start ${formatDuration(seconds)} AMRAP` : 'Start AMRAP';
+  return { countdown: 'Start timer', stopwatch: 'Start stopwatch', emom: 'Start EMOM' }[mode];
 }
 
 export function describePlayer(
@@ -70,13 +76,14 @@ export function describePlayer(
   const { mode } = timingOf(step);
   const amrapId = mode === 'amrap' ? step.entry.group?.id : undefined;
   const detail = amrapId ? describeRound(entries, step, rules) : describeStep(step, rules, appSystem);
+  const splits = mode === 'stopwatch' ? describeSplits(entries, step) : [];
 
   if (player.phase !== 'work') {
     return {
       mode: 'wait',
       title: player.phase === 'rest' ? 'Rest' : 'Get ready',
       detail: amrapId ? detail : joinDetails(nameOf(step), detail),
-      footnote: mode === 'stopwatch' ? describeSplits(entries, step) : '',
+      notes: splits,
       isSplit: false,
     };
   }
@@ -86,10 +93,7 @@ export function describePlayer(
     mode,
     title: amrapId ? countOf(roundsDone(entries, amrapId), 'round') : nameOf(step),
     detail,
-    footnote: joinDetails(
-      mode === 'stopwatch' && describeSplits(entries, step),
-      next && next.entry.id !== step.entry.id && `Next: ${nameOf(next)}`,
-    ),
+    notes: next && next.entry.id !== step.entry.id ? [...splits, `Next: ${nameOf(next)}`] : splits,
     isSplit: next !== undefined && playsOn(next, rules) && restBetween(step, next, rules) === 0,
   };
 }

@@ -98,7 +98,7 @@ describe('a stopwatch', () => {
   test('times a repeat until the tap, counts down the rest, and starts again', () => {
     expect(log(at(3600, play(repeats)))).toEqual([false, false]);
     const resting = tapAt(185.4, play(repeats));
-    expect(view(resting)).toMatchObject({ title: 'Rest', footnote: 'Last 3:05' });
+    expect(view(resting)).toMatchObject({ title: 'Rest', notes: ['Last 3:05'] });
     expect(cuesOf(resting.player!, resting.entries, rules)).toMatchObject([{ at: after(275.4) }]);
     expect(log(tapAt(455.4, resting))).toEqual([185, 180]);
   });
@@ -115,9 +115,9 @@ describe('a stopwatch', () => {
       entryNamed('Row', [{ distanceM: 1000 }]),
       entryNamed('Wall Ball', [{ reps: 100 }]),
     );
-    expect(view(race)).toMatchObject({ isSplit: true, footnote: 'Next: Row' });
+    expect(view(race)).toMatchObject({ isSplit: true, notes: ['Next: Row'] });
     for (const seconds of [300, 300.3, 560]) race = tapAt(seconds, race);
-    expect(view(race)).toMatchObject({ detail: '100 reps', footnote: 'Last 4:20 · total 9:20' });
+    expect(view(race)).toMatchObject({ detail: '100 reps', notes: ['Last 4:20', 'Total 9:20'] });
     expect(log(tapAt(900, race))).toEqual([300, 260, 340]);
   });
 });

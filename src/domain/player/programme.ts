@@ -1,5 +1,5 @@
 import type { Entry, ExerciseLookup } from '../model';
-import { stepsOf, type Step } from '../session/order';
+import { blocksOf, stepsOf, type Step } from '../session/order';
 
 const EMOM_DEFAULT_SEC = 60;
 
@@ -23,7 +23,7 @@ export function timingOf({ entry, set }: Step): { mode: PlayMode; seconds: numbe
 }
 
 /** Whether the player starts on a set. Lifts are left to the tick and the rest timer, unless they are on the clock. */
-export function isTimed({ entry }: Step, { exerciseOf }: PlayRules): boolean {
+function isTimed({ entry }: Step, { exerciseOf }: PlayRules): boolean {
   const isOnTheClock = entry.group !== undefined && entry.group.kind !== 'superset';
   return isOnTheClock || exerciseOf(entry.exerciseId).measure !== 'strength';
 }
@@ -39,6 +39,13 @@ export function inSameGroup(one: Entry, other: Entry): boolean {
 
 export function findStep(entries: readonly Entry[], setId: string): Step | undefined {
   return stepsOf(entries).find(({ set }) => set.id === setId);
+}
+
+/** Where the player would start on an exercise: the first set left in it or its group, if that is timed. */
+export function startingStep(entries: readonly Entry[], entryId: string, rules: PlayRules): Step | undefined {
+  const block = blocksOf(entries).find((each) => each.some(({ id }) => id === entryId)) ?? [];
+  const step = stepsOf(block).find(({ set }) => !set.done);
+  return step && isTimed(step, rules) ? step : undefined;
 }
 
 /** The undone sets from this one on, in the order they are done. */

@@ -36,3 +36,8 @@ export function problemWithAmounts(exercise: Exercise, amounts: Amounts): string
 export function problemWithDate(date: IsoDate, today: IsoDate): string | null {
   return date > today ? 'Choose today or an earlier day.' : null;
 }
+
+/** Whether climb is worth asking for: not in a pool, on a track or under a bar. */
+export function canClimb({ measure, distanceScale }: Exercise): boolean {
+  return measure === 'endurance' && !distanceScale;
+}

@@ -1,4 +1,1 @@
-import type { Workout } from '@/domain/model';
-export function PlayerDock(_props: { workout: Workout; entryId: string | undefined }): null {
-  return null;
-}
+export { PlayerDock } from './PlayerDock';

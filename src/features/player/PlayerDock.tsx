@@ -1,0 +1,56 @@
+import Play from 'lucide-react-native/icons/play';
+import X from 'lucide-react-native/icons/x';
+import { observer } from 'mobx-react-lite';
+import type { Workout } from '@/domain/model';
+import { describePlayer, describeStart } from '@/domain/player/describe';
+import { Button, IconButton } from '@/ui/Button';
+import { Row, Stack } from '@/ui/layout';
+import { Text } from '@/ui/Text';
+import { useStores } from '../useStores';
+import { PlayerClock } from './PlayerClock';
+import { PlayerControls } from './PlayerControls';
+
+interface PlayerDockProps {
+  workout: Workout;
+  /** The exercise that is open. */
+  entryId: string | undefined;
+}
+
+/** The player while it runs in this workout, and before that the button that starts it on timed work. */
+export const PlayerDock = observer(function PlayerDock({ workout, entryId }: PlayerDockProps) {
+  const { player, settings } = useStores();
+  const state = player.current?.workout.id === workout.id ? player.current.player : null;
+  const view = state && describePlayer(state, workout.entries, player.rules, settings.current.unitSystem);
+
+  if (!state || !view) {
+    const step = player.startingStep(workout, entryId);
+    return step ? (
+      <Button
+        large
+        look="primary"
+        icon={Play}
+        label={describeStart(step)}
+        onPress={() => player.start(workout, step.entry.id)}
+      />
+    ) : null;
+  }
+
+  return (
+    <Stack role="region" aria-label="Player" gap="sm">
+      <PlayerClock player={state} isWaiting={view.mode === 'wait'} notes={view.notes}>
+        <Row gap="xs">
+          <Stack grow aria-live="polite">
+            <Text variant="heading" numberOfLines={1}>
+              {view.title}
+            </Text>
+            <Text variant="caption" tone="muted" numberOfLines={1}>
+              {view.detail || ' '}
+            </Text>
+          </Stack>
+          <IconButton label="Stop" icon={X} tone="muted" onPress={() => player.stop()} />
+        </Row>
+      </PlayerClock>
+      <PlayerControls view={view} isPaused={state.pausedAt !== null} />
+    </Stack>
+  );
+});

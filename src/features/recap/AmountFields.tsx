@@ -1,0 +1,55 @@
+import { observer } from 'mobx-react-lite';
+import { StyleSheet } from 'react-native';
+import { capitalize } from 'remeda';
+import type { Amounts, Exercise } from '@/domain/model';
+import { formatPace, paceOf, paceStyleOf } from '@/domain/pace';
+import { fieldsOf } from '@/domain/workout/sets';
+import { NumberField } from '@/ui/fields/NumberField';
+import { Row, Stack } from '@/ui/layout';
+import { amountSpec } from '../amounts';
+import { useStores } from '../useStores';
+
+interface AmountFieldsProps {
+  exercise: Exercise;
+  amounts: Amounts;
+  /** "Set 2", where there are several. */
+  setName?: string;
+  onChange: (values: Partial<Amounts>) => void;
+  onProblem: (field: string) => (problem: string | null) => void;
+}
+
+/** The amounts of one set, side by side. The pace shows as soon as there is one, to catch a slip in either. */
+export const AmountFields = observer(function AmountFields(props: AmountFieldsProps) {
+  const { exercise, amounts, setName, onChange, onProblem } = props;
+  const units = useStores().settings.unitsFor(exercise);
+  const pace = paceOf(amounts);
+  const durationHint = pace ? formatPace(pace, paceStyleOf(exercise), units.system) : undefined;
+  return (
+    <Row wrap style={styles.row}>
+      {fieldsOf(exercise).map((field) => {
+        const { name, heading, schema, format } = amountSpec(field, exercise, units);
+        const isDuration = field === 'durationSec';
+        return (
+          <Stack key={field} style={styles.field}>
+            <NumberField
+              label={setName ? `${setName} ${name}` : capitalize(name)}
+              unit={isDuration || field === 'reps' ? undefined : heading}
+              placeholder={isDuration ? '0:00' : undefined}
+              hint={isDuration ? durationHint : undefined}
+              schema={schema}
+              format={format}
+              value={amounts[field]}
+              onChange={(value) => onChange({ [field]: value })}
+              onProblem={onProblem(field)}
+            />
+          </Stack>
+        );
+      })}
+    </Row>
+  );
+});
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'flex-start' },
+  field: { flexGrow: 1, flexBasis: 120 },
+});

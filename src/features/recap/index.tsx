@@ -1,0 +1,27 @@
+import { observer } from 'mobx-react-lite';
+import type { IsoDate, Workout } from '@/domain/model';
+import { lazyComponent } from '@/ui/lazyComponent';
+import { openOverlay } from '@/ui/overlay/overlays';
+import { useStores } from '../useStores';
+
+const Summary = lazyComponent(async () => (await import('./Summary')).Summary);
+const LogPlannedSheet = lazyComponent(async () => (await import('./LogPlannedSheet')).LogPlannedSheet);
+const QuickLogSheet = lazyComponent(async () => (await import('./QuickLogSheet')).QuickLogSheet);
+
+/** The summary of the workout that was just completed, until it is dismissed. */
+export const RecapCard = observer(function RecapCard() {
+  const { shown } = useStores().recap;
+  return shown && <Summary {...shown} />;
+});
+
+/** Opens a planned workout's amounts, to be saved as done. */
+export function useLogAsDone(): (workout: Workout) => Promise<void> {
+  const { session } = useStores();
+  return (workout) => openOverlay(() => <LogPlannedSheet planned={session.withLoads(workout)} />);
+}
+
+/** Opens the short form for a workout that was never planned. */
+export function useQuickLog(): (date: IsoDate) => Promise<void> {
+  const { clock } = useStores();
+  return (date) => openOverlay(() => <QuickLogSheet firstDate={date < clock.today ? date : clock.today} />);
+}
