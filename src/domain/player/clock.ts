@@ -3,6 +3,9 @@ import type { PlayerState } from '../model';
 
 // In the player's rules, `now` and `at` are milliseconds since 1970.
 
+/** A second tap this soon is a slip of the thumb, not a split or a round. */
+export const SLIP_SEC = 1;
+
 /** Seconds into the phase. A clock that was set back gives 0. */
 export function elapsedSeconds({ startedAt, pausedAt }: PlayerState, now: number): number {
   return Math.max(0, ((pausedAt ? Date.parse(pausedAt) : now) - Date.parse(startedAt)) / 1000);

@@ -175,10 +175,14 @@ describe('an AMRAP', () => {
     entryNamed('Dip', [{ reps: 10 }], { group }),
   ];
   let count = 0;
-  const round = (entries: Entry[]) => withRound(entries, 'g', instantOf(START), () => `new ${++count}`);
+  const round = (entries: Entry[], seconds: number) =>
+    withRound(entries, 'g', instantOf(after(seconds)), () => `new ${++count}`);
 
-  test('counts rounds into the sets until its time is up', () => {
-    const playing = at(300, { ...at(5, play(...amrap)), entries: round(round(round(amrap))) });
+  test('counts rounds into the sets, a double tap as one, until its time is up', () => {
+    const playing = at(300, {
+      ...at(5, play(...amrap)),
+      entries: [90, 180, 180.3, 290].reduce(round, amrap),
+    });
     expect(view(playing)).toMatchObject({ title: '3 rounds', detail: '5 Pull-Up · 10 Dip' });
     const over = at(605, playing);
     expect(over.player).toBeNull();
@@ -192,6 +196,6 @@ describe('an AMRAP', () => {
   test('a round that was begun in the list is not counted twice', () => {
     const { entries } = tickAt(20, 'Pull-Up 1', at(5, play(...amrap)));
     expect(roundsDone(entries, 'g')).toBe(0);
-    expect(allSets(round(entries)).map((set) => set.done)).toEqual([true, true]);
+    expect(allSets(round(entries, 60)).map((set) => set.done)).toEqual([true, true]);
   });
 });

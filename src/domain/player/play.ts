@@ -2,12 +2,9 @@ import { instantOf } from '../calendar';
 import { LIMITS, type Entry, type PlayerState, type SetRecord } from '../model';
 import type { Step } from '../session/order';
 import { allSets, mapSets } from '../workout/entries';
-import { elapsedSeconds, endOf } from './clock';
+import { elapsedSeconds, endOf, SLIP_SEC } from './clock';
 import { currentStep, phaseAfter, workPhase } from './phases';
 import { stepAfter, timingOf, type PlayRules } from './programme';
-
-/** A second tap this soon is a slip of the thumb, not a split. */
-const SHORTEST_SPLIT_SEC = 1;
 
 /** A stopwatch that has run longer than this, and well past its plan, was probably forgotten. */
 const LONGEST_UNPLANNED_SEC = 3 * 3600;
@@ -75,7 +72,7 @@ export function catchUp(playing: Playing, now: number, rules: PlayRules): Playin
 
 /** Ends the phase at a tap, and logs the work with the time it took. */
 export function complete(player: PlayerState, entries: Entry[], now: number, rules: PlayRules): Playing {
-  const isSlip = elapsedSeconds(player, now) < SHORTEST_SPLIT_SEC;
+  const isSlip = elapsedSeconds(player, now) < SLIP_SEC;
   return isSlip ? { player, entries } : endPhase(player, entries, now, rules);
 }
 

@@ -1,6 +1,8 @@
+import { secondsBetween } from '../calendar';
 import { upsert, type NewId } from '../lists';
 import type { Entry, Instant } from '../model';
 import { freshSet, newSet } from '../workout/sets';
+import { SLIP_SEC } from './clock';
 
 /** The rounds of a group in which every exercise was done. */
 export function roundsDone(entries: readonly Entry[], groupId: string): number {
@@ -20,7 +22,10 @@ export function withRound(
   const rounds = roundsDone(entries, groupId);
   return entries.map((entry) => {
     const isAhead = entry.sets.filter((set) => set.done).length > rounds;
-    if (entry.group?.id !== groupId || isAhead) return entry;
+    const isSlip = entry.sets.some(
+      (set) => set.doneAt && Math.abs(secondsBetween(set.doneAt, doneAt)) < SLIP_SEC,
+    );
+    if (entry.group?.id !== groupId || isAhead || isSlip) return entry;
     const last = entry.sets.at(-1);
     const next =
       entry.sets.find((set) => !set.done) ?? (last ? freshSet(last, newId, 'done') : newSet(newId));
