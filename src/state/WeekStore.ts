@@ -1,9 +1,10 @@
 import { action, computed, makeObservable, observableRef, reaction, runInAction } from 'mobx';
 import { sortBy } from 'remeda';
 import { addDays, dateInWeek, datesBetween, startOfWeek, weekDates, weekdayOf } from '@/domain/calendar';
-import type { IsoDate, Workout } from '@/domain/model';
+import type { Days, IsoDate, Workout } from '@/domain/model';
 import { moveExercise, type EntryDestination, type EntryRef } from '@/domain/week/moveExercise';
 import { sportTotals, type SportTotal } from '@/domain/week/sportTotals';
+import { moveWorkout } from '@/domain/workout/days';
 import type { Core } from './Core';
 import type { Commit } from './data/Database';
 
@@ -99,19 +100,32 @@ export class WeekStore {
   }
 
   /** Null when the workout is there already, or is gone. */
-  async moveWorkout(id: string, date: IsoDate, slot: number): Promise<Commit | null> {
-    const { db, workouts } = this.core;
-    if (!workouts.get(id) || db.day(date)?.[slot]?.id === id) return null;
-    return workouts.move(id, date, slot);
+  moveWorkout(id: string, date: IsoDate, slot: number): Promise<Commit | null> {
+    const workout = this.core.workouts.get(id);
+    return this.move(workout?.date ?? date, date, (days) =>
+      !workout || days[date]?.[slot]?.id === id ? days : moveWorkout(days, workout, date, slot),
+    );
   }
 
   /** Null when the exercise is there already, or is gone. */
-  async moveExercise(from: EntryRef, to: EntryDestination): Promise<Commit | null> {
-    const { catalog, db, newId, workouts } = this.core;
-    const dates = [from.workout.date, 'date' in to ? to.date : to.workout.date];
-    await db.loadDays(dates);
-    const before = workouts.days(dates);
-    const days = moveExercise(before, from, to, catalog.exercise, newId);
-    return days === before ? null : db.commit({ days });
+  moveExercise(from: EntryRef, to: EntryDestination): Promise<Commit | null> {
+    const { catalog, newId } = this.core;
+    return this.move(from.workout.date, 'date' in to ? to.date : to.workout.date, (days) =>
+      moveExercise(days, from, to, catalog.exercise, newId),
+    );
+  }
+
+  /** Commits and selects the day that was moved to in one action, so that the screen is drawn once. */
+  private async move(from: IsoDate, to: IsoDate, change: (days: Days) => Days): Promise<Commit | null> {
+    const { db, workouts } = this.core;
+    await db.loadDays([from, to]);
+    const before = workouts.days([from, to]);
+    const days = change(before);
+    if (days === before) return null;
+    return runInAction(() => {
+      const commit = db.commit({ days });
+      this.select(to);
+      return commit;
+    });
   }
 }

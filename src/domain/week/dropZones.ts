@@ -25,6 +25,8 @@ export type Move =
   | { kind: 'exercise'; from: EntryRef; to: EntryDestination };
 
 const LINE_THICKNESS = 3;
+/** Enough to show on both sides of the lifted card, which covers the rest of the line. */
+const LINE_OVERHANG = 9;
 /** Covers the gap between two cards, so that a finger crossing it does not fall through to their day. */
 const CARD_MARGIN = 4;
 
@@ -40,7 +42,12 @@ export function isSamePlace(a: Draggable, b: Place): boolean {
 const middleOf = (rect: Rect): number => rect.y + rect.height / 2;
 
 function lineAt({ x, width }: Rect, y: number): Rect {
-  return { x, y: y - LINE_THICKNESS / 2, width, height: LINE_THICKNESS };
+  return {
+    x: x - LINE_OVERHANG,
+    y: y - LINE_THICKNESS / 2,
+    width: width + 2 * LINE_OVERHANG,
+    height: LINE_THICKNESS,
+  };
 }
 
 /** A line above each item and one below the last; but the dragged item's own place is marked as it stands. */

@@ -14,7 +14,6 @@ export function useMove(): (move: Move) => Promise<void> {
     const workout = workouts.get(id);
     const commit = await week.moveWorkout(id, date, slot);
     if (!workout || !commit) return;
-    week.select(date);
     const where = workout.date === date ? '' : ` to ${formatDate(date, 'weekdayAndDay')}`;
     offerUndo(`Moved ${workout.name}${where}`, commit, () => week.select(workout.date));
   }
@@ -23,10 +22,8 @@ export function useMove(): (move: Move) => Promise<void> {
     const entry = workouts.get(from.workout.id)?.entries.find(({ id }) => id === from.entryId);
     const commit = await week.moveExercise(from, to);
     if (!entry || !commit) return;
-    const date = 'date' in to ? to.date : to.workout.date;
-    const target = 'date' in to ? formatDate(date, 'weekdayAndDay') : workouts.get(to.workout.id)?.name;
+    const target = 'date' in to ? formatDate(to.date, 'weekdayAndDay') : workouts.get(to.workout.id)?.name;
     const where = 'workout' in to && to.workout.id === from.workout.id ? '' : ` to ${target}`;
-    week.select(date);
     offerUndo(`Moved ${catalog.exercise(entry.exerciseId).name}${where}`, commit, () =>
       week.select(from.workout.date),
     );

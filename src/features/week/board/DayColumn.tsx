@@ -1,11 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
-import { useMemo } from 'react';
+import { memo, useMemo } from 'react';
 import { View } from 'react-native';
 import { formatDate } from '@/domain/calendar';
-import type { IsoDate, Workout } from '@/domain/model';
-import { countOf } from '@/domain/text';
-import { standingOf } from '@/domain/week/standing';
+import type { IsoDate } from '@/domain/model';
 import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
@@ -13,64 +11,72 @@ import { themedStyles } from '@/ui/theme';
 import { radius, space, TOUCH_SIZE } from '@/ui/tokens';
 import { useNavigator } from '../../routes';
 import { useStores } from '../../useStores';
-import { useWorkoutActions } from '../../workout';
-import { useDraggable, usePlace } from '../drag/places';
+import { usePlace } from '../drag/places';
 import { useWeekLayout } from '../useWeekLayout';
-import { CardFace } from './CardFace';
+import { WorkoutCard } from './WorkoutCard';
 
 /** Seven columns share a phone's width, so their text can grow only a little. */
 const MAX_FONT_SCALE = 1.2;
 
-const listed = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(', ');
-
-interface WorkoutCardProps {
-  workout: Workout;
-  isHinted: boolean;
+interface DayProps {
+  date: IsoDate;
+  isSelected: boolean;
 }
 
-const WorkoutCard = observer(function WorkoutCard({ workout, isHinted }: WorkoutCardProps) {
+const ColumnHead = observer(function ColumnHead({ date, isSelected }: DayProps) {
   const styles = useStyles();
-  const { catalog, clock, week } = useStores();
-  const { open } = useWorkoutActions();
-  const { ref, handle, isLifted } = useDraggable(useMemo(() => ({ kind: 'workout', workout }), [workout]));
-  const label = listed(
-    workout.name,
-    countOf(workout.entries.length, 'exercise'),
-    catalog.type(workout.typeId).name,
-    standingOf(workout, clock.today),
-    workout.pinned && 'pinned',
-    isHinted && 'has a hint',
-  );
-  function press(): void {
-    week.select(workout.date);
-    open(workout);
-  }
+  const { clock, week } = useStores();
+  const isToday = date === clock.today;
+  const label = `Show ${formatDate(date, 'weekday')}${isToday ? ', today' : ''}${isSelected ? ', selected' : ''}`;
   return (
-    <View ref={ref} collapsable={false} style={isLifted && styles.lifted}>
-      <Tappable aria-label={label} style={styles.card} onPress={press} {...handle}>
-        <CardFace workout={workout} />
-        {isHinted && <View style={styles.hintDot} />}
-      </Tappable>
-    </View>
+    <Tappable aria-label={label} style={styles.head} onPress={() => week.select(date)}>
+      <Text variant="small" tone={isSelected ? 'text' : 'muted'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+        {formatDate(date, 'shortWeekday')}
+      </Text>
+      <View style={[styles.number, isToday && styles.today]}>
+        <Text variant="strong" tone={isToday ? 'inverse' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
+          {formatDate(date, 'dayNumber')}
+        </Text>
+      </View>
+    </Tappable>
   );
 });
 
-interface DayColumnProps {
-  date: IsoDate;
-  isSelected: boolean;
+/** The free part of the column, which selects the day like its head, and the + below it. */
+const ColumnFoot = memo(function ColumnFoot({ date }: { date: IsoDate }) {
+  const styles = useStyles();
+  const { week } = useStores();
+  const navigator = useNavigator();
+  return (
+    <>
+      <Tappable
+        aria-hidden
+        focusable={false}
+        tabIndex={-1}
+        role="none"
+        style={styles.free}
+        onPress={() => week.select(date)}
+      />
+      <Tappable
+        aria-label={`Add workout on ${formatDate(date, 'weekday')}`}
+        style={styles.add}
+        onPress={() => navigator.navigate('Workout', { date })}
+      >
+        <Icon glyph={Plus} size={18} tone="muted" />
+      </Tappable>
+    </>
+  );
+});
+
+interface DayColumnProps extends DayProps {
   hintedIds: ReadonlySet<string>;
 }
 
 export const DayColumn = observer(function DayColumn({ date, isSelected, hintedIds }: DayColumnProps) {
   const styles = useStyles();
-  const { clock, db, week } = useStores();
+  const { db } = useStores();
   const { isWide } = useWeekLayout();
-  const navigator = useNavigator();
   const ref = usePlace(useMemo(() => ({ kind: 'day', date }), [date]));
-  const isToday = date === clock.today;
-  const [weekday, dayNumber] = [formatDate(date, 'weekday'), formatDate(date, 'dayNumber')];
-  const select = (): void => week.select(date);
-
   return (
     <View
       ref={ref}
@@ -79,40 +85,13 @@ export const DayColumn = observer(function DayColumn({ date, isSelected, hintedI
       collapsable={false}
       style={[styles.column, isSelected && styles.selected]}
     >
-      <Tappable
-        aria-label={listed(`Show ${weekday}`, isToday && 'today', isSelected && 'selected')}
-        style={styles.header}
-        onPress={select}
-      >
-        <Text variant="small" tone={isSelected ? 'text' : 'muted'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-          {formatDate(date, 'shortWeekday')}
-        </Text>
-        <View style={[styles.number, isToday && styles.today]}>
-          <Text variant="strong" tone={isToday ? 'inverse' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
-            {dayNumber}
-          </Text>
-        </View>
-      </Tappable>
+      <ColumnHead date={date} isSelected={isSelected} />
       <View style={[styles.cards, isWide && styles.wideCards]}>
         {db.day(date)?.map((workout) => (
           <WorkoutCard key={workout.id} workout={workout} isHinted={hintedIds.has(workout.id)} />
         ))}
       </View>
-      <Tappable
-        aria-hidden
-        focusable={false}
-        tabIndex={-1}
-        role="none"
-        style={styles.blank}
-        onPress={select}
-      />
-      <Tappable
-        aria-label={`Add workout on ${weekday}`}
-        style={styles.add}
-        onPress={() => navigator.navigate('Workout', { date })}
-      >
-        <Icon glyph={Plus} size={18} tone="muted" />
-      </Tappable>
+      <ColumnFoot date={date} />
     </View>
   );
 });
@@ -120,7 +99,7 @@ export const DayColumn = observer(function DayColumn({ date, isSelected, hintedI
 const useStyles = themedStyles(({ colors }) => ({
   column: { flex: 1, minWidth: 0, borderRadius: radius.md },
   selected: { backgroundColor: colors.surface },
-  header: { alignItems: 'center', paddingTop: 6, paddingBottom: space.xs, gap: space.xxs },
+  head: { alignItems: 'center', paddingTop: 6, paddingBottom: space.xs, gap: space.xxs },
   number: {
     width: 28,
     height: 28,
@@ -131,17 +110,6 @@ const useStyles = themedStyles(({ colors }) => ({
   today: { backgroundColor: colors.text },
   cards: { gap: 3 },
   wideCards: { gap: 6, paddingHorizontal: space.xxs },
-  card: { paddingHorizontal: 1.5 },
-  hintDot: {
-    position: 'absolute',
-    right: 8,
-    bottom: 9,
-    width: 6,
-    height: 6,
-    borderRadius: radius.round,
-    backgroundColor: colors.warning,
-  },
-  lifted: { opacity: 0.3 },
-  blank: { flexGrow: 1 },
+  free: { flexGrow: 1 },
   add: { height: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
 }));

@@ -17,7 +17,7 @@ import { radius, space, TOUCH_SIZE, type Colors } from '@/ui/tokens';
 import { useLogAsDone } from '../../recap';
 import { useStores } from '../../useStores';
 import { useWorkoutActions } from '../../workout';
-import { useDraggable } from '../drag/places';
+import { LIFTED_STYLE, useDraggable } from '../drag/places';
 import { useWeekLayout } from '../useWeekLayout';
 import { ExerciseRow } from './ExerciseRow';
 
@@ -56,7 +56,7 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
   const hasNextStep = workout.status === 'planned' || workout.status === 'in_progress';
 
   return (
-    <View ref={ref} role="group" aria-label={workout.name} style={[styles.card, isLifted && styles.lifted]}>
+    <View ref={ref} role="group" aria-label={workout.name} style={[styles.card, isLifted && LIFTED_STYLE]}>
       <Row gap="xxs" style={styles.header}>
         <Tappable style={styles.title} onPress={() => open(workout)} {...handle}>
           <SportBadge type={catalog.type(workout.typeId)} solid={standing === 'done'} />
@@ -97,7 +97,6 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
 
 const useStyles = themedStyles(({ colors }) => ({
   card: { backgroundColor: colors.surface, borderRadius: radius.lg, paddingVertical: space.xxs },
-  lifted: { opacity: 0.3 },
   header: { paddingLeft: 14, paddingVertical: space.md },
   title: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 10 },
   details: { fontSize: 13 },

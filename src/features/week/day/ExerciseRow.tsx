@@ -1,11 +1,9 @@
-import GripVertical from 'lucide-react-native/icons/grip-vertical';
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { View } from 'react-native';
 import type { Entry, Workout } from '@/domain/model';
 import type { EntryDestination } from '@/domain/week/moveExercise';
 import { describeEntry } from '@/domain/workout/describe';
-import { Icon } from '@/ui/Icon';
 import { lazyComponent } from '@/ui/lazyComponent';
 import { openOverlay } from '@/ui/overlay/overlays';
 import { Tappable } from '@/ui/Tappable';
@@ -13,8 +11,9 @@ import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 import { space, TOUCH_SIZE } from '@/ui/tokens';
 import { useStores } from '../../useStores';
-import { useDraggable } from '../drag/places';
+import { LIFTED_STYLE, useDraggable } from '../drag/places';
 import { useMove } from '../useMove';
+import { Grip } from './Grip';
 
 const MoveExerciseSheet = lazyComponent(async () => (await import('./MoveExerciseSheet')).MoveExerciseSheet);
 
@@ -44,10 +43,10 @@ export const ExerciseRow = observer(function ExerciseRow({ workout, entry, onOpe
   }
 
   return (
-    <View ref={ref} collapsable={false} style={[styles.row, isLifted && styles.lifted]}>
+    <View ref={ref} collapsable={false} style={[styles.row, isLifted && LIFTED_STYLE]}>
       <View style={styles.rule} />
       <Tappable aria-label={`Move ${exercise.name} to…`} style={styles.grip} onPress={moveTo} {...handle}>
-        <Icon glyph={GripVertical} size={16} tone="outline" />
+        <Grip />
       </Tappable>
       <Tappable style={styles.texts} onPress={onOpen} {...handle}>
         <Text style={styles.name}>{exercise.name}</Text>
@@ -61,7 +60,6 @@ export const ExerciseRow = observer(function ExerciseRow({ workout, entry, onOpe
 
 const useStyles = themedStyles(({ colors }) => ({
   row: { flexDirection: 'row', paddingRight: 14 },
-  lifted: { opacity: 0.3 },
   rule: { position: 'absolute', top: 0, left: 14, right: 14, height: 1, backgroundColor: colors.line },
   grip: { width: TOUCH_SIZE, minHeight: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
   texts: {

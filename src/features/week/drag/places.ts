@@ -6,6 +6,9 @@ import { useDrag } from './DragState';
 
 const LIFT_AFTER_MS = 280;
 
+/** For the trace that a lifted item leaves in its place. */
+export const LIFTED_STYLE = { opacity: 0.3 };
+
 /** Gives the `ref` for a view that a drag can land on. `place` must keep its identity between renders. */
 export function usePlace(place: Place): RefObject<View | null> {
   const drag = useDrag();
