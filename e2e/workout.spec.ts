@@ -185,7 +185,7 @@ test.describe('in German', () => {
     await planWorkout(page, legDay);
     await fillSet(page, 1, { weight: '65,5' });
     await fillSet(page, 3, { weight: '62.5' });
-    await expect(page.getByText('3 × 5 · 62.5–65.5 kg')).toBeVisible();
+    await expect(page.getByRole('group', { name: 'Squat' })).toContainText('3 × 5 · 62.5–65.5 kg');
   });
 });
 

@@ -1,4 +1,4 @@
-import type { ComponentType, ReactElement } from 'react';
+import { memo, type ComponentType } from 'react';
 import { useTheme } from './theme';
 import type { Colors } from './tokens';
 
@@ -22,15 +22,15 @@ interface IconProps {
   strokeWidth?: number;
 }
 
-export function Icon({
+export const Icon = memo(function Icon({
   glyph: Drawing,
   size = 20,
   tone = 'text',
   color,
   strokeWidth,
-}: IconProps): ReactElement {
+}: IconProps) {
   const { colors } = useTheme();
   return (
     <Drawing aria-hidden style={RIGID} size={size} color={color ?? colors[tone]} strokeWidth={strokeWidth} />
   );
-}
+});

@@ -1,6 +1,6 @@
 import { firstBy } from 'remeda';
 import type { Entry } from '../model';
-import { nextStep, stepsOf } from './order';
+import { nextStep, stepsOf, type Step } from './order';
 
 export interface Focus {
   /** The exercise that the live screen shows open. */
@@ -10,9 +10,9 @@ export interface Focus {
   isAllDone: boolean;
 }
 
-/** The exercise that the user picked, else the one with the next set, else the one that was ticked last. */
-export function focusOf(entries: readonly Entry[], pickedId: string | undefined): Focus {
-  const next = nextStep(entries);
+/** The exercise that the user picked, else the one being played or with the next set, else the one that was ticked last. */
+export function focusOf(entries: readonly Entry[], pickedId: string | undefined, played?: Step): Focus {
+  const next = played ?? nextStep(entries);
   const isAllDone = !next && entries.length > 0;
   const picked = entries.find(({ id }) => id === pickedId);
   if (picked && picked !== next?.entry)

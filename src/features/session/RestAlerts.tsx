@@ -11,8 +11,8 @@ import { useStores } from '../useStores';
 
 const ROUTES_WITH_BANNER = ['Tabs', 'Session'];
 
-export function hasRestBanner({ rest, cues }: Stores): boolean {
-  return !cues.systemDelivers && (rest.timer !== null || rest.ended !== null);
+export function hasRestBanner({ rest, player, cues }: Stores): boolean {
+  return !cues.systemDelivers && (rest.timer !== null || rest.ended !== null || player.isActive);
 }
 
 /** Stands in for the notification: it says so during the rest, and becomes the alert at its end. */

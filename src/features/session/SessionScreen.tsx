@@ -36,7 +36,9 @@ const SessionDock = observer(function SessionDock({
 }) {
   const stores = useStores();
   const { timer } = stores.rest;
-  const hasPlayer = false as boolean;
+  const hasPlayer =
+    stores.player.current?.workout.id === workout.id ||
+    stores.player.startingStep(workout, entryId) !== undefined;
   if (!timer && !hasPlayer && !hasRestBanner(stores)) return null;
   return (
     <Dock>
@@ -75,7 +77,7 @@ const WorkoutExtras = memo(function WorkoutExtras({ id, notes }: Pick<Workout, '
 
 export const SessionScreen = observer(function SessionScreen({ navigation, route }: ScreenProps<'Session'>) {
   const { id } = route.params;
-  const { workouts } = useStores();
+  const { workouts, player } = useStores();
   const workout = workouts.get(id);
   const isLive = workout?.status === 'in_progress';
   const editor = useWorkoutEditor(id, true);
@@ -91,10 +93,9 @@ export const SessionScreen = observer(function SessionScreen({ navigation, route
   const open = useCallback((entryId: string) => setPicked({ entryId, doneCount: countDone() }), [countDone]);
   if (!workout) return null;
 
-  const focus = focusOf(
-    workout.entries,
-    picked && picked.doneCount >= countDone() ? picked.entryId : undefined,
-  );
+  const pickedId = picked && picked.doneCount >= countDone() ? picked.entryId : undefined;
+  const played = player.current?.workout.id === id ? player.current.step : undefined;
+  const focus = focusOf(workout.entries, pickedId, played);
   const refuse = (): void => showToast({ title: 'One field is not saved', message: problems.first ?? '' });
   return (
     <Screen
