@@ -234,6 +234,8 @@ test('@faults in the editor, the last of twenty exercises is dragged to the top 
   await seed(page, { workouts: [aWorkout(TODAY, entries, { name: 'Long' })] });
   await openApp(page);
   await card(page, 'Wednesday', 'Long').click();
+  // The list can be dragged once it has measured its cards.
+  await page.waitForTimeout(1500);
   await button(page, /^Deadlift/).hover();
   await page.mouse.down();
   await page.waitForTimeout(900);

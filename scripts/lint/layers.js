@@ -34,7 +34,7 @@ const featureZones = features.flatMap((feature) =>
     .map((sibling) => ({
       target: feature,
       from: sibling,
-      except: ['index.ts'],
+      except: ['index.ts', 'index.tsx'],
       message: `Import another feature through ${sibling}/index.ts.`,
     })),
 );

@@ -13,6 +13,9 @@ import { RetryingStore } from './RetryingStore';
 import { summarise, SUMMARY_VERSION, type HistoryIndex, type Months, type Summaries } from './summaries';
 import { upgradeBatch } from './upgrade';
 
+/** Awaited between the steps of long work, with the share that is done, so that the screen can be drawn. */
+export type Pause = (done: number) => Promise<void>;
+
 export interface RepositoryListener {
   /** After each write: why it failed, or null once everything is saved. */
   onSaveOutcome: (failure: StorageError | null) => void;
@@ -58,9 +61,11 @@ export class Repository {
     return fromKeys(dates, (date, position) => this.acceptDay(date, texts[position])) as Days;
   }
 
-  async readAllDays(): Promise<Days> {
+  async readAllDays(pause?: Pause): Promise<Days> {
     const days: Record<IsoDate, Workout[]> = {};
-    for (const [key, text] of await this.store.readPrefix(DAY_PREFIX)) {
+    const texts = [...(await this.store.readPrefix(DAY_PREFIX))];
+    for (const [position, [key, text]] of texts.entries()) {
+      if (pause) await pause(position / texts.length);
       const date = key.slice(DAY_PREFIX.length);
       days[date] = this.acceptDay(date, text);
     }

@@ -15,4 +15,3 @@ export type LaidPlan = z.infer<typeof laidPlanSchema>;
 
 /** The date is that of the hint's workout, so that old dismissals can be forgotten. */
 export const dismissedHintSchema = z.object({ id: z.string(), date: dateSchema });
-export type DismissedHint = z.infer<typeof dismissedHintSchema>;

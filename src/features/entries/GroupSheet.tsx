@@ -5,11 +5,11 @@ import { Chip } from '@/ui/fields/Chip';
 import { NumberField } from '@/ui/fields/NumberField';
 import { clockFormat } from '@/ui/fields/numberFormats';
 import { Row } from '@/ui/layout';
-import { openOverlay } from '@/ui/overlay/overlays';
+import { openOverlay, useDismiss } from '@/ui/overlay/overlays';
 import { Text } from '@/ui/Text';
+import { FormSheet } from '../FormSheet';
 import { useStores } from '../useStores';
 import type { EntriesEditor } from './editor';
-import { FormSheet } from './FormSheet';
 
 const KINDS: Record<Group['kind'], { about: string; time?: { label: string; seconds: number } }> = {
   superset: { about: 'One set of each in turn, with the rest after the round.' },
@@ -25,6 +25,7 @@ const timeSchema = durationSchema.min(5, 'Enter 5 seconds or more.');
 
 function GroupSheet({ editor, entry }: { editor: EntriesEditor; entry: Entry }): ReactElement {
   const { catalog, newId } = useStores();
+  const close = useDismiss();
   const [group, setGroup] = useState(entry.group ?? null);
   const members = editor
     .entries()
@@ -37,17 +38,17 @@ function GroupSheet({ editor, entry }: { editor: EntriesEditor; entry: Entry }):
     setGroup({ id: entry.group?.id ?? newId(), kind, seconds: KINDS[kind].time?.seconds });
   }
 
-  function save(): boolean {
+  function save(): void {
     editor.change((entries) => regroup(entries, entry.id, group));
-    return true;
+    close();
   }
 
   return (
     <FormSheet
       title="Rounds"
       subtitle={members.map(({ exerciseId }) => catalog.exercise(exerciseId).name).join(', ')}
-      hasUnsaved={group !== (entry.group ?? null)}
-      onDone={save}
+      isChanged={group !== (entry.group ?? null)}
+      onSave={save}
     >
       <Row wrap gap="xs">
         <Chip label="Straight sets" isOn={group === null} onPress={() => setGroup(null)} />

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { unique } from 'remeda';
 import { z } from 'zod';
-import { distanceSchema, durationSchema, restSchema, type Entry } from '@/domain/model';
+import { distanceSchema, durationSchema, problemWith, restSchema, type Entry } from '@/domain/model';
 import { fromStored, toStored, type DistanceUnit } from '@/domain/units';
 import { describeEntry } from '@/domain/workout/describe';
 import { withIntervals, type Intervals } from '@/domain/workout/editSets';
@@ -10,11 +10,11 @@ import { NumberField } from '@/ui/fields/NumberField';
 import { clockFormat, unitFormat, wholeFormat } from '@/ui/fields/numberFormats';
 import { Segmented } from '@/ui/fields/Segmented';
 import { Row } from '@/ui/layout';
-import { openOverlay } from '@/ui/overlay/overlays';
+import { openOverlay, useDismiss } from '@/ui/overlay/overlays';
+import { FormSheet } from '../FormSheet';
 import { useStores } from '../useStores';
 import type { Columns } from './columns';
 import { changeEntry, type EntriesEditor } from './editor';
-import { FormSheet } from './FormSheet';
 import { TargetFields } from './TargetFields';
 
 type LengthUnit = DistanceUnit | 'time';
@@ -50,7 +50,7 @@ function IntervalsSheet({ editor, entry, columns }: IntervalsSheetProps): ReactE
   const [unit, setUnit] = useState<LengthUnit>(
     initial.each.durationSec && !initial.each.distanceM ? 'time' : (offered[0] ?? 'time'),
   );
-  const [wasTried, setWasTried] = useState(false);
+  const close = useDismiss();
   const field = unit === 'time' ? 'durationSec' : 'distanceM';
   const length = intervals.each[field] ?? null;
   const written = {
@@ -68,11 +68,10 @@ function IntervalsSheet({ editor, entry, columns }: IntervalsSheetProps): ReactE
   }
 
   const lengthSchema = unit === 'time' ? durationSchema : distanceSchema;
-  const isUsable = Boolean(length) && lengthSchema.safeParse(length).success;
-  function save(): boolean {
-    setWasTried(true);
-    if (isUsable) changeEntry(editor, entry.id, (current) => withIntervals(current, written, newId));
-    return isUsable;
+  const problem = length ? problemWith(lengthSchema, length) : 'Enter the length of each repeat.';
+  function save(): void {
+    changeEntry(editor, entry.id, (current) => withIntervals(current, written, newId));
+    close();
   }
 
   const preview = describeEntry(
@@ -84,9 +83,11 @@ function IntervalsSheet({ editor, entry, columns }: IntervalsSheetProps): ReactE
     <FormSheet
       title="Intervals"
       subtitle={length ? preview : columns.exercise.name}
-      doneLabel="Set intervals"
-      hasUnsaved={intervals !== initial}
-      onDone={save}
+      saveLabel="Set intervals"
+      isChanged={intervals !== initial}
+      problem={problem}
+      refusal={problem}
+      onSave={save}
     >
       {offered.length > 1 && (
         <Segmented
@@ -111,7 +112,6 @@ function IntervalsSheet({ editor, entry, columns }: IntervalsSheetProps): ReactE
           grow
           label="Each"
           unit={unit === 'time' ? 'min:s' : unit}
-          error={wasTried && !isUsable ? 'Enter a length.' : null}
           value={length}
           schema={lengthSchema}
           format={unit === 'time' ? clockFormat : unitFormat(unit)}

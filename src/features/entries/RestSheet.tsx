@@ -7,9 +7,9 @@ import { NumberField } from '@/ui/fields/NumberField';
 import { wholeFormat } from '@/ui/fields/numberFormats';
 import { Row } from '@/ui/layout';
 import { openOverlay, useDismiss } from '@/ui/overlay/overlays';
+import { FormSheet } from '../FormSheet';
 import { useStores } from '../useStores';
 import { changeEntry, type EntriesEditor } from './editor';
-import { FormSheet } from './FormSheet';
 
 const COMMON_RESTS = [0, 30, 60, 90, 120, 150, 180, 240, 300];
 

@@ -12,11 +12,11 @@ import { Segmented } from '@/ui/fields/Segmented';
 import { Row } from '@/ui/layout';
 import { openOverlay, useDismiss } from '@/ui/overlay/overlays';
 import { Text } from '@/ui/Text';
+import { FormSheet } from '../FormSheet';
 import { useStores } from '../useStores';
 import { useUndo } from '../useUndo';
 import type { Columns } from './columns';
 import { changeEntry, currentEntry, type EntriesEditor } from './editor';
-import { FormSheet } from './FormSheet';
 import { TargetFields } from './TargetFields';
 
 const KINDS = [

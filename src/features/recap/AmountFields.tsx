@@ -15,17 +15,16 @@ interface AmountFieldsProps {
   /** "Set 2", where there are several. */
   setName?: string;
   onChange: (values: Partial<Amounts>) => void;
-  onProblem: (field: string) => (problem: string | null) => void;
 }
 
 /** The amounts of one set, side by side. The pace shows as soon as there is one, to catch a slip in either. */
 export const AmountFields = observer(function AmountFields(props: AmountFieldsProps) {
-  const { exercise, amounts, setName, onChange, onProblem } = props;
+  const { exercise, amounts, setName, onChange } = props;
   const units = useStores().settings.unitsFor(exercise);
   const pace = paceOf(amounts);
   const durationHint = pace ? formatPace(pace, paceStyleOf(exercise), units.system) : undefined;
   return (
-    <Row wrap style={styles.row}>
+    <Row top wrap>
       {fieldsOf(exercise).map((field) => {
         const { name, heading, schema, format } = amountSpec(field, exercise, units);
         const isDuration = field === 'durationSec';
@@ -40,7 +39,6 @@ export const AmountFields = observer(function AmountFields(props: AmountFieldsPr
               format={format}
               value={amounts[field]}
               onChange={(value) => onChange({ [field]: value })}
-              onProblem={onProblem(field)}
             />
           </Stack>
         );
@@ -50,6 +48,5 @@ export const AmountFields = observer(function AmountFields(props: AmountFieldsPr
 });
 
 const styles = StyleSheet.create({
-  row: { alignItems: 'flex-start' },
   field: { flexGrow: 1, flexBasis: 120 },
 });

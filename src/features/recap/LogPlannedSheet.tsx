@@ -7,7 +7,7 @@ import { canClimb, problemWithDate } from '@/domain/recap/logDone';
 import { describeEntry } from '@/domain/workout/describe';
 import { allSets, updateSet } from '@/domain/workout/entries';
 import { logAsDone } from '@/domain/workout/status';
-import { NumberField, useProblems } from '@/ui/fields/NumberField';
+import { NumberField } from '@/ui/fields/NumberField';
 import { clockFormat } from '@/ui/fields/numberFormats';
 import { Row, Stack } from '@/ui/layout';
 import { Divided, ListRow } from '@/ui/ListRow';
@@ -16,7 +16,7 @@ import { space } from '@/ui/tokens';
 import { DateField } from '../dates';
 import { useStores } from '../useStores';
 import { AmountFields } from './AmountFields';
-import { ExtraFields } from './ExtraFields';
+import { ExtraFields } from '../ExtraFields';
 import { LogSheet } from './LogSheet';
 
 /** A planned workout with every set ticked. Save takes it as it is, and any amount can be put right first. */
@@ -29,7 +29,6 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
   const [draft, setDraft] = useState<Workout>(untouched);
   const isOneSet = allSets(planned.entries).length === 1;
   const [openIds, setOpenIds] = useState<string[]>([]);
-  const problems = useProblems();
   const dateProblem = problemWithDate(draft.date, clock.today);
   const exercises = draft.entries.map((entry) => catalog.exercise(entry.exerciseId));
   const change = (values: Partial<Workout>): void => setDraft((current) => ({ ...current, ...values }));
@@ -48,7 +47,6 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
             ),
           })
         }
-        onProblem={(field) => problems.of(`${set.id} ${field}`)}
       />
     ));
 
@@ -56,8 +54,8 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
     <LogSheet
       title="Log as done"
       subtitle={planned.name}
-      isEdited={draft !== untouched || problems.first !== null}
-      problem={problems.first ?? dateProblem}
+      isChanged={draft !== untouched}
+      problem={dateProblem}
       build={() => draft}
     >
       {isOneSet ? (
@@ -83,7 +81,7 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
           })}
         </Divided>
       )}
-      <Row style={styles.row}>
+      <Row top wrap>
         <DateField
           grow
           label="Date"
@@ -100,18 +98,12 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
             format={clockFormat}
             value={draft.durationSec ?? null}
             onChange={(value) => change({ durationSec: value ?? undefined })}
-            onProblem={problems.of('durationSec')}
           />
         )}
       </Row>
-      <ExtraFields
-        extras={draft}
-        hasClimb={exercises.some(canClimb)}
-        onChange={change}
-        onProblem={problems.of}
-      />
+      <ExtraFields extras={draft} hasClimb={exercises.some(canClimb)} onChange={change} />
     </LogSheet>
   );
 });
 
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' }, open: { paddingVertical: space.md } });
+const styles = StyleSheet.create({ open: { paddingVertical: space.md } });

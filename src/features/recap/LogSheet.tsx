@@ -1,36 +1,24 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
 import type { Workout } from '@/domain/model';
-import { Button } from '@/ui/Button';
-import { FieldError } from '@/ui/fields/Input';
-import { confirmDiscard } from '@/ui/overlay/dialogs';
 import { useDismiss } from '@/ui/overlay/overlays';
-import { Sheet } from '@/ui/overlay/Sheet';
+import { FormSheet } from '../FormSheet';
 import { useShowInWeek } from '../useShowInWeek';
 import { useStores } from '../useStores';
 import { useUndo } from '../useUndo';
 
-interface LogSheetProps {
-  title: string;
-  subtitle?: string;
-  isEdited: boolean;
-  /** What keeps the form from being saved. It is repeated by Save, as its field may be out of view. */
-  problem: string | null;
+interface LogSheetProps extends Omit<ComponentProps<typeof FormSheet>, 'onSave'> {
   /** The completed workout that the form describes. */
   build: () => Workout;
-  children: ReactNode;
 }
 
-/** The frame of both forms: Save, and a question before typing is thrown away. */
-export function LogSheet({ isEdited, problem, build, ...sheet }: LogSheetProps): ReactElement {
+/** A form whose Save logs a workout, shows it on Week and offers Undo. */
+export function LogSheet({ build, ...form }: LogSheetProps): ReactElement {
   const { recap } = useStores();
   const close = useDismiss();
   const offerUndo = useUndo();
   const showInWeek = useShowInWeek();
-  const [wasRefused, setWasRefused] = useState(false);
 
   async function save(): Promise<void> {
-    setWasRefused(problem !== null);
-    if (problem) return;
     const workout = build();
     const commit = await recap.log(workout);
     close();
@@ -38,15 +26,5 @@ export function LogSheet({ isEdited, problem, build, ...sheet }: LogSheetProps):
     offerUndo(`${workout.name} logged`, commit);
   }
 
-  async function dismiss(): Promise<void> {
-    if (!isEdited || (await confirmDiscard())) close();
-  }
-
-  const footer = (
-    <>
-      <FieldError message={wasRefused ? problem : null} />
-      <Button large look="primary" label="Save" onPress={save} />
-    </>
-  );
-  return <Sheet {...sheet} footer={footer} onDismiss={dismiss} />;
+  return <FormSheet {...form} onSave={save} />;
 }

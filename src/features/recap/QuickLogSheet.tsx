@@ -1,17 +1,15 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import type { IsoDate } from '@/domain/model';
 import { canClimb, problemWithAmounts, problemWithDate, unplannedWorkout } from '@/domain/recap/logDone';
 import { NO_AMOUNTS } from '@/domain/workout/sets';
-import { useProblems } from '@/ui/fields/NumberField';
 import { PickerField } from '@/ui/fields/SelectField';
 import { Row } from '@/ui/layout';
 import { DateField } from '../dates';
 import { pickExercises } from '../exercises';
 import { useStores } from '../useStores';
 import { AmountFields } from './AmountFields';
-import { ExtraFields, type Extras } from './ExtraFields';
+import { ExtraFields, type Extras } from '../ExtraFields';
 import { LogSheet } from './LogSheet';
 
 const FIRST_EXERCISE_ID = 'run';
@@ -24,8 +22,8 @@ export const QuickLogSheet = observer(function QuickLogSheet({ firstDate }: { fi
   const [date, setDate] = useState(firstDate);
   const [amounts, setAmounts] = useState(NO_AMOUNTS);
   const [extras, setExtras] = useState(NO_EXTRAS);
-  const problems = useProblems();
   const dateProblem = problemWithDate(date, clock.today);
+  const amountsProblem = problemWithAmounts(exercise, amounts);
 
   async function pickExercise(): Promise<void> {
     const [id] = await pickExercises({ title: 'What did you do?', single: true });
@@ -35,15 +33,16 @@ export const QuickLogSheet = observer(function QuickLogSheet({ firstDate }: { fi
   return (
     <LogSheet
       title="Log a workout"
-      isEdited={amounts !== NO_AMOUNTS || extras !== NO_EXTRAS || problems.first !== null}
-      problem={problems.first ?? dateProblem ?? problemWithAmounts(exercise, amounts)}
+      isChanged={amounts !== NO_AMOUNTS || extras !== NO_EXTRAS}
+      problem={dateProblem ?? amountsProblem}
+      refusal={amountsProblem}
       build={() => ({
         ...unplannedWorkout({ exercise, date, amounts }, clock.now(), newId),
         ...extras,
         ...(!canClimb(exercise) && { climbM: undefined }),
       })}
     >
-      <Row style={styles.row}>
+      <Row top wrap>
         <PickerField grow label="Exercise" value={exercise.name} onPress={pickExercise} />
         <DateField grow label="Date" value={date} error={dateProblem} onChange={setDate} />
       </Row>
@@ -51,16 +50,12 @@ export const QuickLogSheet = observer(function QuickLogSheet({ firstDate }: { fi
         exercise={exercise}
         amounts={amounts}
         onChange={(values) => setAmounts({ ...amounts, ...values })}
-        onProblem={problems.of}
       />
       <ExtraFields
         extras={extras}
         hasClimb={canClimb(exercise)}
         onChange={(values) => setExtras({ ...extras, ...values })}
-        onProblem={problems.of}
       />
     </LogSheet>
   );
 });
-
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });

@@ -12,9 +12,9 @@ import { Card, Row, Stack } from '@/ui/layout';
 import { SportBadge } from '@/ui/sport';
 import { Heading, Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
+import { EffortScale } from '../EffortScale';
 import { GoalMoveRow } from '../goals';
 import { useStores } from '../useStores';
-import { EffortScale } from './EffortScale';
 
 interface SummaryProps {
   workout: Workout;

@@ -1,52 +1,32 @@
 import { observer } from 'mobx-react-lite';
-import { climbSchema, durationSchema, effortSchema, heartRateSchema, type Workout } from '@/domain/model';
+import { durationSchema, type Workout } from '@/domain/model';
+import { canClimb } from '@/domain/recap/logDone';
 import { NumberField } from '@/ui/fields/NumberField';
-import { clockFormat, unitFormat, wholeFormat } from '@/ui/fields/numberFormats';
-import { Card, Row } from '@/ui/layout';
+import { clockFormat } from '@/ui/fields/numberFormats';
+import { Card } from '@/ui/layout';
+import { ExtraFields } from '../ExtraFields';
 import { useStores } from '../useStores';
-
-type ResultField = 'durationSec' | 'effort' | 'avgHeartRate' | 'climbM';
 
 /** How a finished workout went. All of it is optional. */
 export const ResultFields = observer(function ResultFields({ workout }: { workout: Workout }) {
-  const { workouts, settings } = useStores();
-  const climbUnit = settings.units.system === 'metric' ? 'm' : 'ft';
-  const bound = (
-    field: ResultField,
-  ): { grow: true; value: number | null; onChange: (value: number | null) => void } => ({
-    grow: true,
-    value: workout[field] ?? null,
-    onChange: (value) =>
-      workouts.update(workout.id, (current) => ({ ...current, [field]: value ?? undefined })),
-  });
+  const { workouts, catalog } = useStores();
+  const change = (values: Partial<Workout>): void =>
+    void workouts.update(workout.id, (current) => ({ ...current, ...values }));
   return (
     <Card gap="md">
-      <Row top>
-        <NumberField
-          label="Duration"
-          placeholder="0:00"
-          schema={durationSchema}
-          format={clockFormat}
-          {...bound('durationSec')}
-        />
-        <NumberField label="Effort" placeholder="1–10" schema={effortSchema} {...bound('effort')} />
-      </Row>
-      <Row top>
-        <NumberField
-          label="Heart rate"
-          unit="avg"
-          schema={heartRateSchema}
-          format={wholeFormat}
-          {...bound('avgHeartRate')}
-        />
-        <NumberField
-          label="Climb"
-          unit={climbUnit}
-          schema={climbSchema}
-          format={unitFormat(climbUnit)}
-          {...bound('climbM')}
-        />
-      </Row>
+      <NumberField
+        label="Duration"
+        placeholder="0:00"
+        value={workout.durationSec ?? null}
+        schema={durationSchema}
+        format={clockFormat}
+        onChange={(seconds) => change({ durationSec: seconds ?? undefined })}
+      />
+      <ExtraFields
+        extras={workout}
+        hasClimb={workout.entries.some(({ exerciseId }) => canClimb(catalog.exercise(exerciseId)))}
+        onChange={change}
+      />
     </Card>
   );
 });

@@ -2,14 +2,22 @@ import { action, makeObservable, observableRef, runInAction } from 'mobx';
 import { fromKeys, groupBy, mapValues, omitBy } from 'remeda';
 import type { IsoMonth } from '@/domain/calendar';
 import { emptyCollections, userCollectionsSchema } from '@/domain/model';
-import type { CollectionName, Collections, Days, IsoDate, UserCollections, UserData } from '@/domain/model';
-import type { Workout, WorkoutRef } from '@/domain/model';
+import type {
+  CollectionName,
+  Collections,
+  Days,
+  IsoDate,
+  UserCollections,
+  UserData,
+  Workout,
+  WorkoutRef,
+} from '@/domain/model';
 import type { ExerciseSummaries } from '@/domain/summary/exerciseSummaries';
 import type { WorkoutLine } from '@/domain/summary/lines';
 import { workoutsIn } from '@/domain/workout/days';
 import type { Device, KeyValueStore } from '@/platform/types';
 import { collectionsIn, validateChange, type Change } from '@/storage/patch';
-import { Repository } from '@/storage/Repository';
+import { Repository, type Pause } from '@/storage/Repository';
 import { summarise, summariseChange } from '@/storage/summaries';
 import { Loader } from './Loader';
 import { Records } from './Records';
@@ -131,8 +139,8 @@ export class Database {
   }
 
   /** All of the user's data, unsaved changes included. */
-  async readAll(): Promise<UserData> {
-    const days = { ...(await this.repository.readAllDays()), ...Object.fromEntries(this.records.days) };
+  async readAll(pause?: Pause): Promise<UserData> {
+    const days = { ...(await this.repository.readAllDays(pause)), ...Object.fromEntries(this.records.days) };
     const collections = fromKeys(userCollectionsSchema.keyof().options, (name) => this.get(name));
     return { ...(collections as UserCollections), workouts: workoutsIn(days) };
   }

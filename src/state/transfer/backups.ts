@@ -1,11 +1,15 @@
 import type { Backup } from '@/domain/model';
-import type { Job } from '@/formats/job';
+import { partOf, type Job } from '@/formats/job';
 import { writeBackup } from '@/formats/writeBackup';
 import type { Files, OutgoingFile } from '@/platform/fileTypes';
 import type { Core } from '../Core';
 
 export async function backupFile({ db, clock }: Core, job: Job): Promise<OutgoingFile> {
-  const text = await writeBackup(await db.readAll(), clock.now(), job);
+  const text = await writeBackup(
+    await db.readAll(partOf(job, 0, 0.8).step),
+    clock.now(),
+    partOf(job, 0.8, 1),
+  );
   return { name: `hybrid-planner-backup-${clock.today}.json`, kind: 'json', text };
 }
 

@@ -1,10 +1,9 @@
 import { observer } from 'mobx-react-lite';
-import { StyleSheet } from 'react-native';
 import { climbSchema, heartRateSchema, type Workout } from '@/domain/model';
 import { NumberField } from '@/ui/fields/NumberField';
 import { unitFormat, wholeFormat } from '@/ui/fields/numberFormats';
 import { Row } from '@/ui/layout';
-import { useStores } from '../useStores';
+import { useStores } from './useStores';
 import { EffortScale } from './EffortScale';
 
 export type Extras = Pick<Workout, 'effort' | 'avgHeartRate' | 'climbM'>;
@@ -14,16 +13,15 @@ interface ExtraFieldsProps {
   /** Only a workout that covers ground can climb. */
   hasClimb: boolean;
   onChange: (values: Extras) => void;
-  onProblem: (field: string) => (problem: string | null) => void;
 }
 
 /** The optional figures of a workout. */
 export const ExtraFields = observer(function ExtraFields(props: ExtraFieldsProps) {
-  const { extras, hasClimb, onChange, onProblem } = props;
+  const { extras, hasClimb, onChange } = props;
   const climbUnit = useStores().settings.current.unitSystem === 'metric' ? 'm' : 'ft';
   return (
     <>
-      <Row style={styles.row}>
+      <Row top>
         <NumberField
           grow
           label="Heart rate"
@@ -33,7 +31,6 @@ export const ExtraFields = observer(function ExtraFields(props: ExtraFieldsProps
           format={wholeFormat}
           value={extras.avgHeartRate ?? null}
           onChange={(value) => onChange({ avgHeartRate: value ?? undefined })}
-          onProblem={onProblem('avgHeartRate')}
         />
         {hasClimb && (
           <NumberField
@@ -45,7 +42,6 @@ export const ExtraFields = observer(function ExtraFields(props: ExtraFieldsProps
             format={unitFormat(climbUnit)}
             value={extras.climbM ?? null}
             onChange={(value) => onChange({ climbM: value ?? undefined })}
-            onProblem={onProblem('climbM')}
           />
         )}
       </Row>
@@ -53,5 +49,3 @@ export const ExtraFields = observer(function ExtraFields(props: ExtraFieldsProps
     </>
   );
 });
-
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });
