@@ -5,6 +5,7 @@ import { expect, expectAccessible, openApp, test } from './support/test';
 
 const tab = (page: Page, name: string) => page.getByRole('tab', { name, exact: true });
 const radio = (page: Page, name: string) => page.getByRole('radio', { name, exact: true });
+const shown = (page: Page, text: string) => page.getByText(text, { exact: true }).filter({ visible: true });
 
 async function openLibrary(page: Page) {
   await openApp(page);
@@ -26,6 +27,17 @@ test('search forgives a typo, and keeps the focus while typing', async ({ page }
   await expect(button(page, 'Dumbbell Bench Press')).toBeInViewport();
 });
 
+test('a filtered list scrolls to its last exercise', async ({ page }) => {
+  await openLibrary(page);
+  await button(page, 'Filter by type: All types').click();
+  await radio(page, 'Yoga').click();
+  await button(page, 'Yoga').hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 800);
+    await expect(button(page, 'Yin Yoga')).toBeInViewport({ timeout: 200 });
+  }).toPass();
+});
+
 test('the picker adds several exercises in one visit, one of them new', async ({ page }) => {
   await openApp(page);
   await planWorkout(page, { day: 'Thursday', name: 'Mixed', exercises: [] });
@@ -38,7 +50,7 @@ test('the picker adds several exercises in one visit, one of them new', async ({
   await button(page, 'Save').click();
   await button(page, 'Add 2 exercises').click();
   for (const name of ['Romanian Deadlift', 'Zombie Hop']) {
-    await expect(page.getByText(name, { exact: true })).toBeVisible();
+    await expect(shown(page, name)).toBeVisible();
   }
 });
 
@@ -95,7 +107,7 @@ test('a workout is saved as a template, twice, and planned from the Library', as
   await button(page, 'Plan on a date').click();
   await button(page, 'Tomorrow').click();
   await expect(page.getByText('Planned for Thursday 7 Jan')).toBeVisible();
-  await expect(page.getByText('3 × 5 · 100 kg').filter({ visible: true })).toBeVisible();
+  await expect(shown(page, '3 × 5 · 100 kg')).toBeVisible();
 });
 
 test('a day’s “+” starts from a built-in template', async ({ page }) => {
@@ -105,7 +117,7 @@ test('a day’s “+” starts from a built-in template', async ({ page }) => {
   await field(page, 'Search templates').fill('race fitness');
   await button(page, 'Fitness Race').click();
   await expect(field(page, 'Name')).toHaveValue('Fitness Race');
-  await expect(page.getByText('Run', { exact: true })).toHaveCount(8);
+  await expect(shown(page, 'Run')).toHaveCount(8);
 });
 
 test('a sixth category opens the Paywall, and deleting one frees its place', async ({ page }) => {

@@ -3,7 +3,7 @@ import synonyms from './data/synonyms.json';
 import translations from './data/translations.json';
 
 /** The most words in any phrase of the two vocabularies. */
-const LONGEST_PHRASE = 4;
+const LONGEST_PHRASE = 5;
 
 /** Crude, but applied to both sides of every comparison, so "biceps" may safely become "bicep". */
 function singular(word: string): string {
