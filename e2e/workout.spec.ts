@@ -234,15 +234,21 @@ test('@faults in the editor, the last of twenty exercises is dragged to the top 
   await seed(page, { workouts: [aWorkout(TODAY, entries, { name: 'Long' })] });
   await openApp(page);
   await card(page, 'Wednesday', 'Long').click();
-  // The list can be dragged once it has measured its cards.
-  await page.waitForTimeout(1500);
-  await button(page, /^Deadlift/).hover();
+  const deadlift = button(page, /^Deadlift/);
+  await deadlift.scrollIntoViewIfNeeded();
+  // A hold takes only once the list has measured its cards and come to rest.
+  await page.waitForTimeout(2000);
+  const width = async () => (await deadlift.boundingBox())!.width;
+  const restingWidth = await width();
+  await deadlift.hover();
   await page.mouse.down();
-  await page.waitForTimeout(900);
-  await page.mouse.move(190, 90, { steps: 20 });
-  await expect(field(page, 'Name')).toBeInViewport();
-  await page.mouse.move(190, 200, { steps: 10 });
-  await page.waitForTimeout(500);
+  await expect.poll(width).toBeGreaterThan(restingWidth + 10);
+  await page.mouse.move(190, 90, { steps: 40 });
+  await expect(page.getByRole('group', { name: 'Squat' })).toBeInViewport({ ratio: 1 });
+  await page.mouse.move(190, 70, { steps: 10 });
+  await expect
+    .poll(async () => (await page.getByRole('group', { name: 'Squat' }).boundingBox())!.y)
+    .toBeGreaterThan(150);
   await page.mouse.up();
   await expect(page.getByText('Exercise moved')).toBeVisible();
   await openApp(page);

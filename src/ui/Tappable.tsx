@@ -14,16 +14,17 @@ export type Action = () => unknown;
 
 export interface TappableProps extends Omit<PressableProps, 'onPress' | 'style'> {
   onPress: Action;
+  /**
+   * A browser changes screens at once, so the second half of a double tap would land on whatever takes this
+   * control's place. This drops it, as a phone's transition does.
+   */
+  leavesScreen?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Stands for the control that acted last. */
-let lastPressed: object | undefined;
+let lastTapLeftScreen = false;
 
-/**
- * A browser changes screens at once, so the second half of a double tap lands on whatever has taken the
- * control's place. It counts such clicks in `detail`. On a phone, the transition takes that tap.
- */
+/** A browser counts the clicks of a double tap in `detail`. */
 function isRepeatClick(event: GestureResponderEvent | undefined): boolean {
   return ((event?.nativeEvent as { detail?: number } | undefined)?.detail ?? 0) > 1;
 }
@@ -31,6 +32,7 @@ function isRepeatClick(event: GestureResponderEvent | undefined): boolean {
 /** The base of every control: it shows the press, acts once on a double tap, and reports a failure. */
 export function Tappable({
   onPress,
+  leavesScreen = false,
   style,
   disabled,
   role = 'button',
@@ -39,9 +41,8 @@ export function Tappable({
   const isBusy = useRef(false);
 
   function press(event: GestureResponderEvent | undefined): void {
-    const isStray = isRepeatClick(event) && lastPressed !== isBusy;
-    if (isBusy.current || isStray) return;
-    lastPressed = isBusy;
+    if (isBusy.current || (lastTapLeftScreen && isRepeatClick(event))) return;
+    lastTapLeftScreen = leavesScreen;
     try {
       const result = onPress();
       if (!(result instanceof Promise)) return;

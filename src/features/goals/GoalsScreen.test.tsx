@@ -62,7 +62,7 @@ it("leads from Progress to a record's history, and to a search of the notes", as
     screen.getByRole('slider', { name: 'Total volume per week, by sport: 1025 kg in all' }),
   ).toBeTruthy();
 
-  await tap(/Squat.*Heaviest/);
+  await tap(/^Heaviest/);
   expect(screen.getByRole('slider', { name: 'Est. 1RM over 2 sessions' })).toBeTruthy();
   expect(screen.getByText(/105\s×\s5\s“New belt”/)).toBeTruthy();
   await tap('Back');

@@ -109,6 +109,7 @@ export const SessionScreen = observer(function SessionScreen({ navigation, route
       onBack={navigation.goBack}
       actions={
         <Button
+          leavesScreen
           label="Finish"
           look={focus.isAllDone ? 'primary' : 'secondary'}
           onPress={problems.first ? refuse : finish}
