@@ -92,8 +92,11 @@ export function describeWorkout(
       .map((each) => unitsFor(each, appSystem).distance),
   );
   const hasLifts = exercises.some(({ measure }) => measure === 'strength');
-  const distanceM = hasLifts ? 0 : sumBy(sets, (set) => set.distanceM ?? 0);
-  const durationSec = hasLifts ? 0 : sumBy(sets, (set) => set.durationSec ?? 0);
+  // A 40-minute run with strides is not "0.6 km": a total stands for the workout only if it covers all of it.
+  const measured = sets.filter((set) => set.distanceM ?? set.durationSec);
+  const total = (field: 'distanceM' | 'durationSec'): number =>
+    !hasLifts && measured.every((set) => set[field]) ? sumBy(measured, (set) => set[field] ?? 0) : 0;
+  const [distanceM, durationSec] = [total('distanceM'), total('durationSec')];
   const size =
     distanceM > 0
       ? formatQuantity(distanceM, otherUnits.length > 0 ? systemUnits(appSystem).distance : distanceUnit)

@@ -4,7 +4,7 @@ import { anEntry } from '@/testing/builders';
 import { builtInExercises } from '../library/builtIn';
 import type { Entry } from '../model';
 import { blocksOf } from '../session/order';
-import { describeEntry } from './describe';
+import { describeEntry, describeWorkout } from './describe';
 import { addSet, setAndFollowers, swapExercise, withIntervals } from './editSets';
 import { joinWithNext, nudgeEntry, removeEntry, reorderEntry } from './groups';
 
@@ -113,4 +113,11 @@ test('no joining, moving or removing splits a group, leaves a superset of one, o
       }
     }),
   );
+});
+
+test('a workout is sized by a total only where that covers all of it', () => {
+  const size = (...entries: Entry[]) => describeWorkout({ entries }, exercise, 'metric');
+  const strides = anEntry('run', [{ distanceM: 100 }, { distanceM: 100 }]);
+  expect(size(anEntry('run', [{ distanceM: 8000 }]), strides)).toBe('2 exercises · 8.2 km');
+  expect(size(anEntry('run', [{ durationSec: 2400 }]), strides)).toBe('2 exercises · 3 sets');
 });
