@@ -5,9 +5,9 @@ import { workout } from '@/testing/weekFixtures';
 
 import { seed } from './support/seed';
 import { expect, expectAccessible, openApp, test } from './support/test';
+import { card, cards, column, finger, lift, pointIn } from './support/week';
 
 const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name });
-const column = (page: Page, date: string) => page.getByLabel(date, { exact: true });
 
 async function fromMenu(page: Page, item: string | RegExp) {
   await button(page, 'More for this week').tap();
@@ -27,18 +27,18 @@ test('@planning a 12-week plan is laid from an empty week in three taps, and rem
   await button(page, /^10 km with strength/).tap();
   await expectAccessible(page);
   await button(page, 'Plan 12 weeks').tap();
-  await expect(column(page, 'Sunday 10 January 2027')).toContainText('Long run');
+  await expect(card(page, '2027-01-10', 'Long run')).toBeVisible();
 
   await page.reload();
   await turnWeeks(page, 11);
-  await expect(column(page, 'Sunday 28 March 2027')).toContainText('10 km race');
+  await expect(card(page, '2027-03-28', '10 km race')).toBeVisible();
   await expect(button(page, /hint/i)).toBeHidden();
 
   await fromMenu(page, /^Remove/);
   await button(page, /^Remove \d+ workouts/).tap();
   await expect(page.getByText('No workouts this week')).toBeVisible();
   await button(page, 'Undo').tap();
-  await expect(column(page, 'Sunday 28 March 2027')).toContainText('10 km race');
+  await expect(card(page, '2027-03-28', '10 km race')).toBeVisible();
 });
 
 test('@planning after four days ill, the plan picks up where it stopped', async ({ page }) => {
@@ -46,7 +46,7 @@ test('@planning after four days ill, the plan picks up where it stopped', async 
   await button(page, 'Start a plan').tap();
   await button(page, /^10 km with strength/).tap();
   await button(page, 'Plan 12 weeks').tap();
-  await expect(column(page, 'Thursday 7 January 2027')).toContainText('Intervals');
+  await expect(card(page, '2027-01-07', 'Intervals')).toBeVisible();
 
   await page.clock.setSystemTime(new Date('2027-01-11T09:00:00+01:00'));
   await page.reload();
@@ -56,11 +56,11 @@ test('@planning after four days ill, the plan picks up where it stopped', async 
   await button(page, /^Shift \d+ workouts/).tap();
 
   await expect(button(page, /missed workout/)).toBeHidden();
-  await expect(column(page, 'Monday 11 January 2027')).toContainText('Intervals');
-  await expect(column(page, 'Thursday 14 January 2027')).toContainText('Long run');
+  await expect(card(page, '2027-01-11', 'Intervals')).toBeVisible();
+  await expect(card(page, '2027-01-14', 'Long run')).toBeVisible();
   await page.reload();
   await turnWeeks(page, 11);
-  await expect(column(page, 'Thursday 1 April 2027')).toContainText('10 km race');
+  await expect(card(page, '2027-04-01', '10 km race')).toBeVisible();
 });
 
 test('@planning @faults a week is repeated with progression, once for a double tap', async ({ page }) => {
@@ -75,7 +75,7 @@ test('@planning @faults a week is repeated with progression, once for a double t
 
   await page.reload();
   await turnWeeks(page, 7);
-  await expect(column(page, 'Wednesday 24 February 2027').getByText('Leg day')).toHaveCount(1);
+  await expect(cards(page, '2027-02-24')).toHaveCount(1);
   await button(page, /^Show Wednesday/).tap();
   await expect(page.getByText('4 × 5 · 117.5 kg')).toBeVisible();
 });
@@ -87,11 +87,29 @@ test('@planning a hint gives its reason, and is tidied away or dismissed', async
   await expect(page.getByText('Leg day on Saturday is the day before Long run.')).toBeVisible();
   await expectAccessible(page);
   await button(page, 'Tidy my week').tap();
-  await expect(column(page, 'Thursday 7 January 2027')).toContainText('Leg day');
+  await expect(card(page, '2027-01-07', 'Leg day')).toBeVisible();
   await expect(button(page, /^Hint/)).toBeHidden();
 
   await button(page, 'Undo').tap();
   await button(page, /^Hint/).tap();
   await button(page, /^Dismiss hint/).tap();
   await expect(page.getByText('Nothing to tidy')).toBeVisible();
+});
+
+test('@planning a hint shows while a workout is dragged over a day, and does not block the drop', async ({
+  page,
+}) => {
+  await seed(page, { workouts: [legDay(2), run(6, 16, { name: 'Long run' })] });
+  await openApp(page);
+  const pointer = await finger(page);
+  const hint = page.getByText('Leg day on Saturday is the day before Long run.');
+  await lift(pointer, card(page, day(2), 'Leg day'));
+  await pointer.move(await pointIn(column(page, day(5))));
+  await expect(hint).toBeVisible();
+  await pointer.move(await pointIn(column(page, day(4))));
+  await expect(hint).toBeHidden();
+  await pointer.move(await pointIn(column(page, day(5))));
+  await pointer.up();
+  await expect(card(page, day(5), 'Leg day')).toBeVisible();
+  await expect(button(page, /^Hint/)).toBeVisible();
 });

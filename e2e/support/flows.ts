@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
+import { button, field } from './controls';
 import { expect } from './test';
 
-export const button = (page: Page, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-export const field = (page: Page, name: string) => page.getByRole('textbox', { name, exact: true });
-export const doneBox = (page: Page, set: number) => page.getByRole('checkbox', { name: `Set ${set} done` });
+export { button, doneBox, field } from './controls';
 
 /** From the editor or the live screen. */
 export async function addExercise(page: Page, name: string) {

@@ -1,4 +1,4 @@
-import { action, computed, makeObservable, observableRef, reaction, runInAction } from 'mobx';
+import { action, computed, computedStruct, makeObservable, observableRef, reaction, runInAction } from 'mobx';
 import { sortBy } from 'remeda';
 import { addDays, dateInWeek, datesBetween, startOfWeek, weekDates, weekdayOf } from '@/domain/calendar';
 import type { Days, IsoDate, Workout } from '@/domain/model';
@@ -25,6 +25,7 @@ export class WeekStore {
       workouts: computed,
       isLoaded: computed,
       isEmpty: computed,
+      totals: computedStruct,
       select: action,
     });
     lifetime.add(

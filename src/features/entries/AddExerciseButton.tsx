@@ -1,5 +1,5 @@
 import Plus from 'lucide-react-native/icons/plus';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { Button } from '@/ui/Button';
 import { pickExercises } from '../exercises';
 import { useStores } from '../useStores';
@@ -10,7 +10,10 @@ interface AddExerciseButtonProps {
   onAdded: (entryId: string) => void;
 }
 
-export function AddExerciseButton({ editor, onAdded }: AddExerciseButtonProps): ReactElement {
+export const AddExerciseButton = memo(function AddExerciseButton({
+  editor,
+  onAdded,
+}: AddExerciseButtonProps) {
   const { workouts } = useStores();
   async function add(): Promise<void> {
     const added = await workouts.newEntries(await pickExercises());
@@ -19,4 +22,4 @@ export function AddExerciseButton({ editor, onAdded }: AddExerciseButtonProps): 
     onAdded(added[0].id);
   }
   return <Button large label="Add exercise" icon={Plus} onPress={add} />;
-}
+});

@@ -1,4 +1,6 @@
+import { compareStructural, computed } from 'mobx';
 import { observer } from 'mobx-react-lite';
+import { useMemo } from 'react';
 import { startOfWeek } from '@/domain/calendar';
 import type { IsoDate, Workout } from '@/domain/model';
 import { describeHint, sessionsIn } from '@/domain/planning/hints';
@@ -7,8 +9,23 @@ import { useStores } from '../useStores';
 
 /** The workouts that a hint is about. Call it from an observer. */
 export function useHintedIds(firstDay: IsoDate): ReadonlySet<string> {
-  const hinted = useStores().hints.inWeek(firstDay).flatMap(sessionsIn);
-  return new Set(hinted.map(({ id }) => id));
+  const { hints } = useStores();
+  // Compared by value, so that the board is not redrawn for a change that leaves its hints alone.
+  const hintedIds = useMemo(
+    () =>
+      computed(
+        () =>
+          new Set(
+            hints
+              .inWeek(firstDay)
+              .flatMap(sessionsIn)
+              .map(({ id }) => id),
+          ),
+        { equals: compareStructural },
+      ),
+    [hints, firstDay],
+  );
+  return hintedIds.get();
 }
 
 /** What to know before dropping a workout on a day. */

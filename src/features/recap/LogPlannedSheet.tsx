@@ -93,7 +93,7 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
           <NumberField
             grow
             label="Total time"
-            placeholder="Optional"
+            placeholder="0:00"
             schema={durationSchema}
             format={clockFormat}
             value={draft.durationSec ?? null}

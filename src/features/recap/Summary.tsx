@@ -51,6 +51,7 @@ export const Summary = observer(function Summary({ workout, bestsBefore }: Summa
           ))}
         </Row>
       )}
+      <EffortScale value={workout.effort} onChange={(effort) => recap.rate(workout.id, effort)} />
       {recordsSetIn(workout, bestsBefore, catalog.exercise, unitSystem).map(({ exercise, label, value }) => (
         <Row key={exercise}>
           <Icon glyph={Trophy} size={18} tone="warning" />
@@ -66,7 +67,6 @@ export const Summary = observer(function Summary({ workout, bestsBefore }: Summa
       {goals.movesBy(workout).map((move) => (
         <GoalMoveRow key={move.goal.id} move={move} />
       ))}
-      <EffortScale value={workout.effort} onChange={(effort) => recap.rate(workout.id, effort)} />
     </Card>
   );
 });

@@ -16,7 +16,7 @@ export const AlertsOffer = observer(function AlertsOffer() {
   const offer =
     notifications === 'askable'
       ? {
-          title: 'Get an alert when rest is over, even outside the app.',
+          title: 'Get a notification when rest is over.',
           allow: () => cues.requestNotifications(),
         }
       : notifications === 'granted' &&

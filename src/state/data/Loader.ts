@@ -8,6 +8,8 @@ import type { Records } from './Records';
 
 /** Brings days and months into memory when they are asked for, and mends summaries that prove wrong. */
 export class Loader {
+  /** Days on their way, so that two screens that ask at once share one read. */
+  private readonly reads = new Map<IsoDate, Promise<void>>();
   private allMonths: Promise<void> | undefined;
 
   constructor(
@@ -18,16 +20,12 @@ export class Loader {
   /** A day comes with its month's summary, which a commit to that day must update. */
   async loadDays(dates: readonly IsoDate[]): Promise<void> {
     const missing = unique(dates).filter((date) => !this.records.days.has(date));
-    if (missing.length === 0) return;
-    const [days] = await Promise.all([
-      this.repository.readDays(missing),
-      this.loadMonths(missing.map(monthOf)),
-    ]);
-    // Memory is newer than storage wherever another load, and then a commit, got there first.
-    const fresh = omitBy(days, (_, date) => this.records.days.has(date)) as Days;
-    const agrees = this.agreeWithSummaries(fresh);
-    this.records.apply({ days: fresh });
-    if (!agrees) await this.rebuildSummaries();
+    const unread = missing.filter((date) => !this.reads.has(date));
+    if (unread.length > 0) {
+      const read = this.readDays(unread).finally(() => unread.forEach((date) => this.reads.delete(date)));
+      for (const date of unread) this.reads.set(date, read);
+    }
+    if (missing.length > 0) await Promise.all(new Set(missing.map((date) => this.reads.get(date))));
   }
 
   async loadMonths(months: readonly IsoMonth[]): Promise<void> {
@@ -65,6 +63,15 @@ export class Loader {
     const emptied = fromKeys([...this.records.months.keys()], () => []);
     this.records.apply({ months: { ...emptied, ...months } as Months, index });
     return months;
+  }
+
+  private async readDays(dates: readonly IsoDate[]): Promise<void> {
+    const [days] = await Promise.all([this.repository.readDays(dates), this.loadMonths(dates.map(monthOf))]);
+    // Memory is newer than storage wherever a restore got there first.
+    const fresh = omitBy(days, (_, date) => this.records.days.has(date)) as Days;
+    const agrees = this.agreeWithSummaries(fresh);
+    this.records.apply({ days: fresh });
+    if (!agrees) await this.rebuildSummaries();
   }
 
   private async readMonths(months?: readonly IsoMonth[]): Promise<Months> {

@@ -13,7 +13,7 @@ export const Board = observer(function Board() {
   return (
     <View style={[styles.board, { paddingHorizontal: boardPadding }]}>
       {week.dates.map((date, position) => (
-        // Keyed by position, so that a turn of the week keeps the columns and the focus within them.
+        // Keyed by position, so that a turn of the week keeps the columns, their cards' views and the focus.
         <DayColumn key={position} date={date} isSelected={date === week.selectedDate} hintedIds={hintedIds} />
       ))}
     </View>

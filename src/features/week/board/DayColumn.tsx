@@ -87,8 +87,8 @@ export const DayColumn = observer(function DayColumn({ date, isSelected, hintedI
     >
       <ColumnHead date={date} isSelected={isSelected} />
       <View style={[styles.cards, isWide && styles.wideCards]}>
-        {db.day(date)?.map((workout) => (
-          <WorkoutCard key={workout.id} workout={workout} isHinted={hintedIds.has(workout.id)} />
+        {db.day(date)?.map((workout, slot) => (
+          <WorkoutCard key={slot} workout={workout} isHinted={hintedIds.has(workout.id)} />
         ))}
       </View>
       <ColumnFoot date={date} />

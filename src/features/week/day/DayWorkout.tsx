@@ -50,7 +50,11 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
   const { catalog, clock, settings } = useStores();
   const { open, showMenu } = useWorkoutActions();
   const { isCramped } = useWeekLayout();
-  const { ref, handle, isLifted } = useDraggable(useMemo(() => ({ kind: 'workout', workout }), [workout]));
+  // It outlasts an edit to the workout, so that a tick redraws one exercise's row and not them all.
+  const workoutRef = useMemo(() => ({ id: workout.id, date: workout.date }), [workout.id, workout.date]);
+  const { ref, handle, isLifted } = useDraggable(
+    useMemo(() => ({ kind: 'workout', workout: workoutRef }), [workoutRef]),
+  );
   const standing = standingOf(workout, clock.today);
   const tone = TONES[standing];
   const hasNextStep = workout.status === 'planned' || workout.status === 'in_progress';
@@ -88,8 +92,8 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
           <NextStepButton workout={workout} />
         </View>
       )}
-      {workout.entries.map((entry) => (
-        <ExerciseRow key={entry.id} workout={workout} entry={entry} onOpen={() => open(workout)} />
+      {workout.entries.map((entry, position) => (
+        <ExerciseRow key={position} workout={workoutRef} entry={entry} />
       ))}
     </View>
   );

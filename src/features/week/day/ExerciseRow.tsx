@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import type { Entry, Workout } from '@/domain/model';
+import type { Entry, WorkoutRef } from '@/domain/model';
 import type { EntryDestination } from '@/domain/week/moveExercise';
 import { describeEntry } from '@/domain/workout/describe';
 import { lazyComponent } from '@/ui/lazyComponent';
@@ -10,6 +10,7 @@ import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 import { space, TOUCH_SIZE } from '@/ui/tokens';
+import { useNavigator } from '../../routes';
 import { useStores } from '../../useStores';
 import { LIFTED_STYLE, useDraggable } from '../drag/places';
 import { useMove } from '../useMove';
@@ -18,16 +19,16 @@ import { Grip } from './Grip';
 const MoveExerciseSheet = lazyComponent(async () => (await import('./MoveExerciseSheet')).MoveExerciseSheet);
 
 interface ExerciseRowProps {
-  workout: Workout;
+  workout: WorkoutRef;
   entry: Entry;
-  onOpen: () => void;
 }
 
 /** A long press anywhere on it lifts the exercise, and a tap on its grip offers the same moves as a list. */
-export const ExerciseRow = observer(function ExerciseRow({ workout, entry, onOpen }: ExerciseRowProps) {
+export const ExerciseRow = observer(function ExerciseRow({ workout, entry }: ExerciseRowProps) {
   const styles = useStyles();
   const { catalog, settings } = useStores();
   const move = useMove();
+  const navigator = useNavigator();
   const item = useMemo(
     () => ({ kind: 'exercise', workout, entryId: entry.id }) as const,
     [workout, entry.id],
@@ -48,7 +49,7 @@ export const ExerciseRow = observer(function ExerciseRow({ workout, entry, onOpe
       <Tappable aria-label={`Move ${exercise.name} to…`} style={styles.grip} onPress={moveTo} {...handle}>
         <Grip />
       </Tappable>
-      <Tappable style={styles.texts} onPress={onOpen} {...handle}>
+      <Tappable style={styles.texts} onPress={() => navigator.navigate('Workout', workout)} {...handle}>
         <Text style={styles.name}>{exercise.name}</Text>
         <Text variant="caption" tone="muted" tabular>
           {describeEntry(entry, exercise, settings.current.unitSystem)}

@@ -34,7 +34,7 @@ export const DayHeading = observer(function DayHeading() {
   );
 });
 
-/** The selected day's workouts in full, below the columns. */
+/** The selected day's workouts in full, below the columns. Like theirs, its views are kept from day to day. */
 export const SelectedDay = observer(function SelectedDay() {
   const { db, week } = useStores();
   const { selectedDate: date } = week;
@@ -42,8 +42,8 @@ export const SelectedDay = observer(function SelectedDay() {
   const workouts = db.day(date);
   return (
     <View ref={ref} role="region" aria-label="Selected day" style={styles.workouts}>
-      {workouts?.map((workout) => (
-        <DayWorkout key={workout.id} workout={workout} />
+      {workouts?.map((workout, slot) => (
+        <DayWorkout key={slot} workout={workout} />
       ))}
       {workouts?.length === 0 && (
         <Text variant="caption" tone="muted" center style={styles.rest}>
