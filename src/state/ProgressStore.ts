@@ -1,5 +1,5 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
-import { addDays, dayNumber, daysBetween } from '@/domain/calendar';
+import { addDays, dayNumber, daysBetween, startOfWeek } from '@/domain/calendar';
 import type { IsoDate } from '@/domain/model';
 import { habitsOf, type LoadContext } from '@/domain/progress/load';
 import { loadTrend, type LoadTrend } from '@/domain/progress/loadTrend';
@@ -55,12 +55,15 @@ export class ProgressStore {
 
   /** The first day of the range. */
   get from(): IsoDate {
-    return this.startWith(this.lines.find((line) => line.status === 'completed')?.date ?? null);
+    return this.startWith(this.firstDate);
   }
 
-  /** The length of the range up to today. */
+  /** The length of the range up to today, less any weeks before the first workout, which would thin out averages. */
   get days(): number {
-    return daysBetween(this.from, this.core.clock.today) + 1;
+    const { clock, settings } = this.core;
+    const firstWeek = startOfWeek(this.firstDate ?? this.from, settings.current.weekStart);
+    const from = firstWeek > this.from && firstWeek <= clock.today ? firstWeek : this.from;
+    return daysBetween(from, clock.today) + 1;
   }
 
   get completed(): readonly WorkoutLine[] {
@@ -91,6 +94,10 @@ export class ProgressStore {
 
   get records(): RecentRecord[] {
     return recentRecords(this.core.db.exerciseSummaries, this.core.catalog.exercise, this.from);
+  }
+
+  private get firstDate(): IsoDate | null {
+    return this.lines.find((line) => line.status === 'completed')?.date ?? null;
   }
 
   private get lines(): readonly WorkoutLine[] {

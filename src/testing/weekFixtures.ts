@@ -1,7 +1,6 @@
 import type { Entry, Exercise, SetRecord, Workout } from '@/domain/model';
 import { putWorkouts } from '@/domain/workout/days';
-import { newSet } from '@/domain/workout/sets';
-import { newWorkout } from '@/domain/workout/workouts';
+import { anEntry, aWorkout } from './builders';
 
 let lastId = 0;
 export const newId = () => `id-${(lastId += 1)}`;
@@ -20,17 +19,10 @@ const EXERCISES: Record<string, Partial<Exercise>> = {
 export const exerciseOf = (id: string) =>
   ({ id, measure: 'endurance', unitOverride: 'inherit', ...EXERCISES[id] }) as Exercise;
 
-export function entry(
-  exerciseId: string,
-  sets: Partial<SetRecord>[] = [{}],
-  rest: Partial<Entry> = {},
-): Entry {
-  const records = sets.map((set) => newSet(newId, set));
-  return { id: newId(), exerciseId, notes: '', restSec: null, sets: records, ...rest };
-}
+export const entry = (exerciseId: string, sets: Partial<SetRecord>[] = [{}], rest: Partial<Entry> = {}) =>
+  anEntry(exerciseId, sets, rest);
 
-export function workout(name: string, date: string, rest: Partial<Workout> = {}): Workout {
-  return newWorkout({ id: newId(), name, date, ...rest });
-}
+export const workout = (name: string, date: string, rest: Partial<Workout> = {}) =>
+  aWorkout(date, [], { name, ...rest });
 
 export const daysOf = (...workouts: Workout[]) => putWorkouts({}, workouts);

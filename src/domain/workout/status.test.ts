@@ -27,6 +27,12 @@ test('a long ride is not taken for a forgotten timer, and a run typed in afterwa
   ).toBe(2700);
 });
 
+test('an hour’s class counts as an hour, whether it is ticked at its end or not at all', () => {
+  expect(finish(startedWith([{ done: true, doneAt: at('10:00') }]), at('10:01')).durationSec).toBe(61 * 60);
+  expect(finish(startedWith([{}]), at('10:00')).durationSec).toBe(60 * 60);
+  expect(finish(startedWith([{}]), at('15:00')).durationSec).toBe(2 * 60);
+});
+
 test('reopening and finishing again keeps the first times', () => {
   const finished = finish(startedWith([{}]), at('09:10'));
   expect(finish(start(finished, at('15:00')), at('15:05'))).toEqual(finished);

@@ -6,6 +6,8 @@ import { withPlanKept } from './sets';
 
 /** A longer silence than this, beyond a set's own time, means that the workout was left running. */
 const LONGEST_PAUSE_SEC = 30 * 60;
+/** A run or a class has no taps along the way, and nor has a workout that is only ticked at its end. */
+const LONGEST_EFFORT_SEC = 2 * 3600;
 const USUAL_PAUSE_SEC = 2 * 60;
 
 export function hasBegun({ status }: Pick<Workout, 'status'>): boolean {
@@ -30,14 +32,16 @@ export function tickRemaining(workout: Workout): Workout {
 /** The time from Start to `now` less the long silences, and never less than the done sets themselves took. */
 export function activeSeconds(workout: Workout, now: Instant): number {
   const doneSets = allSets(workout.entries).filter((set) => set.done);
-  const ticks = doneSets.flatMap((set) =>
-    set.doneAt ? [{ at: set.doneAt, workSec: set.durationSec ?? 0 }] : [],
+  const ticks = doneSets.flatMap(({ doneAt, durationSec, reps }) =>
+    doneAt ? [{ at: doneAt, workSec: durationSec ?? 0, isUnbroken: reps === null }] : [],
   );
+  const end = { at: now, workSec: 0, isUnbroken: ticks.length === 0 };
   let previous = workout.startedAt ?? now;
   let clockSec = 0;
-  for (const { at, workSec } of [...sortBy(ticks, (tick) => tick.at), { at: now, workSec: 0 }]) {
+  for (const { at, workSec, isUnbroken } of [...sortBy(ticks, (tick) => tick.at), end]) {
     const gap = Math.max(0, secondsBetween(previous, at));
-    clockSec += gap > workSec + LONGEST_PAUSE_SEC ? workSec + USUAL_PAUSE_SEC : gap;
+    const longest = Math.max(workSec + LONGEST_PAUSE_SEC, isUnbroken ? LONGEST_EFFORT_SEC : 0);
+    clockSec += gap > longest ? workSec + USUAL_PAUSE_SEC : gap;
     previous = at;
   }
   const setsSec = sumBy(doneSets, (set) => set.durationSec ?? 0);

@@ -18,9 +18,10 @@ export function newWorkout(values: Pick<Workout, 'id' | 'date' | 'name'> & Parti
   };
 }
 
-/** A planned copy on `date`: the plan and the notes, and nothing of how it went. */
-export function plannedCopy(workout: Workout, date: IsoDate, newId: NewId, basis?: CopyBasis): Workout {
-  const { name, typeId, categoryId, notes, templateId, typeChosen } = workout;
+type Plan = Pick<Workout, 'name' | 'typeId' | 'categoryId' | 'notes' | 'entries'>;
+
+function workoutFrom(plan: Plan, date: IsoDate, newId: NewId, basis?: CopyBasis): Workout {
+  const { name, typeId, categoryId, notes } = plan;
   return newWorkout({
     id: newId(),
     date,
@@ -28,25 +29,18 @@ export function plannedCopy(workout: Workout, date: IsoDate, newId: NewId, basis
     typeId,
     categoryId,
     notes,
-    templateId,
-    entries: freshEntries(workout.entries, newId, basis),
-    ...(typeChosen && { typeChosen }),
+    entries: freshEntries(plan.entries, newId, basis),
   });
 }
 
+/** A planned copy on `date`: the plan and the notes, and nothing of how it went. */
+export function plannedCopy(workout: Workout, date: IsoDate, newId: NewId, basis?: CopyBasis): Workout {
+  const { templateId, typeChosen } = workout;
+  return { ...workoutFrom(workout, date, newId, basis), templateId, ...(typeChosen && { typeChosen }) };
+}
+
 export function workoutFromTemplate(template: WorkoutTemplate, date: IsoDate, newId: NewId): Workout {
-  const { name, typeId, categoryId, notes } = template;
-  return newWorkout({
-    id: newId(),
-    date,
-    name,
-    typeId,
-    categoryId,
-    notes,
-    templateId: template.id,
-    entries: freshEntries(template.entries, newId),
-    typeChosen: true,
-  });
+  return { ...workoutFrom(template, date, newId), templateId: template.id, typeChosen: true };
 }
 
 /** Replaces the entries. Until a type is chosen, it follows a change of the first exercise. */

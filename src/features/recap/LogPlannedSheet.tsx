@@ -82,13 +82,14 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
         </Divided>
       )}
       <Row top wrap>
-        <DateField
-          grow
-          label="Date"
-          value={draft.date}
-          error={dateProblem}
-          onChange={(date) => change({ date })}
-        />
+        <Stack grow>
+          <DateField
+            label="Date"
+            value={draft.date}
+            error={dateProblem}
+            onChange={(date) => change({ date })}
+          />
+        </Stack>
         {!isOneSet && (
           <NumberField
             grow

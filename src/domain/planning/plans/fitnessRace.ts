@@ -1,5 +1,14 @@
 import type { PlanSession, PlanStep, TrainingPlan } from '../planFormat';
-import { easyRun, fullBodyA, fullBodyB, km, longRun, warmUpJog, workoutRun } from './sessions';
+import {
+  easyRun,
+  fullBodyA,
+  fullBodyB,
+  km,
+  longRun,
+  warmUpJog,
+  workoutRun,
+  TWELVE_WEEKS_TO_A_RACE,
+} from './sessions';
 
 const ROUNDS = [2, 3, 3, 2, 3, 4, 4, 2, 4, 4, 3, 1];
 
@@ -73,20 +82,7 @@ export const fitnessRace: TrainingPlan = {
   name: 'Fitness race',
   summary: 'Eight runs and eight stations: sleds, ergs, carries and running on tired legs.',
   typeId: 'conditioning',
-  phases: [
-    'base',
-    'base',
-    'base',
-    'easy',
-    'build',
-    'build',
-    'build',
-    'easy',
-    'peak',
-    'peak',
-    'taper',
-    'race',
-  ],
+  phases: TWELVE_WEEKS_TO_A_RACE,
   fewestDays: 4,
   usualDays: 5,
   writtenFor: { running: 6000 },

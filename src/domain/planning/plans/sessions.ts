@@ -1,6 +1,21 @@
-import type { PlanSession, PlanStep, Weekly } from '../planFormat';
+import type { PlanSession, PlanStep, TrainingPlan, Weekly } from '../planFormat';
 
 // The parts that the plans share.
+
+export const TWELVE_WEEKS_TO_A_RACE: TrainingPlan['phases'] = [
+  'base',
+  'base',
+  'base',
+  'easy',
+  'build',
+  'build',
+  'build',
+  'easy',
+  'peak',
+  'peak',
+  'taper',
+  'race',
+];
 
 export const km = (weeks: number[]): number[] => weeks.map((each) => each * 1000);
 export const minutes = (weeks: number[]): number[] => weeks.map((each) => each * 60);

@@ -1,5 +1,5 @@
 import type { PlanSession, TrainingPlan } from '../planFormat';
-import { easyRun, fullBodyA, km, minutes, workoutRun } from './sessions';
+import { easyRun, fullBodyA, km, minutes, workoutRun, TWELVE_WEEKS_TO_A_RACE } from './sessions';
 
 const brick: PlanSession = {
   name: 'Long ride',
@@ -73,20 +73,7 @@ export const sprintTriathlon: TrainingPlan = {
   name: 'Sprint triathlon',
   summary: 'Swim 750 m, ride 20 km and run 5 km, with runs off the bike and a weekly lift.',
   typeId: 'swimming',
-  phases: [
-    'base',
-    'base',
-    'base',
-    'easy',
-    'build',
-    'build',
-    'build',
-    'easy',
-    'peak',
-    'peak',
-    'taper',
-    'race',
-  ],
+  phases: TWELVE_WEEKS_TO_A_RACE,
   fewestDays: 4,
   usualDays: 5,
   writtenFor: { running: 4000, cycling: 45 * 60, swimming: 800 },

@@ -1,5 +1,14 @@
 import type { TrainingPlan } from '../planFormat';
-import { easyRun, fullBodyA, fullBodyB, km, longRun, runningRace, workoutRun } from './sessions';
+import {
+  easyRun,
+  fullBodyA,
+  fullBodyB,
+  km,
+  longRun,
+  runningRace,
+  workoutRun,
+  TWELVE_WEEKS_TO_A_RACE,
+} from './sessions';
 
 const intervals = workoutRun(
   'Intervals',
@@ -24,20 +33,7 @@ export const tenKilometres: TrainingPlan = {
   name: '10 km with strength',
   summary: 'Intervals, a long run and lifting that gets heavier as it gets shorter.',
   typeId: 'running',
-  phases: [
-    'base',
-    'base',
-    'base',
-    'easy',
-    'build',
-    'build',
-    'build',
-    'easy',
-    'peak',
-    'peak',
-    'taper',
-    'race',
-  ],
+  phases: TWELVE_WEEKS_TO_A_RACE,
   fewestDays: 3,
   usualDays: 5,
   writtenFor: { running: 7000 },
