@@ -16,7 +16,7 @@ const NEWER = {
 const UNAVAILABLE = {
   title: 'Storage is not available, so nothing can be opened or saved.',
   message:
-    'Nothing has been changed. Check that this device has free space and, in a browser, that this site may store data.',
+    'Nothing has been changed. Check that this device has free space and, in a browser, that this site uses HTTPS and may store data.',
 };
 
 const OTHER_TAB = {

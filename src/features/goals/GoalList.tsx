@@ -1,5 +1,6 @@
 import Target from 'lucide-react-native/icons/target';
 import { observer } from 'mobx-react-lite';
+import { useDeferredValue } from 'react';
 import { describeStanding } from '@/domain/goals/describe';
 import type { Standing } from '@/domain/goals/standing';
 import { Button } from '@/ui/Button';
@@ -12,6 +13,9 @@ import { useStores } from '../useStores';
 import { GoalChart } from './GoalChart';
 import { GoalSummary } from './GoalSummary';
 import { useGoalEditor } from './useGoalEditor';
+
+/** These are painted first, and the rest just after. */
+const SCREENFUL = 7;
 
 const GoalCard = observer(function GoalCard({
   standing,
@@ -40,6 +44,7 @@ const GoalCard = observer(function GoalCard({
 export const GoalList = observer(function GoalList() {
   const { goals } = useStores();
   const editor = useGoalEditor();
+  const shownCount = useDeferredValue(Infinity, SCREENFUL);
   useMonths(goals.span);
   if (goals.all.length === 0) {
     return (
@@ -57,7 +62,9 @@ export const GoalList = observer(function GoalList() {
   const charted = standings.find(
     ({ goal, status, value }) => status === 'active' && !goal.repeat && value !== null,
   );
-  return standings.map((standing) => (
-    <GoalCard key={standing.goal.id} standing={standing} withChart={standing === charted} />
-  ));
+  return standings
+    .slice(0, shownCount)
+    .map((standing) => (
+      <GoalCard key={standing.goal.id} standing={standing} withChart={standing === charted} />
+    ));
 });
