@@ -2,7 +2,7 @@ import Flame from 'lucide-react-native/icons/flame';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { observer } from 'mobx-react-lite';
-import { useEffect } from 'react';
+import { memo, useEffect } from 'react';
 import { View } from 'react-native';
 import type { Entry, Exercise } from '@/domain/model';
 import { describeRecord, type NewRecord } from '@/domain/progress/records';
@@ -15,7 +15,7 @@ import { Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { showError } from '@/ui/toast';
 import { useStores } from '../useStores';
-import { columnStyles, useColumns } from './columns';
+import { columnStyles, useColumns, type Columns } from './columns';
 import { changeEntry, type EntriesEditor } from './editor';
 import { openIntervalsSheet } from './IntervalsSheet';
 import { SetLine } from './SetLine';
@@ -27,6 +27,29 @@ interface SetTableProps {
   nextSetId: string | undefined;
   records: ReadonlyMap<string, NewRecord> | undefined;
 }
+
+const Headings = memo(function Headings({ columns, hasTicks }: { columns: Columns; hasTicks: boolean }) {
+  return (
+    <View aria-hidden style={columnStyles.row}>
+      <Text variant="small" tone="muted" center style={columnStyles.mark}>
+        Set
+      </Text>
+      {columns.hasLastColumn && (
+        <Text variant="small" tone="muted" style={columnStyles.last}>
+          Last time
+        </Text>
+      )}
+      {columns.fields.map(({ field, heading, size }) => (
+        <Text key={field} variant="small" tone="muted" center style={size}>
+          {heading}
+        </Text>
+      ))}
+      <Text variant="small" tone="muted" center style={columnStyles.end}>
+        {hasTicks ? 'Done' : ''}
+      </Text>
+    </View>
+  );
+});
 
 export const SetTable = observer(function SetTable({
   editor,
@@ -55,24 +78,7 @@ export const SetTable = observer(function SetTable({
 
   return (
     <Stack>
-      <View aria-hidden style={columnStyles.row}>
-        <Text variant="small" tone="muted" center style={columnStyles.mark}>
-          Set
-        </Text>
-        {columns.hasLastColumn && (
-          <Text variant="small" tone="muted" style={columnStyles.last}>
-            Last time
-          </Text>
-        )}
-        {columns.fields.map(({ field, heading, size }) => (
-          <Text key={field} variant="small" tone="muted" center style={size}>
-            {heading}
-          </Text>
-        ))}
-        <Text variant="small" tone="muted" center style={columnStyles.end}>
-          {editor.log ? 'Done' : ''}
-        </Text>
-      </View>
+      <Headings columns={columns} hasTicks={editor.log !== undefined} />
       {setRows(entry.sets, lastTime).map((row) => (
         <SetLine
           key={row.set.id}
