@@ -2,6 +2,7 @@ import fc from 'fast-check';
 import { daysOf, entry, exerciseOf, newId, workout } from '@/testing/weekFixtures';
 import { workoutSchema, workoutStatusSchema, type Days, type Group, type Workout } from '../model';
 import { findWorkout, workoutsIn } from '../workout/days';
+import { replaceableWorkouts } from './clipboard';
 import { moveExercise, type EntryDestination } from './moveExercise';
 
 const [MONDAY, TUESDAY] = ['2027-01-04', '2027-01-05'];
@@ -50,10 +51,11 @@ describe('out of a completed workout', () => {
     expect(started?.entries[0]?.sets[0]).not.toHaveProperty('planned');
   });
 
-  test('a planned workout takes logged sets as they are, and stays planned', () => {
+  test('a planned workout that takes logged sets has begun, so a replacing paste spares it', () => {
     const to = workout('Later', TUESDAY);
     const days = move(daysOf(from, to), from, 0, { workout: to });
-    expect(findWorkout(days, to)).toMatchObject({ status: 'planned', entries: [done] });
+    expect(findWorkout(days, to)).toMatchObject({ status: 'in_progress', entries: [done] });
+    expect(replaceableWorkouts(days, MONDAY)).toEqual([]);
   });
 });
 

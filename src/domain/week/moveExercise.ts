@@ -3,7 +3,7 @@ import type { Days, Entry, ExerciseLookup, IsoDate, SetRecord, Workout, WorkoutR
 import { findWorkout, putWorkouts } from '../workout/days';
 import { detached, dissolveLoneGroups, insertOutsideGroups, reorderEntry } from '../workout/groups';
 import { withPlanKept } from '../workout/sets';
-import { hasBegun } from '../workout/status';
+import { asBegun, hasBegun } from '../workout/status';
 import { newWorkout, withEntries } from '../workout/workouts';
 
 export interface EntryRef {
@@ -39,21 +39,22 @@ export function moveExercise(
   const source = findWorkout(days, from.workout);
   const entry = source?.entries.find(({ id }) => id === from.entryId);
   if (!source || !entry) return days;
-  const target =
+  const destination =
     'workout' in to
       ? findWorkout(days, to.workout)
       : workoutFor(entry, source, { id: newId(), date: to.date, name: exerciseOf(entry.exerciseId).name });
-  if (!target) return days;
+  if (!destination) return days;
 
   const others = removeById(source.entries, entry.id);
   const index = ('workout' in to ? to.index : undefined) ?? Infinity;
-  if (target === source) {
+  if (destination === source) {
     if (Math.min(index, others.length) === source.entries.indexOf(entry)) return days;
     return putWorkouts(days, [
       withEntries(source, reorderEntry(source.entries, entry.id, index, newId), exerciseOf),
     ]);
   }
 
+  const target = entry.sets.some((set) => set.done) ? asBegun(destination) : destination;
   const sets = entry.sets.map((set) => setFor(set, source, target));
   const moved = { ...detached(entry, others, newId), sets };
   return putWorkouts(days, [

@@ -18,6 +18,11 @@ function withPlansKept(workout: Workout): Workout {
   return hasBegun(workout) ? workout : { ...workout, entries: mapSets(workout.entries, withPlanKept) };
 }
 
+/** A workout that holds logged sets has begun. Left as planned, it would be deleted with them by a replace. */
+export function asBegun(workout: Workout): Workout {
+  return hasBegun(workout) ? workout : { ...withPlansKept(workout), status: 'in_progress' };
+}
+
 /** Starts a workout, or reopens a completed one, which keeps its first times. */
 export function start(workout: Workout, now: Instant): Workout {
   const startedAt = workout.status === 'completed' ? workout.startedAt : (workout.startedAt ?? now);
