@@ -174,3 +174,19 @@ test('@logging yesterday’s run is recorded in two taps, and an unplanned one i
   await button(page, 'Save').tap();
   await expect(summary(page)).toContainText('5:00/km');
 });
+
+test('@logging a key pressed the moment a field takes the focus is kept', async ({ page }) => {
+  await openApp(page);
+  await button(page, 'Add workout on Tuesday').tap();
+  await addExercise(page, 'Run');
+  await field(page, 'Set 1 distance').fill('8');
+  await field(page, 'Name').focus();
+
+  // As on a busy page, where keys are handled before timers.
+  await page.clock.pauseAt(`${TODAY}T23:00+01:00`);
+  await field(page, 'Set 1 distance').press('2');
+  await page.clock.resume();
+  await page.clock.runFor(10);
+  await page.keyboard.press('1');
+  await expect(field(page, 'Set 1 distance')).toHaveValue('21');
+});

@@ -4,8 +4,9 @@ import { problemWith } from '@/domain/model';
 import { Field, Input, type InputProps } from './Input';
 import { decimalFormat, type NumberFormat } from './numberFormats';
 import { useReportedProblem, type ProblemReporter } from './problems';
+import { selectOnFocus } from './selectOnFocus';
 
-export interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange' | 'onChangeText'> {
+export interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange' | 'onChangeText' | 'onFocus'> {
   /** In stored units. Null is blank. */
   value: number | null;
   /** Called at each keystroke that leaves a valid value. A field left untouched never calls it. */
@@ -47,7 +48,7 @@ export function NumberInput(props: NumberInputProps): ReactElement {
   return (
     <Input
       inputMode={format.inputMode}
-      selectTextOnFocus
+      {...selectOnFocus}
       autoComplete="off"
       isInvalid={problem !== null}
       value={showsDraft ? draft.text : value === null ? '' : format.show(value)}
