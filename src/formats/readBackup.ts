@@ -1,6 +1,7 @@
 import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
 import { z } from 'zod';
-import { backupSchema, FORMAT_VERSION, workoutSchema, type Backup, type Workout } from '@/domain/model';
+import { backupSchema, FORMAT_VERSION, type Backup, type Workout } from '@/domain/model';
+import { compiledWorkoutSchema } from '@/domain/model/compiled';
 import type { PickedFile } from '@/platform/fileTypes';
 import { parseJson } from '@/storage/decode';
 import { migrate } from '@/storage/migrations';
@@ -59,7 +60,7 @@ export async function readBackup(file: PickedFile, job: Job): Promise<Backup> {
   const head = validated(headSchema, { ...migrate(envelope, envelope.format), format: FORMAT_VERSION });
   const workouts: Workout[] = [];
   await forEachInSteps(head.workouts, partOf(job, 0.2, 1), (workout, index) =>
-    workouts.push(validated(workoutSchema, workout, 'workouts', index)),
+    workouts.push(validated(compiledWorkoutSchema(), workout, 'workouts', index)),
   );
   const backup = { ...head, workouts };
   checkIds(backup);
