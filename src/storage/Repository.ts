@@ -135,7 +135,9 @@ export class Repository {
 // Summaries are a cache, so they get a glance and not a validation, which would cost ten times their parsing.
 
 function isIndex(json: unknown): json is HistoryIndex {
-  return isPlainObject(json) && isPlainObject(json.exercises) && Array.isArray(json.live);
+  return (
+    isPlainObject(json) && isPlainObject(json.exercises) && [json.live, json.planned].every(Array.isArray)
+  );
 }
 
 function isLines(json: unknown): json is WorkoutLine[] {

@@ -3,10 +3,11 @@ import { monthOf, type IsoMonth } from '@/domain/calendar';
 import type { Days, WorkoutRef } from '@/domain/model';
 import { restsOn, withLines, type ExerciseSummaries } from '@/domain/summary/exerciseSummaries';
 import { lineOf, type WorkoutLine } from '@/domain/summary/lines';
+import { withMonths, type PlannedMonth } from '@/domain/summary/plannedMonths';
 import { workoutsIn } from '@/domain/workout/days';
 
 /** Raise this when the shape or meaning of a summary changes: they are then rebuilt from the days. */
-export const SUMMARY_VERSION = 1;
+export const SUMMARY_VERSION = 2;
 
 export type Months = Readonly<Record<IsoMonth, readonly WorkoutLine[]>>;
 
@@ -14,6 +15,7 @@ export type Months = Readonly<Record<IsoMonth, readonly WorkoutLine[]>>;
 export interface HistoryIndex {
   exercises: ExerciseSummaries;
   live: WorkoutRef[];
+  planned: PlannedMonth[];
   /** A workout that held a best has changed, and `exercises` awaits a recount from the months. */
   needsRecount?: true;
 }
@@ -27,13 +29,17 @@ function liveAmong(lines: readonly WorkoutLine[]): WorkoutRef[] {
   return lines.filter((line) => line.status === 'in_progress').map(({ id, date }) => ({ id, date }));
 }
 
+function byMonth(lines: readonly WorkoutLine[]): Months {
+  return groupBy(lines, (line) => monthOf(line.date));
+}
+
 export function indexOf(lines: readonly WorkoutLine[]): HistoryIndex {
-  return { exercises: withLines({}, lines), live: liveAmong(lines) };
+  return { exercises: withLines({}, lines), live: liveAmong(lines), planned: withMonths([], byMonth(lines)) };
 }
 
 export function summarise(days: Days): Summaries {
   const lines = workoutsIn(days).map(lineOf);
-  return { months: groupBy(lines, (line) => monthOf(line.date)), index: indexOf(lines) };
+  return { months: byMonth(lines), index: indexOf(lines) };
 }
 
 /** Compared as stored, where an undefined field and a missing one are the same. */
@@ -72,7 +78,9 @@ export function summariseChange(
   const removedIds = new Set(removed.map((line) => line.id));
   const live = [...index.live.filter(({ id }) => !removedIds.has(id)), ...liveAmong(added)];
   const exercises = withLines(index.exercises, added);
+  const planned = withMonths(index.planned, months);
   const needsRecount = removed.some((line) => restsOn(index.exercises, line) && !countsAsBefore(line, added));
-  if (exercises === index.exercises && !needsRecount && isSame(live, index.live)) return { months };
-  return { months, index: { ...index, exercises, live, ...(needsRecount && { needsRecount }) } };
+  const listsHold = isSame([live, planned], [index.live, index.planned]);
+  if (exercises === index.exercises && !needsRecount && listsHold) return { months };
+  return { months, index: { ...index, exercises, live, planned, ...(needsRecount && { needsRecount }) } };
 }

@@ -14,6 +14,7 @@ import type {
 } from '@/domain/model';
 import type { ExerciseSummaries } from '@/domain/summary/exerciseSummaries';
 import type { WorkoutLine } from '@/domain/summary/lines';
+import type { PlannedMonth } from '@/domain/summary/plannedMonths';
 import { workoutsIn } from '@/domain/workout/days';
 import type { Device, KeyValueStore } from '@/platform/types';
 import { collectionsIn, validateChange, type Change } from '@/storage/patch';
@@ -95,6 +96,10 @@ export class Database {
   /** The workouts in progress. Their days are always loaded. */
   get live(): readonly WorkoutRef[] {
     return this.records.live;
+  }
+
+  get plannedMonths(): readonly PlannedMonth[] {
+    return this.records.index.planned;
   }
 
   loadDays(dates: readonly IsoDate[]): Promise<void> {

@@ -10,7 +10,7 @@ const SHALLOW = { deep: false };
 
 /** The records that are in memory, as immutable values that are observed one by one. */
 export class Records {
-  index: HistoryIndex = { exercises: {}, live: [] };
+  index: HistoryIndex = { exercises: {}, live: [], planned: [] };
   hasAllMonths = false;
   readonly days = observable.map<IsoDate, readonly Workout[]>(undefined, SHALLOW);
   readonly months = observable.map<IsoMonth, readonly WorkoutLine[]>(undefined, SHALLOW);
