@@ -15,5 +15,6 @@ export const device: Device = {
     const isImperial = measurementSystem ? measurementSystem === 'us' : IMPERIAL_REGIONS.has(regionCode);
     return isImperial ? 'imperial' : 'metric';
   },
+  languages: () => getLocales().map(({ languageTag }) => languageTag),
   lifecycle,
 };

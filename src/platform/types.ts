@@ -65,6 +65,8 @@ export interface Device {
   newId(): string;
   /** The units of the device's region. */
   unitSystem(): 'metric' | 'imperial';
+  /** The user's language tags, the preferred one first. */
+  languages(): string[];
   lifecycle: Lifecycle;
 }
 

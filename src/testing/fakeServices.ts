@@ -5,6 +5,7 @@ import { MemoryStore } from './MemoryStore';
 
 export class FakeDevice implements Device {
   region: 'metric' | 'imperial' = 'metric';
+  languageTags = ['en-GB'];
   private isForeground = true;
   private readonly listeners = new Set<(isForeground: boolean) => void>();
 
@@ -27,6 +28,10 @@ export class FakeDevice implements Device {
 
   unitSystem(): 'metric' | 'imperial' {
     return this.region;
+  }
+
+  languages(): string[] {
+    return this.languageTags;
   }
 
   setForeground(isForeground: boolean): void {
