@@ -40,12 +40,15 @@ export function movedTo(session: Session, date: IsoDate): Session {
   return { ...session, date, day: dayNumber(date) };
 }
 
-/** How full a day is for one more workout. Another of its own kind, such as a second leg day, counts triple. */
+/** Two leg days, or two runs or rides that are each hard or long. */
+export function areTooMuchForOneDay(first: Session, second: Session): boolean {
+  return (first.heavyLegs && second.heavyLegs) || (first.demand !== null && second.demand !== null);
+}
+
+/** How full a day is for one more workout. Another of its own kind, such as a second run, counts triple. */
 export function busynessFor(session: Session, onThatDay: readonly Session[]): number {
   const isAlike = (other: Session): boolean =>
-    (session.heavyLegs && other.heavyLegs) ||
-    (session.demand !== null && other.demand !== null) ||
-    (session.runM > 0 && other.runM > 0);
+    areTooMuchForOneDay(session, other) || (session.runM > 0 && other.runM > 0);
   return onThatDay.length + 2 * onThatDay.filter(isAlike).length;
 }
 

@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { day, legDay, MONDAY, run, sessionsFrom } from '@/testing/planningFixtures';
+import { day, legDay, MONDAY, run, sessionsFrom, sets } from '@/testing/planningFixtures';
 import { workout } from '@/testing/weekFixtures';
 import { dayNumber, weekDates } from '../calendar';
 import { findHints } from './hints';
@@ -38,6 +38,21 @@ test('a hint that was dismissed is not worth a move', () => {
   expect(tidyWeek(sessions, { firstDay: MONDAY, today: MONDAY, hintIds: new Set() })).toEqual([]);
 });
 
+test('it would rather leave a hint than put a long run and a long ride on one day', () => {
+  const ride = workout('Long ride', day(2), {
+    entries: [sets('long-ride', 1, { durationSec: 9000 })],
+    pinned: true,
+  });
+  expect(tidy(sessionsFrom([ride, legDay(5, { pinned: true }), run(6, 16)]))).toEqual([]);
+});
+
+test('it swaps two days sooner than double a leg day', () => {
+  expect(tidy(sessionsFrom([legDay(0), legDay(5), run(6, 16)]))).toMatchObject([
+    { name: 'Leg day', date: day(5), to: day(6) },
+    { name: 'Run 16', to: day(5) },
+  ]);
+});
+
 function sessionsOn(offsets: fc.Arbitrary<number>, minLength: number, maxLength: number) {
   const traits = fc.record({
     offset: offsets,
@@ -68,12 +83,22 @@ const weeks = fc
     }),
   );
 
-test('it adds no hint, moves only what it may, and matches an exhaustive search of three moves', () => {
+const overloadsIn = (sessions: Session[]) =>
+  sessions.flatMap((a) =>
+    sessions
+      .filter(
+        (b) => a.id < b.id && a.date === b.date && ((a.heavyLegs && b.heavyLegs) || (a.demand && b.demand)),
+      )
+      .map((b) => `${a.id} with ${b.id}`),
+  );
+
+test('it adds no hint, overloads no day, moves only what it may, and matches an exhaustive search of three moves', () => {
   fc.assert(
     fc.property(weeks, fc.constantFrom(day(0), day(0), day(2)), (sessions, today) => {
-      const [before, toClear] = [idsIn(sessions, -40, 40), idsIn(sessions, 0, 6)];
+      const faultsIn = (arranged: Session[]) => [...idsIn(arranged, -40, 40), ...overloadsIn(arranged)];
+      const [before, toClear] = [new Set(faultsIn(sessions)), idsIn(sessions, 0, 6)];
       const hintsLeft = (arranged: Session[]) => {
-        const after = [...idsIn(arranged, -40, 40)];
+        const after = faultsIn(arranged);
         return after.every((id) => before.has(id)) ? after.filter((id) => toClear.has(id)).length : Infinity;
       };
       const openDays = weekDates(MONDAY).filter(
