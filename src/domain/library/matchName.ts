@@ -1,9 +1,10 @@
 import { sortBy } from 'remeda';
-import type { Equipment, Exercise } from '../model';
+import type { Equipment, Exercise, Muscle } from '../model';
 import { nameKey } from '../text';
+import { fieldsOf } from '../workout/sets';
 import { plainWords, standardWords, wordsKey } from './words';
 
-export type NameMatcher = (name: string, equipmentHint?: string) => Exercise | null;
+export type NameMatcher = (name: string) => Exercise | null;
 
 /** Where a name has two of these, the earlier is the more exact: a "cable machine" is a cable. */
 const EQUIPMENT_WORDS = new Map<string, Equipment>([
@@ -23,6 +24,9 @@ const EQUIPMENT_WORDS = new Map<string, Equipment>([
 
 /** Words that only spell out how an exercise is usually done. */
 const USUAL_WORDS = ['standing', 'flat', 'weighted', 'alternating', '45'];
+
+const TRAINED_STANDING: Muscle[] = ['shoulders', 'traps', 'biceps', 'triceps', 'forearms', 'calves'];
+const NOT_STANDING = /Seated|Incline|Preacher|Spider|Bench|Skull|Supported/;
 
 /** No real name is near this long; the limit keeps a damaged file cheap to read. */
 const LONGEST_NAME = 200;
@@ -65,6 +69,12 @@ function fits({ exercise, namedEquipment }: Candidate, equipment: Equipment | un
   return equipment ? (namedEquipment ?? exercise.equipment) === equipment : !namedEquipment;
 }
 
+/** A standing curl is a curl, but a standing fly or crunch is another exercise. */
+function isDoneStanding({ name, equipment, muscles: [muscle] = [] }: Exercise): boolean {
+  if (!muscle || !TRAINED_STANDING.includes(muscle) || NOT_STANDING.test(name)) return false;
+  return equipment !== 'machine' || muscle === 'calves';
+}
+
 /**
  * Finds the exercise that another app's name stands for. Every word must be accounted for and the equipment
  * must agree, because a wrong match is worse than none. The exact name of one of the user's own wins.
@@ -77,15 +87,18 @@ export function createNameMatcher(exercises: readonly Exercise[]): NameMatcher {
   const own = new Map(available.filter((each) => !each.isBuiltIn).map((each) => [nameKey(each.name), each]));
   const index = indexByMovement(available);
 
-  return (name, equipmentHint = '') => {
-    const { movement, equipment = parseName(equipmentHint).equipment } = parseName(name);
+  return (name) => {
+    const { movement, equipment } = parseName(name);
     const twinOf = (words: string[]): Exercise | undefined =>
       index.get(wordsKey(words))?.find((candidate) => fits(candidate, equipment))?.exercise;
 
     const exact = own.get(nameKey(name)) ?? twinOf(movement);
     if (exact) return exact;
     const usual = twinOf(movement.filter((word) => !USUAL_WORDS.includes(word)));
-    const contradicts = movement.includes('standing') && usual?.name.includes('Seated');
-    return usual && !contradicts ? usual : null;
+    if (!usual) return null;
+    const contradicts =
+      (movement.includes('standing') && !isDoneStanding(usual)) ||
+      (movement.includes('weighted') && !fieldsOf(usual).includes('weightKg'));
+    return contradicts ? null : usual;
   };
 }

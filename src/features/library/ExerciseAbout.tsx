@@ -43,7 +43,7 @@ export const ExerciseAbout = observer(function ExerciseAbout({ exercise }: { exe
         {cue ? <Text>{cue}</Text> : null}
         {aliases.length > 0 && (
           <Text variant="caption" tone="muted">
-            Also called {aliases.slice(0, 3).join(', ')}
+            Also found under {aliases.slice(0, 3).join(', ')}
           </Text>
         )}
       </Card>
