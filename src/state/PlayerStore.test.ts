@@ -45,7 +45,7 @@ test('@faults while locked the notifications give the cues, and unlocking repeat
   expect(pendingIn(app)).toEqual([25]);
 });
 
-test('@faults after a kill it is where the clock says, and a day later it is through, in silence', async () => {
+test('@faults after a kill it is where the clock says, and soon after its end it is through, in silence', async () => {
   const app = await playing(planks());
   app.lifetime.end();
   await wait(40);
@@ -54,11 +54,78 @@ test('@faults after a kill it is where the clock says, and a day later it is thr
   expect(log(reopened)).toEqual([30, false]);
 
   reopened.lifetime.end();
-  await wait(86_400);
-  const nextDay = await reopened.restart();
-  expect(log(nextDay)).toEqual([30, 30]);
-  expect(nextDay.db.get('player')).toBeNull();
+  await wait(600);
+  const later = await reopened.restart();
+  expect(log(later)).toEqual([30, 30]);
+  expect(later.db.get('player')).toBeNull();
   expect(app.services.alerts.signals).toEqual([]);
+});
+
+async function lockFor({ services }: TestApp, seconds: number) {
+  services.device.setForeground(false);
+  await wait(seconds);
+  services.device.setForeground(true);
+  await wait(0);
+}
+
+describe('@faults a player that is left running', () => {
+  async function abandoned() {
+    const app = await playing(planks(), planks());
+    await wait(40);
+    await lockFor(app, 3600);
+    return app;
+  }
+
+  test('logs nothing beyond what was seen, and still asks after a restart', async () => {
+    const app = await (await abandoned()).restart();
+    expect(log(app)).toEqual([30, false, false, false]);
+    expect(app.player.unseenCount).toBe(3);
+    expect(pendingIn(app)).toEqual([]);
+  });
+
+  test('logs the rest on a yes, and the workout does not last the hour away', async () => {
+    const app = await abandoned();
+    app.player.logUnseen();
+    expect(log(app)).toEqual([30, 30, 30, 30]);
+    expect(app.db.get('player')).toBeNull();
+    app.recap.finish('workout', { tickRest: false });
+    expect(app.workouts.get('workout')?.durationSec).toBeLessThan(600);
+  });
+
+  test.each<[string, (app: TestApp) => unknown, (number | false)[]]>([
+    ['a no', (app) => app.player.stop(), [30, false, false, false]],
+    ['Finish', (app) => app.recap.finish('workout', { tickRest: false }), [30, false, false, false]],
+    ['a tick in the list', (app) => app.session.tick('workout', setsOf(app)[2]!.id), [30, false, 30, false]],
+  ])('stops asking after %s', async (_name, answer, expected) => {
+    const app = await abandoned();
+    answer(app);
+    await wait(600);
+    expect(app.db.get('player')).toBeNull();
+    expect(log(app)).toEqual(expected);
+  });
+
+  test.each([
+    ['an hour', 3600, [30, 30, false]],
+    ['a day', 86_400, [false, false, false]],
+  ])('is trusted up to a stopwatch only while that is believable: %s', async (_name, seconds, expected) => {
+    const app = await playing(planks(), run());
+    await lockFor(app, seconds);
+    expect(log(app)).toEqual(expected);
+  });
+});
+
+test('a long run of phases says when its alerts run out, and an open app tops them up', async () => {
+  const holds = times(70, () => ({ durationSec: 10 }));
+  const app = await playing(anEntry('plank', holds, { restSec: 0 }));
+  const askingToOpen = () =>
+    app.services.alerts.pending.flatMap(({ body }, place) => (body.startsWith('Open the app') ? place : []));
+  expect(askingToOpen()).toEqual([59]);
+
+  await lockFor(app, 50);
+  expect(pendingIn(app)).toEqual(times(60, (place) => 5 + place * 10));
+  await wait(100);
+  expect(pendingIn(app).at(-1)).toBe(555);
+  expect(askingToOpen()).toEqual([]);
 });
 
 test('a pause cancels the cues and survives a kill', async () => {

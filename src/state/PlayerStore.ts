@@ -3,9 +3,10 @@ import type { Entry, PlayerState, Workout } from '@/domain/model';
 import { endOf, pause, resume } from '@/domain/player/clock';
 import { cuesOf } from '@/domain/player/cues';
 import { currentStep, firstPhase } from '@/domain/player/phases';
-import { catchUp, complete, isFinalStopwatch, skip, type Playing } from '@/domain/player/play';
+import { complete, skip, type Playing } from '@/domain/player/play';
 import { startingStep, type PlayRules } from '@/domain/player/programme';
 import { withRound } from '@/domain/player/rounds';
+import { catchUpOrAsk, countUnseen, isFinalStopwatch, logUnseen } from '@/domain/player/unattended';
 import type { Step } from '@/domain/session/order';
 import { restSecondsOf } from '@/domain/session/rest';
 import type { Cue } from '@/platform/types';
@@ -65,7 +66,14 @@ export class PlayerStore implements CueSource {
   }
 
   get isActive(): boolean {
-    return this.current !== null;
+    return this.current !== null && !this.current.player.askedAt;
+  }
+
+  /** How many sets went by while the player was left running, and wait for `logUnseen` or `stop`. */
+  get unseenCount(): number {
+    if (!this.current?.player.askedAt) return 0;
+    const { player, workout } = this.current;
+    return countUnseen(player, workout.entries, this.core.device.now(), this.rules);
   }
 
   get cues(): Cue[] {
@@ -113,6 +121,10 @@ export class PlayerStore implements CueSource {
     this.move((_player, entries) => ({ player: null, entries }));
   }
 
+  logUnseen(): void {
+    this.move(logUnseen);
+  }
+
   countRound(): void {
     const { clock, newId } = this.core;
     const group = this.current?.step.entry.group;
@@ -138,8 +150,10 @@ export class PlayerStore implements CueSource {
     const { db, device, workouts } = this.core;
     const { player, workout } = this.current;
     const now = device.now();
-    const due = catchUp({ player, entries: workout.entries }, now, this.rules);
-    const next = due.player ? move(due.player, due.entries, now, this.rules) : due;
+    const due = catchUpOrAsk(player, workout.entries, now, this.rules);
+    // A tap that finds the player left running was not an answer to the question that this raises.
+    const isNewlyAsked = due.player?.askedAt !== player.askedAt;
+    const next = due.player && !isNewlyAsked ? move(due.player, due.entries, now, this.rules) : due;
     if (next.entries !== workout.entries) {
       workouts.update(workout.id, () => ({ ...workout, entries: next.entries }), { player: next.player });
     } else if (next.player !== player) {

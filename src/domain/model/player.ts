@@ -12,5 +12,7 @@ export const playerSchema = z.object({
   /** How long this phase lasts. Null is a stopwatch, which runs until a tap. */
   seconds: durationSchema.nullable(),
   pausedAt: instantSchema.nullable(),
+  /** When it was found left running. From then on it waits to be told whether the work was done. */
+  askedAt: instantSchema.optional(),
 });
 export type PlayerState = z.infer<typeof playerSchema>;

@@ -11,9 +11,10 @@ export function elapsedSeconds({ startedAt, pausedAt }: PlayerState, now: number
   return Math.max(0, ((pausedAt ? Date.parse(pausedAt) : now) - Date.parse(startedAt)) / 1000);
 }
 
-/** When the phase ends by itself: never for a stopwatch, or while paused. */
-export function endOf({ startedAt, seconds, pausedAt }: PlayerState): number | null {
-  return seconds === null || pausedAt ? null : Date.parse(startedAt) + Math.round(seconds * 1000);
+/** When the phase ends by itself: never for a stopwatch, or while it waits for the user. */
+export function endOf({ startedAt, seconds, pausedAt, askedAt }: PlayerState): number | null {
+  const isWaiting = seconds === null || pausedAt || askedAt;
+  return isWaiting ? null : Date.parse(startedAt) + Math.round(seconds * 1000);
 }
 
 /** The figure on the clock. A countdown rounds up, so that it reads 0 only when it is over. */

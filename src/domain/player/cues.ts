@@ -4,8 +4,9 @@ import { endOf } from './clock';
 import { currentStep, phaseAfter } from './phases';
 import type { PlayRules } from './programme';
 
-/** iOS holds 64 notifications for an app. The rest are scheduled as these pass. */
+/** iOS holds 64 notifications for an app. The rest are scheduled as these pass, which takes an open app. */
 const MOST_CUES = 60;
+const OPEN_THE_APP = 'Open the app to keep the alerts coming.';
 
 export interface PlayerCue {
   id: string;
@@ -41,7 +42,9 @@ export function cuesOf(player: PlayerState, entries: readonly Entry[], rules: Pl
     const at = endOf(current);
     if (at === null) break;
     const next = phaseAfter(current, entries, at, rules);
-    cues.push({ id: `player-${at}`, at, ...announce(current, next, entries, rules) });
+    const { title, body } = announce(current, next, entries, rules);
+    const runsOut = cues.length === MOST_CUES - 1 && next !== null && endOf(next) !== null;
+    cues.push({ id: `player-${at}`, at, title, body: runsOut ? OPEN_THE_APP : body });
     current = next;
   }
   return cues;

@@ -1,13 +1,10 @@
 import { instantOf } from '../calendar';
 import { LIMITS, type Entry, type PlayerState, type SetRecord } from '../model';
 import type { Step } from '../session/order';
-import { allSets, mapSets } from '../workout/entries';
+import { mapSets } from '../workout/entries';
 import { elapsedSeconds, endOf, SLIP_SEC } from './clock';
 import { currentStep, phaseAfter, workPhase } from './phases';
 import { stepAfter, timingOf, type PlayRules } from './programme';
-
-/** A stopwatch that has run longer than this, and well past its plan, was probably forgotten. */
-const LONGEST_UNPLANNED_SEC = 3 * 3600;
 
 /** The player, null once it is through, and the entries that it writes into. */
 export interface Playing {
@@ -81,13 +78,4 @@ export function skip(player: PlayerState, entries: Entry[], now: number, rules: 
   const step = currentStep(player, entries);
   const next = step && player.phase === 'work' ? stepAfter(entries, step) : step;
   return { player: workPhase(player.workoutId, next, now, rules), entries };
-}
-
-/** Whether Finish means "stop the watch": it is timing the one set that is left, and was not forgotten. */
-export function isFinalStopwatch(player: PlayerState, entries: readonly Entry[], now: number): boolean {
-  const step = currentStep(player, entries);
-  if (!step || player.phase !== 'work' || timingOf(step).mode !== 'stopwatch') return false;
-  const longestSec = Math.max(LONGEST_UNPLANNED_SEC, (step.set.durationSec ?? 0) * 1.5);
-  const isLast = allSets(entries).every((set) => set.done || set.id === step.set.id);
-  return isLast && elapsedSeconds(player, now) <= longestSec;
 }

@@ -9,6 +9,7 @@ import { Text } from '@/ui/Text';
 import { useStores } from '../useStores';
 import { PlayerClock } from './PlayerClock';
 import { PlayerControls } from './PlayerControls';
+import { UnseenQuestion } from './UnseenQuestion';
 
 interface PlayerDockProps {
   workout: Workout;
@@ -20,6 +21,7 @@ interface PlayerDockProps {
 export const PlayerDock = observer(function PlayerDock({ workout, entryId }: PlayerDockProps) {
   const { player, settings } = useStores();
   const state = player.current?.workout.id === workout.id ? player.current.player : null;
+  if (state?.askedAt) return <UnseenQuestion />;
   const view = state && describePlayer(state, workout.entries, player.rules, settings.current.unitSystem);
 
   if (!state || !view) {

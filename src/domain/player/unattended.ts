@@ -1,0 +1,63 @@
+import { omit } from 'remeda';
+import { instantOf } from '../calendar';
+import type { Entry, PlayerState } from '../model';
+import { allSets } from '../workout/entries';
+import { elapsedSeconds } from './clock';
+import { currentStep } from './phases';
+import { catchUp, type Playing } from './play';
+import { timingOf, type PlayRules } from './programme';
+
+// A phone that is locked through a workout looks the same as one that was walked away from, until it is picked up.
+
+/** Someone who trained to the end is back at the app within this long of the last set. */
+const LATEST_RETURN_MS = 15 * 60_000;
+/** A stopwatch that has run longer than this, and well past its plan, was probably forgotten. */
+const LONGEST_UNPLANNED_SEC = 3 * 3600;
+
+function isForgotten(player: PlayerState, entries: readonly Entry[], now: number): boolean {
+  const plannedSec = currentStep(player, entries)?.set.durationSec ?? 0;
+  return elapsedSeconds(player, now) > Math.max(LONGEST_UNPLANNED_SEC, plannedSec * 1.5);
+}
+
+/** When each set that the clock ticked on the way from `before` to `after` ended. */
+function endsBetween(before: readonly Entry[], after: readonly Entry[]): number[] {
+  const wasDone = new Set(allSets(before).flatMap((set) => (set.done ? set.id : [])));
+  return allSets(after).flatMap(({ id, doneAt }) => (doneAt && !wasDone.has(id) ? Date.parse(doneAt) : []));
+}
+
+/** Catches up, unless that would log work which nobody came back from. Then it logs nothing, and asks. */
+export function catchUpOrAsk(player: PlayerState, entries: Entry[], now: number, rules: PlayRules): Playing {
+  const { askedAt } = player;
+  if (askedAt) {
+    // A set that is ticked in the list meanwhile answers the question by hand.
+    const isAnswered = allSets(entries).some(({ doneAt }) => doneAt !== null && doneAt >= askedAt);
+    return { player: isAnswered ? null : player, entries };
+  }
+  const due = catchUp({ player, entries }, now, rules);
+  if (due.entries === entries) return due;
+  const ends = endsBetween(entries, due.entries);
+  const wasLeft = due.player
+    ? due.player.seconds === null && isForgotten(due.player, due.entries, now)
+    : ends.every((end) => now - end > LATEST_RETURN_MS);
+  if (!wasLeft || ends.length === 0) return due;
+  return { player: { ...player, askedAt: instantOf(now) }, entries };
+}
+
+/** Logs what a player that was left running went through, at the times it did. */
+export function logUnseen(player: PlayerState, entries: Entry[], now: number, rules: PlayRules): Playing {
+  const played = catchUp({ player: omit(player, ['askedAt']), entries }, now, rules);
+  return { player: null, entries: played.entries };
+}
+
+/** How many sets `logUnseen` would tick. */
+export function countUnseen(player: PlayerState, entries: Entry[], now: number, rules: PlayRules): number {
+  return endsBetween(entries, logUnseen(player, entries, now, rules).entries).length;
+}
+
+/** Whether Finish means "stop the watch": it is timing the one set that is left, and was not forgotten. */
+export function isFinalStopwatch(player: PlayerState, entries: readonly Entry[], now: number): boolean {
+  const step = currentStep(player, entries);
+  if (!step || player.phase !== 'work' || timingOf(step).mode !== 'stopwatch') return false;
+  const isLast = allSets(entries).every((set) => set.done || set.id === step.set.id);
+  return isLast && !isForgotten(player, entries, now);
+}
