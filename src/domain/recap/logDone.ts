@@ -1,6 +1,7 @@
 import type { NewId } from '../lists';
-import type { Amounts, Exercise, Instant, IsoDate, Workout } from '../model';
-import { newEntry } from '../workout/entries';
+import type { Amounts, Entry, Exercise, Instant, IsoDate, UnitSystem, Workout } from '../model';
+import { describeEntry } from '../workout/describe';
+import { allSets, newEntry } from '../workout/entries';
 import { fieldsOf, newSet } from '../workout/sets';
 import { newWorkout } from '../workout/workouts';
 
@@ -33,6 +34,11 @@ export function problemWithAmounts(exercise: Exercise, amounts: Amounts): string
   }[exercise.measure];
 }
 
+export function problemWithTicks(entries: readonly Entry[]): string | null {
+  const sets = allSets(entries);
+  return sets.length === 0 || sets.some((set) => set.done) ? null : 'Tick at least one set.';
+}
+
 export function problemWithDate(date: IsoDate, today: IsoDate): string | null {
   return date > today ? 'Choose today or an earlier day.' : null;
 }
@@ -40,4 +46,10 @@ export function problemWithDate(date: IsoDate, today: IsoDate): string | null {
 /** Whether climb is worth asking for: not in a pool, on a track or under a bar. */
 export function canClimb({ measure, distanceScale }: Exercise): boolean {
   return measure === 'endurance' && !distanceScale;
+}
+
+/** What will be logged of an entry, in one line. */
+export function describeLogged(entry: Entry, exercise: Exercise, appSystem: UnitSystem): string {
+  const sets = entry.sets.filter((set) => set.done);
+  return sets.length > 0 ? describeEntry({ ...entry, sets }, exercise, appSystem) : 'Not done';
 }

@@ -48,5 +48,5 @@ export const AmountFields = observer(function AmountFields(props: AmountFieldsPr
 });
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 120 },
+  field: { flexGrow: 1, flexBasis: 104 },
 });

@@ -7,9 +7,9 @@ import { PickerField } from '@/ui/fields/SelectField';
 import { Row } from '@/ui/layout';
 import { DateField } from '../dates';
 import { pickExercises } from '../exercises';
+import { ExtraFields, type Extras } from '../ExtraFields';
 import { useStores } from '../useStores';
 import { AmountFields } from './AmountFields';
-import { ExtraFields, type Extras } from '../ExtraFields';
 import { LogSheet } from './LogSheet';
 
 const FIRST_EXERCISE_ID = 'run';
