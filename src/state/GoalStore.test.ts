@@ -77,3 +77,19 @@ it('@faults follows an exercise that changes its type, and still counts it once 
   app.db.commit({ exercises: [{ ...own, typeId: 'running', name: 'Sand', archived: true }] });
   expect(figures(app)).toEqual(['97/100 km active']);
 });
+
+it('says what a finish did once its history is read, when Finish comes before that', async () => {
+  const { app: first, run } = await withNinetyFiveKm();
+  first.goals.save(aGoal({ startDate: '2020-01-01', target: 111_000 }));
+  await (
+    await first.workouts.add([aRun('2020-05-01', 10)])
+  ).saved;
+  const app = await first.restart();
+  const seen: unknown[] = [];
+  app.lifetime.add(autorun(() => seen.push(...app.goals.movesBy(run))));
+  app.session.start(run.id);
+  app.recap.finish(run.id, { tickRest: true });
+  expect(seen).toEqual([]);
+  await jest.advanceTimersByTimeAsync(0);
+  expect(seen).toMatchObject([{ before: 105_000, after: 111_000, isReached: true }]);
+});

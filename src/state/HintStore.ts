@@ -1,10 +1,10 @@
-import { computed, type IComputedValue } from 'mobx';
+import { compareStructural, computed, type IComputedValue } from 'mobx';
 import { addDays, datesBetween } from '@/domain/calendar';
 import type { IsoDate, Workout } from '@/domain/model';
 import { USUAL_OVER_DAYS, usualOf, type Usual } from '@/domain/planning/demands';
 import { findHints, hintsIfMoved, JUMP_WINDOW_DAYS, type Hint } from '@/domain/planning/hints';
 import { MISSED_OVER_DAYS } from '@/domain/planning/reschedule';
-import { sessionOf, sessionsOf, type Session } from '@/domain/planning/sessions';
+import { sessionOf, sessionsOf, withRunsAround, type Session } from '@/domain/planning/sessions';
 import type { WorkoutLine } from '@/domain/summary/lines';
 import { isMissed } from '@/domain/week/missed';
 import type { Core } from './Core';
@@ -42,16 +42,18 @@ export class HintStore {
 
   /** The seven days from `firstDay`, and the runs around them. */
   week(firstDay: IsoDate): WeekInContext | undefined {
-    const week = this.weeks.get(firstDay) ?? computed(() => this.readWeek(firstDay));
+    const week = this.weeks.get(firstDay) ?? this.watchWeek(firstDay);
     this.weeks.set(firstDay, week);
     return week.get();
   }
 
-  /** A week that is over has none, as nothing in it can be planned better. */
+  /** Days that are over have none, as they can no longer be planned better. */
   inWeek(firstDay: IsoDate): Hint[] {
     const lastDay = addDays(firstDay, 6);
-    if (!this.core.settings.current.hints || lastDay < this.core.clock.today) return [];
-    return this.undismissed(findHints(this.week(firstDay)?.sessions ?? [], firstDay, lastDay));
+    const { today } = this.core.clock;
+    if (!this.core.settings.current.hints || lastDay < today) return [];
+    const from = firstDay < today ? today : firstDay;
+    return this.undismissed(findHints(this.week(firstDay)?.sessions ?? [], from, lastDay));
   }
 
   /** The hints that a workout, from any week, would be part of on a day of this one. */
@@ -89,17 +91,33 @@ export class HintStore {
     return hints.filter((hint) => !dismissed.some(({ id }) => id === hint.id));
   }
 
-  private readWeek(firstDay: IsoDate): WeekInContext | undefined {
+  /** In three steps, so that a tick, which changes a day but none of its sessions, goes no further than the second. */
+  private watchWeek(firstDay: IsoDate): IComputedValue<WeekInContext | undefined> {
     const { db, catalog } = this.core;
-    const days = nearDates(firstDay).map((date) => db.day(date));
-    const lines = linesBetween(db, ...farDates(firstDay));
-    if (!lines || !days.every((day) => day !== undefined)) return undefined;
-    // From before the week, so that no move within it changes what counts as long.
-    const usual = usualOf(
-      lines.filter(({ date }) => date < firstDay),
-      catalog.exercise,
+    const far = computed(() => {
+      const lines = linesBetween(db, ...farDates(firstDay));
+      // From before the week, so that no move within it changes what counts as long.
+      const before = lines?.filter(({ date }) => date < firstDay) ?? [];
+      return lines && { lines, usual: usualOf(before, catalog.exercise) };
+    });
+    const dates = nearDates(firstDay);
+    const near = computed(
+      () => {
+        const [days, usual] = [dates.map((date) => db.day(date)), far.get()?.usual];
+        return usual && days.every((day) => day !== undefined)
+          ? sessionsOf(days.flat(), usual, catalog.exercise)
+          : undefined;
+      },
+      { equals: compareStructural },
     );
-    const surroundings = { workouts: days.flat(), lines, plans: db.get('plans') };
-    return { usual, sessions: sessionsOf(surroundings, usual, catalog.exercise) };
+    return computed(() => {
+      const [sessions, around] = [near.get(), far.get()];
+      if (!sessions || !around) return undefined;
+      const { lines, usual } = around;
+      return {
+        usual,
+        sessions: withRunsAround(sessions, { lines, plans: db.get('plans') }, usual, catalog.exercise),
+      };
+    });
   }
 }

@@ -31,3 +31,11 @@ it('totals each range, and gives the same load today in all of them', async () =
     expect(progress.load.planned).toHaveLength(4);
   }
 });
+
+it('does not scale a first workout up to a weekly average', async () => {
+  const app = await openTestApp();
+  await app.workouts.add([aRun('2027-01-05', 10, 3600)]);
+  const progress = new ProgressStore(app);
+  await progress.span.load();
+  expect(progress.perWeek(10)).toBe(10);
+});

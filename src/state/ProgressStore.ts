@@ -25,7 +25,7 @@ export class ProgressStore {
 
   constructor(private readonly core: Core) {
     this.calendarDate = core.clock.today;
-    makeObservable<this, 'lines' | 'context'>(this, {
+    makeObservable<this, 'lines' | 'context' | 'firstDate'>(this, {
       range: observableRef,
       quantity: observableRef,
       calendarDate: observableRef,
@@ -33,7 +33,9 @@ export class ProgressStore {
       span: computed,
       lines: computed,
       context: computed,
+      firstDate: computed,
       from: computed,
+      days: computed,
       completed: computed,
       totals: computed,
       load: computed,
@@ -64,6 +66,11 @@ export class ProgressStore {
     const firstWeek = startOfWeek(this.firstDate ?? this.from, settings.current.weekStart);
     const from = firstWeek > this.from && firstWeek <= clock.today ? firstWeek : this.from;
     return daysBetween(from, clock.today) + 1;
+  }
+
+  /** A first week counts as a whole one, since a few days say little of the rest. */
+  perWeek(total: number): number {
+    return total / Math.max(1, this.days / 7);
   }
 
   get completed(): readonly WorkoutLine[] {

@@ -33,4 +33,4 @@ export const run = (offset: number, km: number, rest: Partial<Workout> = {}) =>
   });
 
 export const sessionsFrom = (workouts: readonly Workout[]) =>
-  sessionsOf({ workouts, lines: [], plans: [] }, usualOf([], exerciseOf), exerciseOf);
+  sessionsOf(workouts, usualOf([], exerciseOf), exerciseOf);

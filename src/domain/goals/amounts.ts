@@ -6,6 +6,9 @@ import { mergerOf } from './metrics';
 /** Gives the id of an exercise's type. */
 export type TypeOfExercise = (exerciseId: string) => string;
 
+/** The amount of a workout that is planned at a best time's distance, with no time. It beats nothing. */
+export const UNTIMED = Infinity;
+
 function figureReader(goal: Goal): (line: ExerciseLine) => number | undefined {
   switch (goal.metric) {
     case 'sessions_count':
@@ -20,7 +23,10 @@ function figureReader(goal: Goal): (line: ExerciseLine) => number | undefined {
       return (line) => line.volumeKg;
     case 'best_time': {
       const kind = fastestAt(goal.distanceM ?? 0);
-      return (line) => line.bests?.[kind];
+      return ({ bests, attempts }) => {
+        const seconds = (attempts ?? bests)?.[kind];
+        return seconds === null ? UNTIMED : seconds;
+      };
     }
   }
 }

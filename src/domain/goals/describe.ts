@@ -5,7 +5,7 @@ import { countOf, joinDetails } from '../text';
 import { formatNumber, roundTo } from '../units';
 import { fromGoalStored, isSum, leadOver, reaches } from './metrics';
 import { scheduleOf, type Projection, type Schedule } from './outlook';
-import { hasEnded, type Standing } from './standing';
+import { countedIn, hasEnded, type Standing } from './standing';
 
 const REPEAT_WORDS = {
   weekly: { every: 'Every week', noun: 'week' },
@@ -69,7 +69,16 @@ export function describeNeed(goal: Goal, { neededPerWeek, remaining, daysLeft }:
 
 export function describeProjection(goal: Goal, { value, reachedOn }: Projection, today: IsoDate): string {
   if (reachedOn) return `Reaches the target on ${formatNearDate(reachedOn, today)}`;
-  return `${formatAmount(goal, leadOver(goal, goal.target, value))} short of the target`;
+  const gap = writeWithUnit(goal, Math.max(stepOf(goal), rounded(goal, leadOver(goal, goal.target, value))));
+  return `${gap} ${goal.unit === 'clock' ? 'slower than' : 'short of'} the target`;
+}
+
+/** "Already counts: 95 km from 2 workouts". */
+export function describeCounted(standing: Standing): string {
+  const { goal, value } = standing;
+  if (!value) return 'No workout counts yet';
+  const workouts = countOf(countedIn(standing), 'workout');
+  return `Already counts: ${goal.unit === 'sessions' ? workouts : `${formatAmount(goal, value)} from ${workouts}`}`;
 }
 
 /** "7 weeks", "1 month". */

@@ -1,7 +1,8 @@
+import { anEntry, aWorkout } from '@/testing/builders';
 import { aGoal, aPlannedRun, aRun, aSquatDay, ledgerOf, monthsOf } from '@/testing/goalFixtures';
-import type { Goal, Workout } from '../model';
-import { describeLead, describeNeed } from './describe';
-import { projectionOf, scheduleOf } from './outlook';
+import type { Goal, SetRecord, Workout } from '../model';
+import { describeLead, describeNeed, describeProjection } from './describe';
+import { nextUntimedOf, projectionOf, scheduleOf } from './outlook';
 import { standingOn } from './standing';
 
 /** 10 km a day for four weeks. */
@@ -12,6 +13,7 @@ function outlook(goal: Goal, workouts: Workout[], today: string) {
   const schedule = scheduleOf(standing, today);
   return {
     words: schedule && [describeLead(goal, schedule), describeNeed(goal, schedule)],
+    untimed: nextUntimedOf(standing, today),
     projection: projectionOf(standing, today),
   };
 }
@@ -58,4 +60,35 @@ it('projects through planned workouts, but not missed, skipped or late ones', ()
     reachedOn: '2027-01-20',
   });
   expect(outlook(GOAL, [], '2027-01-15').projection).toBeNull();
+});
+
+describe('a best time', () => {
+  const goal = aGoal({ metric: 'best_time', unit: 'clock', target: 3000, distanceM: 10_000 });
+  const planned = (date: string, ...sets: Partial<SetRecord>[]) =>
+    aWorkout(date, [anEntry('run', sets, { restSec: 0 })]);
+  const forecast = (...plan: Workout[]) => {
+    const { projection } = outlook(goal, [aRun('2027-01-02', 10, 3300), ...plan], '2027-01-06');
+    return projection && [projection.value, describeProjection(goal, projection, '2027-01-06')];
+  };
+
+  it('is forecast from a planned time, a planned pace, or laps with no rest', () => {
+    const slow = planned('2027-01-10', { distanceM: 10_000, durationSec: 3120 });
+    const lap = { distanceM: 5000, durationSec: 1490 };
+    expect(forecast(slow)).toEqual([3120, '2:00 slower than the target']);
+    expect(forecast(slow, planned('2027-01-24', { distanceM: 10_000, plannedPaceSecPerKm: 295 }))).toEqual([
+      2950,
+      'Reaches the target on 24 Jan',
+    ]);
+    expect(forecast(planned('2027-01-17', lap, lap))).toEqual([2980, 'Reaches the target on 17 Jan']);
+  });
+
+  it('is not forecast from another distance, a warm-up or a run with no time', () => {
+    const race = planned('2027-01-24', { distanceM: 10_000 });
+    const plan = [
+      planned('2027-01-10', { distanceM: 9000, durationSec: 2000 }),
+      planned('2027-01-17', { distanceM: 10_000, durationSec: 2000, kind: 'warmup' }),
+      race,
+    ];
+    expect(outlook(goal, plan, '2027-01-06')).toMatchObject({ projection: null, untimed: { id: race.id } });
+  });
 });

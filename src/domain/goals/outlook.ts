@@ -1,6 +1,8 @@
 import { daysBetween } from '../calendar';
 import type { IsoDate } from '../model';
-import { isAhead } from '../summary/lines';
+import { isAhead, type WorkoutLine } from '../summary/lines';
+import { UNTIMED } from './amounts';
+import type { Contribution } from './Ledger';
 import { isSum, leadOver, reaches } from './metrics';
 import { stepsFrom, type Standing, type Step } from './standing';
 
@@ -51,9 +53,20 @@ export function scheduleOf(standing: Standing, today: IsoDate): Schedule | null 
   };
 }
 
-/** Where the workouts already planned will take the goal. Missed ones are left out. Null with none to come. */
-export function projectionOf({ goal, value, tallies }: Standing, today: IsoDate): Projection | null {
-  const ahead = tallies.flatMap((tally) => tally.open).filter(({ line }) => isAhead(line, today));
+/** Missed workouts are left out. */
+function stillToCome({ tallies }: Standing, today: IsoDate): Contribution[] {
+  return tallies.flatMap((tally) => tally.open).filter(({ line }) => isAhead(line, today));
+}
+
+/** The next workout at a best time's distance that has no planned time or pace to forecast from. */
+export function nextUntimedOf(standing: Standing, today: IsoDate): WorkoutLine | undefined {
+  return stillToCome(standing, today).find(({ amount }) => amount === UNTIMED)?.line;
+}
+
+/** Where the workouts already planned will take the goal. Null with none to come. */
+export function projectionOf(standing: Standing, today: IsoDate): Projection | null {
+  const { goal, value } = standing;
+  const ahead = stillToCome(standing, today).filter(({ amount }) => amount !== UNTIMED);
   const steps = stepsFrom(goal, value, ahead);
   const last = steps.at(-1);
   if (!last) return null;

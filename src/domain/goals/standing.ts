@@ -1,8 +1,8 @@
-import { sortBy } from 'remeda';
+import { sortBy, sumBy } from 'remeda';
 import type { Goal, IsoDate } from '../model';
 import type { WorkoutLine } from '../summary/lines';
 import type { Contribution, Ledger, Tally } from './Ledger';
-import { combine, reaches } from './metrics';
+import { combine, mergerOf, reaches } from './metrics';
 import { periodOn, type Period } from './periods';
 import type { Stretch } from './stretches';
 
@@ -35,12 +35,26 @@ export function stepsFrom(goal: Goal, start: number | null, contributions: reado
 }
 
 /** The completed workouts that count, oldest first. */
-export function stepsOf({ goal, tallies }: Standing): Step[] {
-  return stepsFrom(
-    goal,
-    null,
-    tallies.flatMap((tally) => tally.done),
-  );
+export function contributionsTo({ tallies }: Standing): Contribution[] {
+  return tallies.flatMap((tally) => tally.done);
+}
+
+export function countedIn({ tallies }: Standing): number {
+  return sumBy(tallies, ({ done }) => done.length);
+}
+
+/** The goal's value after each workout. Of more than `most`, the first and an even sample up to the latest. */
+export function stepsOf(standing: Standing, most = Infinity): Step[] {
+  const contributions = contributionsTo(standing);
+  const every = Math.max(1, Math.ceil(contributions.length / most));
+  const merge = mergerOf(standing.goal);
+  const steps: Step[] = [];
+  let value: number | null = null;
+  contributions.forEach(({ line, amount }, index) => {
+    value = value === null ? amount : merge(value, amount);
+    if (index === 0 || (contributions.length - 1 - index) % every === 0) steps.push({ line, amount, value });
+  });
+  return steps;
 }
 
 export function standingOn(ledger: Ledger, history: readonly Stretch[], date: IsoDate): Standing {

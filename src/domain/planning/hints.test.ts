@@ -4,7 +4,7 @@ import type { Entry, Workout } from '../model';
 import { lineOf } from '../summary/lines';
 import { demandOf, hasHeavyLegs, usualOf } from './demands';
 import { describeHint, findHints, hintsIfMoved } from './hints';
-import { sessionsOf } from './sessions';
+import { withRunsAround } from './sessions';
 
 const having = (...entries: Entry[]) => workout('Workout', day(0), { entries });
 const hintsIn = (...workouts: Workout[]) => findHints(sessionsFrom(workouts), day(0), day(6));
@@ -65,10 +65,11 @@ test('a run jumps when it is more than 10% beyond the longest in the 30 days bef
 });
 
 test('runs known only from summaries count, and so does the run that a plan was told about', () => {
-  const surroundings = { workouts: [run(3, 12)], lines: [lineOf(run(-9, 5, { status: 'completed' }))] };
+  const near = sessionsFrom([run(3, 12)]);
+  const lines = [lineOf(run(-9, 5, { status: 'completed' }))];
   const hintsWith = (longestRunM?: number) => {
     const plans = [{ id: 'plan', name: 'Plan', startDate: day(0), longestRunM }];
-    return findHints(sessionsOf({ ...surroundings, plans }, noHistory, exerciseOf), day(0), day(6));
+    return findHints(withRunsAround(near, { lines, plans }, noHistory, exerciseOf), day(0), day(6));
   };
   expect(hintsWith()).toHaveLength(1);
   expect(hintsWith(11_000)).toEqual([]);

@@ -14,7 +14,7 @@ import type { TrainingPlan } from './planFormat';
 import { builtInPlans } from './plans';
 import { halfMarathon } from './plans/halfMarathon';
 import { strengthFirst } from './plans/strengthFirst';
-import { sessionsOf } from './sessions';
+import { sessionsOf, withRunsAround } from './sessions';
 
 const everyChoiceOfDays = range(0, 128).map((bits) => range(0, 7).filter((weekday) => bits & (1 << weekday)));
 const allowedDays = (plan: TrainingPlan) =>
@@ -32,11 +32,9 @@ function hintsOf(layout: PlanLayout, { athlete }: PlanChoices, history: Workout[
     { id: 'plan', name: 'Plan', startDate: layout.startDate, longestRunM: athlete.longest.running },
   ];
   const lines = history.map(lineOf);
-  const sessions = sessionsOf(
-    { workouts: workoutsOf(layout), lines, plans },
-    usualOf(lines, exerciseOf),
-    exerciseOf,
-  );
+  const usual = usualOf(lines, exerciseOf);
+  const near = sessionsOf(workoutsOf(layout), usual, exerciseOf);
+  const sessions = withRunsAround(near, { lines, plans }, usual, exerciseOf);
   return findHints(sessions, day(0), day(400));
 }
 

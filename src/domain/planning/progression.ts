@@ -1,17 +1,17 @@
 import type { NewId } from '../lists';
 import type { Entry, Exercise, SetRecord } from '../model';
+import { isWarmUp } from '../summary/bests';
 import { isWorkingSet } from '../workout/sets';
 import { roundDistance, roundDuration, roundWeight, type GymSettings } from './rounding';
 
 const BARS: readonly Exercise['equipment'][] = ['barbell', 'ezBar', 'trapBar'];
-const WARM_UP_IDS = new Set(['warm-up', 'warm-up-jog', 'cool-down', 'cool-down-jog']);
 
 /** What a step adds to: the weight, the length of one unbroken effort, or the number of repeats. */
 export type Growth = 'weight' | 'length' | 'repeats';
 
 /** Null where there is nothing to add to, as for a lift with no weight yet. */
 export function growthOf(entry: Entry, exercise: Exercise): Growth | null {
-  if (WARM_UP_IDS.has(exercise.id)) return null;
+  if (isWarmUp(exercise)) return null;
   const sets = entry.sets.filter(isWorkingSet);
   if (exercise.measure === 'strength' || exercise.loading === 'carried') {
     const takesWeight = sets.some((set) => set.weightKg || exercise.loading === 'bodyweight');

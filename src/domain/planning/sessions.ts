@@ -52,24 +52,31 @@ export function busynessFor(session: Session, onThatDay: readonly Session[]): nu
   return onThatDay.length + 2 * onThatDay.filter(isAlike).length;
 }
 
-export interface Surroundings {
-  /** The days in question and one more on each side. */
-  workouts: readonly Workout[];
-  /** The weeks around them, of which only the length of each run matters. */
+/** Skipped workouts are left out, since they tire nobody. */
+export function sessionsOf(
+  workouts: readonly Workout[],
+  usual: Usual,
+  exerciseOf: ExerciseLookup,
+): Session[] {
+  return workouts
+    .filter(({ status }) => status !== 'skipped')
+    .map((workout) => sessionOf(workout, usual, exerciseOf));
+}
+
+interface Surroundings {
+  /** The weeks before and after, of which only the length of each run matters. */
   lines: readonly WorkoutLine[];
   plans: readonly LaidPlan[];
 }
 
-/** Skipped workouts are left out, since they tire nobody. */
-export function sessionsOf(
-  { workouts, lines, plans }: Surroundings,
+/** The sessions of a few days, and the other runs that a jump in distance is measured against. */
+export function withRunsAround(
+  near: readonly Session[],
+  { lines, plans }: Surroundings,
   usual: Usual,
   exerciseOf: ExerciseLookup,
 ): Session[] {
-  const nearIds = new Set(workouts.map(({ id }) => id));
-  const near = workouts
-    .filter(({ status }) => status !== 'skipped')
-    .map((workout) => sessionOf(workout, usual, exerciseOf));
+  const nearIds = new Set(near.map(({ id }) => id));
   const farRuns = lines.flatMap((line) => {
     if (line.status === 'skipped' || nearIds.has(line.id)) return [];
     const runM = lengthOfLine(line, 'running', usual, exerciseOf);

@@ -1,4 +1,6 @@
-import { formatClock, formatDuration } from '../duration';
+import { firstBy, groupBy } from 'remeda';
+import { monthOf } from '../calendar';
+import { formatDuration } from '../duration';
 import type { Exercise, IsoDate, UnitSystem, Workout } from '../model';
 import { formatPace, paceStyleOf, paceUnit } from '../pace';
 import { doneSets, type ExerciseLine, type MonthLines, type WorkoutLine } from '../summary/lines';
@@ -13,16 +15,20 @@ export interface PastSession {
   done: ExerciseLine;
 }
 
+export interface TrendPoint {
+  date: IsoDate;
+  value: number;
+}
+
 /** One figure of an exercise over time, in the unit it is shown in. */
 export interface Trend {
   label: string;
   unit: string;
-  points: { date: IsoDate; value: number }[];
+  points: TrendPoint[];
   /** A value with its unit. */
   format: (value: number) => string;
-  /** A value on the axis, where it is no plain number. */
-  formatTick?: (value: number) => string;
-  isWhole?: boolean;
+  /** The kind of axis, where the values are counts or seconds. */
+  ticks?: 'whole' | 'clock';
   lessIsBetter?: boolean;
 }
 
@@ -33,12 +39,23 @@ interface Figure extends Omit<Trend, 'points'> {
 /** Oldest first. */
 export function sessionsOf(months: readonly MonthLines[], exerciseId: string): PastSession[] {
   const sessions: PastSession[] = [];
-  for (const workout of months.flat()) {
-    if (workout.status !== 'completed') continue;
-    const done = workout.exercises.find((line) => line.exerciseId === exerciseId);
-    if (done && done.sets > 0) sessions.push({ workout, done });
+  const isWanted = (line: ExerciseLine): boolean => line.exerciseId === exerciseId && line.sets > 0;
+  for (const month of months) {
+    for (const workout of month) {
+      const done = workout.status === 'completed' && workout.exercises.find(isWanted);
+      if (done) sessions.push({ workout, done });
+    }
   }
   return sessions;
+}
+
+/** "100 × 5 (3 sets)" for equal sets in a row. */
+function withRepeatsCounted(sets: readonly string[]): string[] {
+  const starts = sets.flatMap((set, index) => (set === sets[index - 1] ? [] : index));
+  return starts.map((start, place) => {
+    const count = (starts[place + 1] ?? sets.length) - start;
+    return `${sets[start]}${count > 1 ? ` (${count} sets)` : ''}`;
+  });
 }
 
 /** The working sets that were done, then the notes on the exercise and on its workout, a line for each. */
@@ -46,8 +63,9 @@ export function describeSession(workout: Workout, exercise: Exercise, appSystem:
   const entries = workout.entries.filter((entry) => entry.exerciseId === exercise.id);
   const units = unitsFor(exercise, appSystem);
   const sets = entries.flatMap((entry) => doneSets(entry, workout)).filter(isWorkingSet);
+  const described = sets.map((set) => describeSet(set, units)).filter(Boolean);
   // A set stays on one line.
-  const figures = sets.map((set) => describeSet(set, units).replaceAll(' ', '\u00A0')).filter(Boolean);
+  const figures = withRepeatsCounted(described).map((text) => text.replaceAll(' ', '\u00A0'));
   const notes = [...entries, workout].map((each) => each.notes.trim()).filter(Boolean);
   return [figures.join(', '), ...notes.map((note) => `“${note}”`)].filter(Boolean).join('\n');
 }
@@ -73,7 +91,7 @@ function pace(exercise: Exercise, system: UnitSystem): Figure {
     label: isSpeed ? 'Speed' : 'Pace',
     unit,
     lessIsBetter: !isSpeed,
-    ...(!isSpeed && { formatTick: formatClock, isWhole: true }),
+    ticks: isSpeed ? undefined : 'clock',
     format: (value) => formatPace(((isSpeed ? 3600 / value : value) * 1000) / metres, style, system),
     read: ({ paceSecPerKm }) => {
       const seconds = paceSecPerKm && (paceSecPerKm * metres) / 1000;
@@ -92,7 +110,7 @@ const DURATION: Figure = {
 const REPS: Figure = {
   label: 'Reps',
   unit: 'reps',
-  isWhole: true,
+  ticks: 'whole',
   format: (reps) => countOf(reps, 'rep'),
   read: (done) => done.bests?.mostReps,
 };
@@ -126,4 +144,19 @@ export function trendsOf(
     });
     return points.length > 0 ? [{ ...figure, points }] : [];
   });
+}
+
+/** More sessions than this draw a blur on a phone. */
+const MOST_POINTS = 130;
+
+/** A trend from a date on. Of too many sessions, it keeps the best of each month. */
+export function pointsFrom(
+  from: IsoDate,
+  { points, lessIsBetter }: Trend,
+): { points: TrendPoint[]; sessions: number } {
+  const all = points.filter(({ date }) => date >= from);
+  if (all.length <= MOST_POINTS) return { points: all, sessions: all.length };
+  const months = Object.values(groupBy(all, ({ date }) => monthOf(date)));
+  const best = months.map((month) => firstBy(month, [({ value }) => value, lessIsBetter ? 'asc' : 'desc']));
+  return { points: best, sessions: all.length };
 }

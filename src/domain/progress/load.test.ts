@@ -68,6 +68,11 @@ describe('recent and usual load', () => {
     expect(planned.map((point) => point.recent)).toEqual([56.25, 117.1875]);
   });
 
+  it('stop where the plan does, and not at a race that is months away', () => {
+    const plan = ['2027-01-07', '2027-01-20', '2027-03-28'].map((date) => aPlannedRun(date, 10));
+    expect(trend(plan, '2027-01-05').planned).toHaveLength(15);
+  });
+
   it('say where the plan leads', () => {
     const plan = ['2026-12-01', '2026-12-02'].map((date) => aPlannedRun(date, 30));
     expect(describeLoadTrend(trend([...daily(61), ...plan], '2026-11-30'), '2026-11-30')).toBe(

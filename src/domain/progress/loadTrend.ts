@@ -8,6 +8,8 @@ const RECENT_DAYS = 7;
 const USUAL_DAYS = 28;
 /** Recent load swings by about this much between the hard and easy days of an ordinary week. */
 const USUAL_BAND = 0.25;
+/** A longer gap is time not planned yet, such as the months before a race that is on the calendar. */
+const LONGEST_REST_DAYS = 14;
 
 export interface LoadPoint {
   /** A day number. */
@@ -21,7 +23,7 @@ type LoadVerdict = 'above' | 'near' | 'below';
 export interface LoadTrend {
   /** A point for each day from the first workout to today. */
   past: LoadPoint[];
-  /** A point for each day from tomorrow to the last planned workout. */
+  /** A point for each day from tomorrow to the end of the plan. */
   planned: LoadPoint[];
   /** Null until there are 28 days of history to compare with. */
   verdict: LoadVerdict | null;
@@ -45,6 +47,12 @@ function curve(loads: ReadonlyMap<number, number>, before: LoadPoint, lastDay: n
   return points;
 }
 
+function endOfPlan(days: Iterable<number>, today: number): number {
+  let end = today;
+  for (const day of days) if (day - end <= LONGEST_REST_DAYS) end = day;
+  return end;
+}
+
 function verdictOf({ recent, usual }: LoadPoint): LoadVerdict {
   if (recent > usual * (1 + USUAL_BAND)) return 'above';
   return recent < usual * (1 - USUAL_BAND) ? 'below' : 'near';
@@ -66,7 +74,7 @@ export function loadTrend(lines: readonly WorkoutLine[], today: IsoDate, context
   const [firstDay = now] = done.keys();
   const rested = { day: Math.min(firstDay, now) - 1, recent: 0, usual: 0 };
   const past = curve(done, rested, now);
-  const planned = curve(expected, past.at(-2) ?? rested, Math.max(now, ...expected.keys())).slice(1);
+  const planned = curve(expected, past.at(-2) ?? rested, endOfPlan(expected.keys(), now)).slice(1);
   const latest = past.at(-1);
   return { past, planned, verdict: latest && past.length >= USUAL_DAYS ? verdictOf(latest) : null };
 }

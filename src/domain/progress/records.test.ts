@@ -99,3 +99,14 @@ it('sums up history alike in any order', () => {
     }),
   );
 });
+
+it('has no records for a cool-down', () => {
+  const summary = {
+    lastDate: '2027-01-01',
+    bests: { farthestM: { value: 1000, date: '2027-01-01', since: '2027-01-01' } },
+  };
+  expect(recordsAmong(exerciseOf('run'), { farthestM: 1500 }, summary)).toHaveLength(1);
+  expect(recordsAmong({ ...exerciseOf('run'), id: 'cool-down-jog' }, { farthestM: 1500 }, summary)).toEqual(
+    [],
+  );
+});

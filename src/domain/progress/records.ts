@@ -1,7 +1,15 @@
 import { firstBy, sortBy } from 'remeda';
 import { formatClock, formatDuration } from '../duration';
 import type { Exercise, ExerciseLookup, IsoDate, UnitSystem } from '../model';
-import { beats, bestEntries, distanceOf, nameOfDistance, type BestKind, type Bests } from '../summary/bests';
+import {
+  beats,
+  bestEntries,
+  distanceOf,
+  isWarmUp,
+  nameOfDistance,
+  type BestKind,
+  type Bests,
+} from '../summary/bests';
 import type { DatedBest, ExerciseSummaries, ExerciseSummary } from '../summary/exerciseSummaries';
 import { countOf } from '../text';
 import { formatQuantity, unitsFor } from '../units';
@@ -20,7 +28,7 @@ export interface RecentRecord extends StandingRecord {
   exercise: Exercise;
 }
 
-type Measured = Pick<Exercise, 'measure' | 'loading'>;
+type Measured = Pick<Exercise, 'id' | 'measure' | 'loading'>;
 
 /** The kinds of record that mean something for an exercise, the most telling first, fastest times aside. */
 function kindsFor({ measure, loading }: Measured): BestKind[] {
@@ -35,6 +43,7 @@ function kindsFor({ measure, loading }: Measured): BestKind[] {
 
 /** The bests that suit the exercise: fastest times from short to long, then its other kinds. */
 function suitable<T>(exercise: Measured, bests: Partial<Record<BestKind, T>>): [BestKind, T][] {
+  if (isWarmUp(exercise)) return [];
   const kinds = kindsFor(exercise);
   const isSuitable = (kind: BestKind): boolean =>
     distanceOf(kind) === null ? kinds.includes(kind) : exercise.measure === 'endurance';

@@ -1,4 +1,4 @@
-import type { Amounts, SetRecord } from '../model';
+import type { Amounts, Exercise, SetRecord } from '../model';
 import { isWorkingSet } from '../workout/sets';
 
 /** The distances at which a fastest time is kept, in metres. */
@@ -13,6 +13,13 @@ export type BestKind =
   'heaviestKg' | 'lightestKg' | 'oneRepMaxKg' | 'mostReps' | 'longestSec' | 'farthestM' | `fastest:${number}`;
 
 export type Bests = Partial<Record<BestKind, number>>;
+
+const WARM_UP_IDS = new Set(['warm-up', 'warm-up-jog', 'cool-down', 'cool-down-jog']);
+
+/** An exercise that is a warm-up or cool-down however its sets are marked. */
+export function isWarmUp({ id }: Pick<Exercise, 'id'>): boolean {
+  return WARM_UP_IDS.has(id);
+}
 
 export function fastestAt(distanceM: number): BestKind {
   return `fastest:${distanceM}`;
@@ -39,6 +46,13 @@ export function bestEntries<T>(bests: Partial<Record<BestKind, T>>): [BestKind, 
   return Object.entries(bests) as [BestKind, T][];
 }
 
+/** A time is scaled to the exact distance, so that stopping short is no way to a record. */
+function standardNear(distanceM: number | null): { kind: BestKind; scale: number } | null {
+  if (!distanceM) return null;
+  const standard = STANDARD_DISTANCES.find((each) => Math.abs(distanceM - each) <= each * STANDARD_TOLERANCE);
+  return standard ? { kind: fastestAt(standard), scale: standard / distanceM } : null;
+}
+
 /** The best figures among the done working sets. */
 export function bestsOf(sets: readonly SetRecord[]): Bests {
   const bests: Bests = {};
@@ -57,15 +71,25 @@ export function bestsOf(sets: readonly SetRecord[]): Bests {
     if (reps) offer('mostReps', reps);
     if (durationSec) offer('longestSec', durationSec);
     if (distanceM) offer('farthestM', distanceM);
-    if (distanceM && durationSec) {
-      const standard = STANDARD_DISTANCES.find(
-        (each) => Math.abs(distanceM - each) <= each * STANDARD_TOLERANCE,
-      );
-      // Scaled to the exact distance, so that stopping short is no way to a record.
-      if (standard) offer(fastestAt(standard), durationSec * (standard / distanceM));
-    }
+    const standard = standardNear(distanceM);
+    if (standard && durationSec) offer(standard.kind, durationSec * standard.scale);
   }
   return bests;
+}
+
+/** The fastest planned time at each standard distance that is planned. Null where no time or pace is given. */
+export type Attempts = Partial<Record<BestKind, number | null>>;
+
+export function attemptsOf(planned: readonly SetRecord[]): Attempts | undefined {
+  let attempts: Attempts | undefined;
+  for (const set of planned) {
+    const standard = isWorkingSet(set) && standardNear(set.distanceM);
+    if (!standard) continue;
+    const seconds = set.durationSec || ((set.plannedPaceSecPerKm ?? 0) * (set.distanceM ?? 0)) / 1000;
+    const known = (attempts ??= {})[standard.kind] ?? null;
+    attempts[standard.kind] = seconds ? Math.min(seconds * standard.scale, known ?? Infinity) : known;
+  }
+  return attempts;
 }
 
 const DISTANCE_NAMES: Record<number, string> = {

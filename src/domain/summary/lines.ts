@@ -1,7 +1,7 @@
 import type { Entry, IsoDate, SetRecord, Workout } from '../model';
 import { paceOf } from '../pace';
 import { isWorkingSet, NO_AMOUNTS } from '../workout/sets';
-import { bestsOf, type Bests } from './bests';
+import { attemptsOf, bestsOf, type Attempts, type Bests } from './bests';
 
 export interface Totals {
   sets: number;
@@ -19,6 +19,8 @@ export interface ExerciseLine extends Totals {
   /** The rest that this workout sets for it, if any. */
   restSec?: number;
   bests?: Bests;
+  /** In place of `bests`, until the workout is completed. */
+  attempts?: Attempts;
   /** Over the done working sets that have both a distance and a time. */
   paceSecPerKm?: number;
 }
@@ -74,6 +76,10 @@ export function doneSets(entry: Entry, { status }: Pick<Workout, 'status'>): Set
   return status === 'completed' ? entry.sets.filter((set) => set.done) : [];
 }
 
+function setsThatCount(entry: Entry, workout: Workout): SetRecord[] {
+  return workout.status === 'completed' ? doneSets(entry, workout) : plannedSets(entry, workout);
+}
+
 function meanPace(sets: readonly SetRecord[]): number | undefined {
   const timed = sets.filter((set) => set.distanceM && set.durationSec && isWorkingSet(set));
   return paceOf(totalsOf(timed)) ?? undefined;
@@ -83,12 +89,19 @@ function meanPace(sets: readonly SetRecord[]): number | undefined {
 function wholeEfforts(workout: Workout, exerciseId: string): SetRecord[] {
   return workout.entries.flatMap((entry) => {
     if (entry.exerciseId !== exerciseId || entry.restSec !== 0 || entry.group) return [];
-    const laps = doneSets(entry, workout).filter(isWorkingSet);
+    const laps = setsThatCount(entry, workout).filter(isWorkingSet);
     const [first] = laps;
     const { distanceM, durationSec } = totalsOf(laps);
     if (!first || laps.length === 1 || distanceM === 0) return [];
     const isTimed = laps.every((lap) => lap.durationSec !== null);
-    return [{ ...first, ...NO_AMOUNTS, distanceM, durationSec: isTimed ? durationSec : null }];
+    const isEvenPaced = laps.every((lap) => lap.plannedPaceSecPerKm === first.plannedPaceSecPerKm);
+    return {
+      ...first,
+      ...NO_AMOUNTS,
+      distanceM,
+      durationSec: isTimed ? durationSec : null,
+      plannedPaceSecPerKm: isEvenPaced ? first.plannedPaceSecPerKm : undefined,
+    };
   });
 }
 
@@ -96,17 +109,23 @@ function exerciseLines(workout: Workout): ExerciseLine[] {
   const isCompleted = workout.status === 'completed';
   const setsByExercise = new Map<string, SetRecord[]>();
   for (const entry of workout.entries) {
-    const sets = isCompleted ? doneSets(entry, workout) : plannedSets(entry, workout);
+    const sets = setsThatCount(entry, workout);
     const earlier = setsByExercise.get(entry.exerciseId);
     setsByExercise.set(entry.exerciseId, earlier ? earlier.concat(sets) : sets);
   }
-  return Array.from(setsByExercise, ([exerciseId, sets]) => ({
-    exerciseId,
-    ...totalsOf(sets),
-    restSec: workout.entries.find((entry) => entry.exerciseId === exerciseId)?.restSec ?? undefined,
-    bests: isCompleted ? bestsOf([...sets, ...wholeEfforts(workout, exerciseId)]) : undefined,
-    paceSecPerKm: isCompleted ? meanPace(sets) : undefined,
-  }));
+  return Array.from(setsByExercise, ([exerciseId, sets]) => {
+    const totals = totalsOf(sets);
+    const hasDistance = totals.distanceM > 0;
+    const efforts = hasDistance ? [...sets, ...wholeEfforts(workout, exerciseId)] : sets;
+    return {
+      exerciseId,
+      ...totals,
+      restSec: workout.entries.find((entry) => entry.exerciseId === exerciseId)?.restSec ?? undefined,
+      bests: isCompleted ? bestsOf(efforts) : undefined,
+      attempts: !isCompleted && hasDistance ? attemptsOf(efforts) : undefined,
+      paceSecPerKm: isCompleted ? meanPace(sets) : undefined,
+    };
+  });
 }
 
 export function lineOf(workout: Workout): WorkoutLine {

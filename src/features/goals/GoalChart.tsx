@@ -3,7 +3,7 @@ import { dayNumber, formatNearDate } from '@/domain/calendar';
 import { formatAmount, formatProgress, formatValue } from '@/domain/goals/describe';
 import { fromGoalStored, isSum } from '@/domain/goals/metrics';
 import { originOf, projectionOf } from '@/domain/goals/outlook';
-import { stepsOf, type Standing, type Step } from '@/domain/goals/standing';
+import { countedIn, stepsOf, type Standing, type Step } from '@/domain/goals/standing';
 import type { IsoDate } from '@/domain/model';
 import { countOf, joinDetails } from '@/domain/text';
 import { dateTicks } from '@/ui/chart/dateTicks';
@@ -16,6 +16,8 @@ import { goalAxis } from './goalAxis';
 import { useGoalScope } from './useGoalScope';
 
 const SHORTEST_AXIS_DAYS = 6;
+/** About one for every two points of a phone's width. */
+const MOST_STEPS = 150;
 
 interface GoalChartProps {
   standing: Standing;
@@ -37,7 +39,7 @@ export const GoalChart = observer(function GoalChart({ standing, compact }: Goal
   const textOf = (step: Step | undefined, note?: string): string =>
     step ? joinDetails(formatNearDate(step.line.date, today), formatValue(goal, step.value), note) : '';
 
-  const steps = stepsOf(standing);
+  const steps = stepsOf(standing, MOST_STEPS);
   const ahead = projectionOf(standing, today)?.steps ?? [];
   const origin = originOf(standing);
   const start = isSum(goal) ? [pointAt(period.from, 0)] : [];
@@ -64,6 +66,7 @@ export const GoalChart = observer(function GoalChart({ standing, compact }: Goal
     {
       points: done,
       color: solid,
+      stepped: true,
       filled: isSum(goal),
       dots: 'last',
       touchable: [start.length, start.length + steps.length],
@@ -72,6 +75,7 @@ export const GoalChart = observer(function GoalChart({ standing, compact }: Goal
     {
       points: planned,
       color: solid,
+      stepped: true,
       look: 'planned',
       touchable: [joins, planned.length],
       describe: (index) => textOf(ahead[index - joins], 'planned'),
@@ -81,7 +85,7 @@ export const GoalChart = observer(function GoalChart({ standing, compact }: Goal
   return (
     <Stack gap="sm">
       <LineChart
-        label={`Progress over time: ${formatProgress(goal, value)} after ${countOf(steps.length, 'workout')}`}
+        label={`Progress over time: ${formatProgress(goal, value)} after ${countOf(countedIn(standing), 'workout')}`}
         {...goalAxis(goal)}
         reversed={goal.metric === 'best_time'}
         height={compact ? 124 : 190}

@@ -1,12 +1,14 @@
 import Target from 'lucide-react-native/icons/target';
 import { observer } from 'mobx-react-lite';
-import { useDeferredValue } from 'react';
+import { memo } from 'react';
 import { describeStanding } from '@/domain/goals/describe';
 import type { Standing } from '@/domain/goals/standing';
+import type { Goal } from '@/domain/model';
 import { Button } from '@/ui/Button';
 import { Card } from '@/ui/layout';
 import { EmptyState, Loading } from '@/ui/notices';
 import { Tappable } from '@/ui/Tappable';
+import { BelowTheFold } from '../BelowTheFold';
 import { useNavigator } from '../routes';
 import { useMonths } from '../useMonths';
 import { useStores } from '../useStores';
@@ -14,37 +16,33 @@ import { GoalChart } from './GoalChart';
 import { GoalSummary } from './GoalSummary';
 import { useGoalEditor } from './useGoalEditor';
 
-/** These are painted first, and the rest just after. */
-const SCREENFUL = 7;
+/** The cards that a phone has room for. */
+const SCREENFUL = 5;
 
-const GoalCard = observer(function GoalCard({
-  standing,
-  withChart,
-}: {
-  standing: Standing;
-  withChart: boolean;
-}) {
-  const { goals, clock } = useStores();
+interface GoalCardProps {
+  goal: Goal;
+  value: number | null;
+  detail: string;
+  /** The standing to draw, for the one card that has a chart. */
+  charted: Standing | undefined;
+}
+
+/** It takes plain figures, so that a workout redraws only the goals it has moved. */
+const GoalCard = memo(function GoalCard({ charted, ...summary }: GoalCardProps) {
   const navigator = useNavigator();
-  const { goal, value } = standing;
   return (
     <Card gap="sm">
-      <Tappable onPress={() => navigator.navigate('Goal', { id: goal.id })}>
-        <GoalSummary
-          goal={goal}
-          value={value}
-          detail={describeStanding(standing, goals.streakOf(goal), clock.today)}
-        />
+      <Tappable onPress={() => navigator.navigate('Goal', { id: summary.goal.id })}>
+        <GoalSummary {...summary} />
       </Tappable>
-      {withChart && <GoalChart standing={standing} compact />}
+      {charted && <GoalChart standing={charted} compact />}
     </Card>
   );
 });
 
 export const GoalList = observer(function GoalList() {
-  const { goals } = useStores();
+  const { goals, clock } = useStores();
   const editor = useGoalEditor();
-  const shownCount = useDeferredValue(Infinity, SCREENFUL);
   useMonths(goals.span);
   if (goals.all.length === 0) {
     return (
@@ -62,9 +60,19 @@ export const GoalList = observer(function GoalList() {
   const charted = standings.find(
     ({ goal, status, value }) => status === 'active' && !goal.repeat && value !== null,
   );
-  return standings
-    .slice(0, shownCount)
-    .map((standing) => (
-      <GoalCard key={standing.goal.id} standing={standing} withChart={standing === charted} />
-    ));
+  const cards = standings.map((standing) => (
+    <GoalCard
+      key={standing.goal.id}
+      goal={standing.goal}
+      value={standing.value}
+      detail={describeStanding(standing, goals.streakOf(standing.goal), clock.today)}
+      charted={standing === charted ? standing : undefined}
+    />
+  ));
+  return (
+    <>
+      {cards.slice(0, SCREENFUL)}
+      <BelowTheFold>{cards.slice(SCREENFUL)}</BelowTheFold>
+    </>
+  );
 });

@@ -1,9 +1,10 @@
 import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash-2';
 import { observer } from 'mobx-react-lite';
+import { capitalize } from 'remeda';
 import { describeStanding, formatAmount, formatProgress } from '@/domain/goals/describe';
 import { isSum, METRICS, shareOf } from '@/domain/goals/metrics';
-import { stepsOf, type Standing } from '@/domain/goals/standing';
+import { contributionsTo, type Standing } from '@/domain/goals/standing';
 import type { Goal } from '@/domain/model';
 import { nameOfDistance } from '@/domain/summary/bests';
 import { joinDetails } from '@/domain/text';
@@ -14,6 +15,7 @@ import { EmptyState, Loading } from '@/ui/notices';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Screen } from '@/ui/Screen';
 import { Text } from '@/ui/Text';
+import { BelowTheFold } from '../BelowTheFold';
 import type { ScreenProps } from '../routes';
 import { useMonths } from '../useMonths';
 import { usePages } from '../usePages';
@@ -26,7 +28,7 @@ import { PeriodBars } from './PeriodBars';
 import { useGoalEditor } from './useGoalEditor';
 import { useGoalScope } from './useGoalScope';
 
-const PAGE_SIZE = 15;
+const PAGE_SIZE = 10;
 
 const Headline = observer(function Headline({ standing }: { standing: Standing }) {
   const { goals, clock } = useStores();
@@ -49,7 +51,7 @@ const Headline = observer(function Headline({ standing }: { standing: Standing }
 
 const Contributions = observer(function Contributions({ standing }: { standing: Standing }) {
   const { goal } = standing;
-  const { shown, moreButton } = usePages(stepsOf(standing).reverse(), PAGE_SIZE);
+  const { shown, moreButton } = usePages(contributionsTo(standing).reverse(), PAGE_SIZE);
   if (shown.length === 0)
     return <EmptyState title="No workout counts yet" message={METRICS[goal.metric].explanation} />;
   const valueOf = (amount: number): string => `${isSum(goal) ? '+' : ''}${formatAmount(goal, amount)}`;
@@ -86,8 +88,7 @@ const GoalDetail = observer(function GoalDetail({ goal, onBack }: { goal: Goal; 
     <Screen
       title={goal.title}
       subtitle={joinDetails(
-        METRICS[goal.metric].label,
-        goal.distanceM ? nameOfDistance(goal.distanceM) : null,
+        goal.distanceM ? capitalize(nameOfDistance(goal.distanceM)) : METRICS[goal.metric].label,
         scope.name,
       )}
       onBack={onBack}
@@ -102,8 +103,10 @@ const GoalDetail = observer(function GoalDetail({ goal, onBack }: { goal: Goal; 
         <>
           <Headline standing={standing} />
           <GoalFacts standing={standing} />
-          {goal.repeat && <PeriodBars goal={goal} />}
-          <Contributions standing={standing} />
+          <BelowTheFold>
+            {goal.repeat && <PeriodBars goal={goal} />}
+            <Contributions standing={standing} />
+          </BelowTheFold>
         </>
       ) : (
         <Loading />

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Workout } from '@/domain/model';
+import { anEntry, aWorkout } from '@/testing/builders';
 import { aGoal, aPlannedRun, aRun, aSquatDay } from '@/testing/goalFixtures';
 import { renderApp, tap, type } from '@/testing/renderApp';
 import { openTestApp } from '@/testing/testApp';
@@ -43,6 +44,30 @@ it('shows the outlook, and reads the line by touch and by screen reader', async 
   expect(screen.getByText('2 Jan · 10 km')).toBeTruthy();
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
   expect(chart.props['aria-valuetext']).toBe('5 Jan · 40 km');
+});
+
+it('forecasts a best time from the plan, and leads to a race that has no time yet', async () => {
+  const goal = aGoal({
+    title: '10 km under 50',
+    metric: 'best_time',
+    unit: 'clock',
+    target: 3000,
+    distanceM: 10_000,
+  });
+  const trial = aWorkout('2027-01-12', [anEntry('run', [{ distanceM: 10_000, plannedPaceSecPerKm: 306 }])]);
+  await openGoals([trial, { ...aPlannedRun('2027-01-24', 10), name: 'Race' }], [goal]);
+  await tap(/10 km under 50/);
+  expect(screen.getByText('1:00 slower than the target')).toBeTruthy();
+  await tap(/Give it a time/);
+  expect(screen.getByDisplayValue('Race')).toBeTruthy();
+});
+
+it('catches up with what was done on another tab', async () => {
+  const app = await openGoals([aRun('2027-01-02', 10)]);
+  await tap('Week', 'tab');
+  await act(() => app.workouts.add([aRun('2027-01-05', 30)]));
+  await tap('Goals', 'tab');
+  expect(screen.getByText('40/100 km')).toBeTruthy();
 });
 
 it('deletes a goal, with Undo', async () => {

@@ -1,7 +1,8 @@
 import { useNavigationState } from '@react-navigation/native';
 import Plus from 'lucide-react-native/icons/plus';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
+import { Freeze } from 'react-freeze';
 import { IconButton } from '@/ui/Button';
 import { Segmented } from '@/ui/fields/Segmented';
 import { Screen } from '@/ui/Screen';
@@ -15,12 +16,10 @@ const SEGMENTS = [
   { value: 'progress', label: 'Progress' },
 ] as const;
 
-export function GoalsScreen(): ReactElement {
+const Segments = memo(function Segments() {
   const [segment, setSegment] = useState<'goals' | 'progress'>('goals');
   const navigator = useNavigator();
   const editor = useGoalEditor();
-  // A tab stays mounted behind the others, where it would work out its figures at every edit of the week.
-  const isOpen = useNavigationState(({ routes, index }) => routes[index]?.name === 'Goals');
   const action =
     segment === 'goals' ? (
       <IconButton label="New goal" icon={Plus} onPress={editor.create} />
@@ -30,8 +29,18 @@ export function GoalsScreen(): ReactElement {
   return (
     <Screen title="Goals" actions={action}>
       <Segmented tabs label="View" options={SEGMENTS} value={segment} onChange={setSegment} />
-      {isOpen && segment === 'goals' && <GoalList />}
-      <ProgressSegment isShown={isOpen && segment === 'progress'} />
+      {segment === 'goals' && <GoalList />}
+      <ProgressSegment isShown={segment === 'progress'} />
     </Screen>
+  );
+});
+
+/** A tab stays mounted behind the others. Frozen there, it keeps its place and does no work as the week is edited. */
+export function GoalsScreen(): ReactElement {
+  const isOpen = useNavigationState(({ routes, index }) => routes[index]?.name === 'Goals');
+  return (
+    <Freeze freeze={!isOpen}>
+      <Segments />
+    </Freeze>
   );
 }

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { capitalize } from 'remeda';
 import { DEFAULT_RACE_DISTANCE_M, type GoalDraft } from '@/domain/goals/draft';
 import { METRICS } from '@/domain/goals/metrics';
@@ -22,24 +21,24 @@ interface TargetFieldsProps {
   draft: GoalDraft;
   error: string | undefined;
   onChange: (values: Partial<GoalDraft>) => void;
-  onProblem: (problem: string | null) => void;
 }
 
 /** The target, with its unit or, for a time, its distance. */
-export function TargetFields({ draft, error, onChange, onProblem }: TargetFieldsProps): ReactElement {
+export function TargetFields({ draft, error, onChange }: TargetFieldsProps): ReactElement {
   const { metric, unit, typedTarget, distanceM = DEFAULT_RACE_DISTANCE_M } = draft;
   const { units } = METRICS[metric];
   const isTime = unit === 'clock';
   return (
-    <Row style={styles.row}>
+    <Row top>
       {isTime && (
-        <SelectField
-          grow
-          label="Distance"
-          options={DISTANCES}
-          value={distanceM}
-          onChange={(value) => onChange({ distanceM: value })}
-        />
+        <Stack style={{ flex: 1.6 }}>
+          <SelectField
+            label="Distance"
+            options={DISTANCES}
+            value={distanceM}
+            onChange={(value) => onChange({ distanceM: value })}
+          />
+        </Stack>
       )}
       <NumberField
         // A time and a number are not typed alike, so neither keeps the other's text.
@@ -53,7 +52,6 @@ export function TargetFields({ draft, error, onChange, onProblem }: TargetFields
         value={typedTarget}
         error={error}
         onChange={(value) => onChange({ typedTarget: value })}
-        onProblem={onProblem}
       />
       {units.length > 1 && (
         <Stack style={{ width: Math.max(units.length, 3) * TOUCH_SIZE }}>
@@ -70,5 +68,3 @@ export function TargetFields({ draft, error, onChange, onProblem }: TargetFields
     </Row>
   );
 }
-
-const styles = StyleSheet.create({ row: { alignItems: 'flex-start' } });

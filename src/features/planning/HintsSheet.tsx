@@ -79,7 +79,7 @@ const HintsSheet = observer(function HintsSheet({
       {moves.length === 0 && (
         <Banner
           title="No move would help"
-          message="Rest days, past days and pinned workouts are left alone. You could make a workout lighter or shorter, or keep the week as it is."
+          message="Rest days, past days and pinned workouts are left alone, and no day is given two big sessions. You could make a workout lighter or shorter, or keep the week as it is."
         />
       )}
     </Sheet>

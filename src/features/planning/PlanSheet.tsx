@@ -10,16 +10,12 @@ import { countOf } from '@/domain/text';
 import { formatQuantity } from '@/domain/units';
 import { describeWorkout } from '@/domain/workout/describe';
 import type { PlanningStore } from '@/state/planning/PlanningStore';
-import { Button } from '@/ui/Button';
-import { useProblems } from '@/ui/fields/NumberField';
 import { Segmented } from '@/ui/fields/Segmented';
 import { Stack } from '@/ui/layout';
 import { Banner } from '@/ui/notices';
-import { confirmDiscard } from '@/ui/overlay/dialogs';
-import { useDismiss } from '@/ui/overlay/overlays';
-import { Sheet } from '@/ui/overlay/Sheet';
 import { Heading } from '@/ui/Text';
 import { DateField } from '../dates';
+import { FormSheet } from '../FormSheet';
 import { useStores } from '../useStores';
 import { StartingPoint } from './StartingPoint';
 import { useApply } from './useApply';
@@ -73,8 +69,6 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
   const { clock, settings, week } = useStores();
   const { today } = clock;
   const apply = useApply();
-  const dismiss = useDismiss();
-  const answerProblems = useProblems();
   const [logged] = useState(() => planning.athlete);
   const [offered] = useState(() => ({ ...logged, longest: startingPoint(plan, logged.longest) }));
   const [choices, setChoices] = useState<PlanChoices>({
@@ -95,7 +89,6 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
   const [from, to] = [layout?.startDate ?? today, workouts.at(-1)?.date ?? today];
   const { replacing, replaceSwitch } = useReplacing(planning, from, to);
   const weeks = countOf(layout?.weeks.length ?? plan.phases.length, 'week');
-  const problem = daysProblem ?? dateProblem ?? answerProblems.first;
 
   async function lay(): Promise<void> {
     const { race, weeks: laidWeeks } = layPlan(plan, choices, today, planning.tools);
@@ -111,17 +104,18 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
   }
 
   return (
-    <Sheet
+    <FormSheet
       title={plan.name}
       subtitle={
         layout
           ? `${countOf(workouts.length, 'workout')}, ${formatNearDate(from, today)} to ${formatNearDate(to, today)}`
           : weeks
       }
-      onDismiss={async () => (athlete === offered || (await confirmDiscard())) && dismiss()}
-      footer={
-        <Button large look="primary" label={`Plan ${weeks}`} disabled={problem !== null} onPress={lay} />
-      }
+      isChanged={athlete !== offered}
+      problem={daysProblem ?? dateProblem}
+      refusal="Not planned yet: see the marked field."
+      saveLabel={`Plan ${weeks}`}
+      onSave={lay}
     >
       <WeekdayPicker value={weekdays} error={daysProblem} onChange={(days) => change({ weekdays: days })} />
       {plan.race && (
@@ -153,7 +147,6 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
         plan={plan}
         logged={logged}
         value={athlete}
-        problems={answerProblems}
         onChange={(answers) => change({ athlete: answers })}
       />
       {layout?.fallsShortAtM ? (
@@ -165,6 +158,6 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
       ) : null}
       {layout && replaceSwitch}
       {layout && <PlanPreview planning={planning} layout={layout} />}
-    </Sheet>
+    </FormSheet>
   );
 });

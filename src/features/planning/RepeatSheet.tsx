@@ -2,7 +2,6 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-
 import { addDays, formatNearDate, formatWeek, startOfWeek, weekNumber } from '@/domain/calendar';
 import type { IsoDate } from '@/domain/model';
 import { describeProgression } from '@/domain/planning/preview';

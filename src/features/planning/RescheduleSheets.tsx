@@ -80,7 +80,7 @@ function useShift(planning: PlanningStore, firstFrom: IsoDate, firstDays: number
       <Button
         large
         look="primary"
-        label={isIdle ? 'Shift workouts' : `Shift ${count}`}
+        label={shift?.moves.length ? `Shift ${count}` : 'Shift workouts'}
         disabled={isIdle}
         onPress={() => apply(`Shifted ${count} ${describeDays(days)}`, planning.shift(from, days))}
       />

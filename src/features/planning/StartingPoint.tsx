@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { StyleSheet } from 'react-native';
 import { chunk } from 'remeda';
 import {
   answerSchemas,
@@ -11,7 +10,7 @@ import {
 import type { TrainingPlan } from '@/domain/planning/planFormat';
 import { labelValue, toStored, type Unit } from '@/domain/units';
 import type { KnownAthlete } from '@/state/planning/PlanningStore';
-import { NumberField, type useProblems } from '@/ui/fields/NumberField';
+import { NumberField } from '@/ui/fields/NumberField';
 import {
   convertedFormat,
   decimalFormat,
@@ -42,7 +41,6 @@ interface StartingPointProps {
   plan: TrainingPlan;
   logged: KnownAthlete;
   value: Athlete;
-  problems: ReturnType<typeof useProblems>;
   onChange: (athlete: Athlete) => void;
 }
 
@@ -51,7 +49,6 @@ export const StartingPoint = observer(function StartingPoint({
   plan,
   logged,
   value,
-  problems,
   onChange,
 }: StartingPointProps) {
   const { catalog, settings } = useStores();
@@ -71,7 +68,6 @@ export const StartingPoint = observer(function StartingPoint({
           hint={logged.longest[sport] ? 'From your log' : 'A typical start. Enter your own.'}
           schema={answerSchemas[sport]}
           value={value.longest[sport] ?? null}
-          onProblem={problems.of(sport)}
           onChange={(longest) => onChange({ ...value, longest: { ...value.longest, [sport]: longest } })}
         />
       ))}
@@ -82,7 +78,7 @@ export const StartingPoint = observer(function StartingPoint({
         </Text>
       </Stack>
       {chunk(mainLiftsOf(plan), 2).map((pair) => (
-        <Row key={pair[0]} gap="md" style={styles.pair}>
+        <Row key={pair[0]} gap="md" top>
           {pair.map((id) => {
             const exercise = catalog.exercise(id);
             const unit = settings.unitsFor(exercise).weight;
@@ -95,7 +91,6 @@ export const StartingPoint = observer(function StartingPoint({
                 format={setOfFiveFormat(unit)}
                 schema={answerSchemas.lift}
                 value={value.oneRepMaxKg[id] ?? null}
-                onProblem={problems.of(id)}
                 onChange={(maxKg) =>
                   onChange({ ...value, oneRepMaxKg: { ...value.oneRepMaxKg, [id]: maxKg ?? undefined } })
                 }
@@ -107,5 +102,3 @@ export const StartingPoint = observer(function StartingPoint({
     </Stack>
   );
 });
-
-const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' } });

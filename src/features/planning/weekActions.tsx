@@ -7,14 +7,13 @@ import type { ReactElement } from 'react';
 import { weekDates } from '@/domain/calendar';
 import type { IsoDate } from '@/domain/model';
 import { workoutsIn } from '@/domain/workout/days';
+import type { Stores } from '@/state/Stores';
 import { Button } from '@/ui/Button';
 import type { MenuItem } from '@/ui/overlay/dialogs';
 import { useStores } from '../useStores';
 import { loadSheets } from './loadSheets';
 
-/** The items of the week's menu that apply to it. Call it from an observer. */
-export function usePlanningMenu(firstDay: IsoDate): MenuItem[] {
-  const stores = useStores();
+function planningMenu(stores: Stores, firstDay: IsoDate): MenuItem[] {
   const workouts = workoutsIn(stores.workouts.days(weekDates(firstDay)));
   const plans = stores.db
     .get('plans')
@@ -49,6 +48,12 @@ export function usePlanningMenu(firstDay: IsoDate): MenuItem[] {
     })),
   ];
   return items.filter((item) => item !== false);
+}
+
+/** Gives the items of the week's menu that apply to it when it is opened. */
+export function usePlanningMenu(firstDay: IsoDate): () => MenuItem[] {
+  const stores = useStores();
+  return () => planningMenu(stores, firstDay);
 }
 
 export function EmptyWeekOffer({ firstDay }: { firstDay: IsoDate }): ReactElement {

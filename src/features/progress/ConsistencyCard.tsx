@@ -52,10 +52,10 @@ const Day = observer(function Day({ day, isInMonth }: { day: CalendarDay; isInMo
 });
 
 /** A month of training days. Each week opens on the Week tab. */
-export const ConsistencyCard = observer(function ConsistencyCard({ progress }: { progress: ProgressStore }) {
+const Month = observer(function Month({ progress }: { progress: ProgressStore }) {
   const { db, settings } = useStores();
   const showInWeek = useShowInWeek();
-  const { calendarDate: date, completed, days } = progress;
+  const { calendarDate: date } = progress;
   const { weekStart } = settings.current;
   const span = useMemo(
     () => new MonthSpan(db, { from: addMonths(date, -1), to: addMonths(date, 1) }),
@@ -68,14 +68,7 @@ export const ConsistencyCard = observer(function ConsistencyCard({ progress }: {
     progress.show({ calendarDate: (await pickDate('Go to a month', date)) ?? date });
 
   return (
-    <Card gap="xs">
-      <Stack>
-        <Heading>Consistency</Heading>
-        <Text variant="caption" tone="muted">
-          You trained on {formatNumber(daysTrained(completed))} of the last {countOf(days, 'day')}. Tap a week
-          to open it.
-        </Text>
-      </Stack>
+    <>
       <Row style={styles.header}>
         <IconButton label="Previous month" icon={ChevronLeft} onPress={() => turn(-1)} />
         <Tappable aria-label={`${month}, go to a month`} style={styles.month} onPress={jump}>
@@ -104,6 +97,21 @@ export const ConsistencyCard = observer(function ConsistencyCard({ progress }: {
           </Row>
         </Tappable>
       ))}
+    </>
+  );
+});
+
+export const ConsistencyCard = observer(function ConsistencyCard({ progress }: { progress: ProgressStore }) {
+  const trained = formatNumber(daysTrained(progress.completed));
+  return (
+    <Card gap="xs">
+      <Stack>
+        <Heading>Consistency</Heading>
+        <Text variant="caption" tone="muted">
+          You trained on {trained} of the last {countOf(progress.days, 'day')}. Tap a week to open it.
+        </Text>
+      </Stack>
+      <Month progress={progress} />
     </Card>
   );
 });

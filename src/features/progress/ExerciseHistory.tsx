@@ -8,6 +8,7 @@ import { describeRecord, standingRecords } from '@/domain/progress/records';
 import { MonthSpan } from '@/state/MonthSpan';
 import { ListRow, ListSection } from '@/ui/ListRow';
 import { EmptyState, Loading } from '@/ui/notices';
+import { BelowTheFold } from '../BelowTheFold';
 import { useMonths } from '../useMonths';
 import { useStores } from '../useStores';
 import { PastSessions } from './PastSessions';
@@ -42,8 +43,10 @@ const History = observer(function History({ exercise }: { exercise: Exercise }) 
   return (
     <>
       <TrendCard exercise={exercise} sessions={sessions} />
-      <Records exercise={exercise} />
-      <PastSessions exercise={exercise} sessions={sessions} />
+      <BelowTheFold>
+        <Records exercise={exercise} />
+        <PastSessions exercise={exercise} sessions={sessions} />
+      </BelowTheFold>
     </>
   );
 });

@@ -10,7 +10,7 @@ import { useTheme } from '@/ui/theme';
 
 export const MusclesCard = observer(function MusclesCard({ progress }: { progress: ProgressStore }) {
   const { sports } = useTheme();
-  const { muscles, days } = progress;
+  const { muscles } = progress;
   const most = muscles[0]?.sets;
   if (!most) return null;
   return (
@@ -30,7 +30,7 @@ export const MusclesCard = observer(function MusclesCard({ progress }: { progres
             <ProgressBar fraction={sets / most} colors={sports.violet} />
           </Stack>
           <Text variant="label" tabular style={styles.sets}>
-            {roundTo((sets * 7) / days, 0.1) || '<0.1'}
+            {roundTo(progress.perWeek(sets), 0.1) || '<0.1'}
           </Text>
         </Row>
       ))}

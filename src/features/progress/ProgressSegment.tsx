@@ -3,6 +3,7 @@ import { observer } from 'mobx-react-lite';
 import { useState, type ReactNode } from 'react';
 import { ProgressStore } from '@/state/ProgressStore';
 import { EmptyState, Loading } from '@/ui/notices';
+import { BelowTheFold } from '../BelowTheFold';
 import { useMonths } from '../useMonths';
 import { useStores } from '../useStores';
 import { ConsistencyCard } from './ConsistencyCard';
@@ -28,10 +29,12 @@ const Figures = observer(function Figures({ progress }: { progress: ProgressStor
           message="Finish a workout, or import your history in Settings, and your training shows up here."
         />
       )}
-      <LoadCard key={`load ${range}`} progress={progress} />
-      <ConsistencyCard progress={progress} />
-      <MusclesCard progress={progress} />
-      <RecentRecords progress={progress} />
+      <BelowTheFold>
+        <LoadCard key={`load ${range}`} progress={progress} />
+        <ConsistencyCard progress={progress} />
+        <MusclesCard progress={progress} />
+        <RecentRecords progress={progress} />
+      </BelowTheFold>
     </>
   );
 });

@@ -1,39 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { entries } from 'remeda';
 import type { Range } from '@/domain/progress/ranges';
-import { Chip } from '@/ui/fields/Chip';
-import { Row } from '@/ui/layout';
+import { Segmented } from '@/ui/fields/Segmented';
 
-const LABELS: Record<Range, string> = {
-  '4w': '4 wk',
-  '12w': '12 wk',
-  '6m': '6 mo',
-  '1y': '1 yr',
-  all: 'All',
-};
+const RANGES = [
+  { value: '4w', label: '4 wk' },
+  { value: '12w', label: '12 wk' },
+  { value: '6m', label: '6 mo' },
+  { value: '1y', label: '1 yr' },
+  { value: 'all', label: 'All' },
+] as const;
 
-export function RangePicker({
-  value,
-  onChange,
-}: {
+interface RangePickerProps {
   value: Range;
   onChange: (range: Range) => void;
-}): ReactElement {
-  return (
-    <Row wrap role="radiogroup" aria-label="Range" gap="xxs">
-      {entries(LABELS).map(([range, label]) => (
-        <Chip
-          key={range}
-          role="radio"
-          label={label}
-          isOn={range === value}
-          style={styles.chip}
-          onPress={() => onChange(range)}
-        />
-      ))}
-    </Row>
-  );
 }
 
-const styles = StyleSheet.create({ chip: { flexGrow: 1 } });
+export function RangePicker(props: RangePickerProps): ReactElement {
+  return <Segmented label="Range" options={RANGES} {...props} />;
+}

@@ -27,7 +27,7 @@ export const TotalsCard = observer(function TotalsCard({ progress }: { progress:
   const { catalog, settings } = useStores();
   const theme = useTheme();
   const [touched, setTouched] = useState<number | null>(null);
-  const { quantity, days } = progress;
+  const { quantity } = progress;
   const { size, buckets, isLoadEstimated } = progress.totals;
   const { unit, toShown, format } = scaleOf(quantity, settings.units);
   const sports = sportsIn(buckets, quantity).map(({ typeId, total }) => {
@@ -60,7 +60,10 @@ export const TotalsCard = observer(function TotalsCard({ progress }: { progress:
           {format(total)}
         </Text>
         <Text variant="caption" tone="muted">
-          {joinDetails(`${format((total * 7) / days)} a week on average`, isEstimate && 'partly estimated')}
+          {joinDetails(
+            `${format(progress.perWeek(total))} a week on average`,
+            isEstimate && 'partly estimated',
+          )}
         </Text>
       </Stack>
       <StackedBars

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
+import { useMemo, useState } from 'react';
 import { dayNumber, formatNearDate } from '@/domain/calendar';
 import type { Exercise } from '@/domain/model';
-import { trendsOf, type PastSession } from '@/domain/progress/exerciseHistory';
+import { pointsFrom, trendsOf, type PastSession } from '@/domain/progress/exerciseHistory';
 import { rangeStart, type Range } from '@/domain/progress/ranges';
 import { countOf, joinDetails } from '@/domain/text';
 import { dateTicks } from '@/ui/chart/dateTicks';
@@ -26,14 +26,14 @@ export const TrendCard = observer(function TrendCard({ exercise, sessions }: Tre
   const [chosen, setChosen] = useState<string>();
   const [range, setRange] = useState<Range>('all');
   const { unitSystem, weekStart } = settings.current;
-  const trends = trendsOf(sessions, exercise, unitSystem);
+  const trends = useMemo(() => trendsOf(sessions, exercise, unitSystem), [sessions, exercise, unitSystem]);
   const trend = trends.find(({ label }) => label === chosen) ?? trends[0];
   const latest = trend?.points.at(-1);
   if (!trend || !latest) return null;
 
   const { today } = clock;
   const from = rangeStart(range, today, weekStart, trend.points[0]?.date ?? null);
-  const points = trend.points.filter(({ date }) => date >= from);
+  const { points, sessions: count } = pointsFrom(from, trend);
   const extent: [number, number] = [dayNumber(from), Math.max(dayNumber(today), dayNumber(latest.date))];
   const describe = (index: number): string => {
     const point = points[index];
@@ -56,12 +56,11 @@ export const TrendCard = observer(function TrendCard({ exercise, sessions }: Tre
       </Stack>
       {points.length > 0 ? (
         <LineChart
-          key={range}
-          label={`${trend.label} over ${countOf(points.length, 'session')}`}
-          unit={trend.unit}
+          key={`${trend.label} ${range}`}
+          label={`${trend.label} over ${countOf(count, 'session')}`}
+          unit={points.length < count ? `${trend.unit}, best of each month` : trend.unit}
           reversed={trend.lessIsBetter}
-          whole={trend.isWhole}
-          formatTick={trend.formatTick}
+          ticks={trend.ticks}
           series={[
             {
               points: points.map(({ date, value }) => ({ x: dayNumber(date), y: value })),

@@ -22,7 +22,7 @@ export const WeekMenuButton = observer(function WeekMenuButton() {
     <IconButton
       label="More for this week"
       icon={Ellipsis}
-      onPress={() => showMenu(formatWeek(week.firstDay), [logItem, ...planningItems])}
+      onPress={() => showMenu(formatWeek(week.firstDay), [logItem, ...planningItems()])}
     />
   );
 });

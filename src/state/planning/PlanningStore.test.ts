@@ -1,3 +1,5 @@
+import { autorun } from 'mobx';
+import { monthOf } from '@/domain/calendar';
 import { day, legDay, MONDAY, run } from '@/testing/planningFixtures';
 import { openTestApp, type TestApp } from '@/testing/testApp';
 import { workout } from '@/testing/weekFixtures';
@@ -99,4 +101,35 @@ test('this week shows the recent missed workouts, a past week its own, and a lat
   expect(planning.breakBegan(app.hints.missed(MONDAY))).toBe(day(-1));
   await planning.skip(app.hints.missed(MONDAY));
   expect(namesIn(MONDAY)).toEqual([]);
+});
+
+test('a shift and the removal of a plan leave the years before them unread', async () => {
+  const { app: first, planning } = await openWith(run(-900, 5), run(-600, 5, done), run(900, 8));
+  await planning.lay({ name: 'Plan', startDate: MONDAY }, [legDay(-300), legDay(400)]);
+  const app = await first.restart();
+  await new PlanningStore(app).shift(MONDAY, 1);
+  await new PlanningStore(app).remove(app.db.get('plans')[0]!);
+  expect([-900, -600].map((offset) => app.db.month(monthOf(day(offset))))).toEqual([undefined, undefined]);
+  expect(await calendarOf(app)).toEqual([
+    `${day(-900)} Run 5 planned`,
+    `${day(-600)} Run 5 completed`,
+    `${day(901)} Run 8 planned`,
+  ]);
+});
+
+test('there is no hint about days that are over', async () => {
+  const { app } = await openWith(legDay(0), run(1, 16), legDay(1), run(2, 16));
+  expect(app.hints.inWeek(MONDAY)).toMatchObject([{ legs: { date: day(1) }, session: { date: day(2) } }]);
+});
+
+test('a tick in a live workout leaves the hints as they are', async () => {
+  const lifting = legDay(2);
+  const { app } = await openWith(lifting, run(3, 16));
+  app.session.start(lifting.id);
+  const seen: number[] = [];
+  app.lifetime.add(autorun(() => seen.push(app.hints.inWeek(MONDAY).length)));
+  app.workouts.updateEntries(lifting.id, (entries) =>
+    entries.map((entry) => ({ ...entry, sets: entry.sets.map((set) => ({ ...set, done: true })) })),
+  );
+  expect(seen).toEqual([1]);
 });

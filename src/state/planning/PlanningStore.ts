@@ -1,4 +1,4 @@
-import { addDays, weekDates } from '@/domain/calendar';
+import { addDays, monthOf, weekDates } from '@/domain/calendar';
 import { removeById } from '@/domain/lists';
 import type { IsoDate, LaidPlan, Workout, WorkoutRef } from '@/domain/model';
 import { LIFTS_OVER_DAYS, longestIn, oneRepMaxesIn, type Athlete } from '@/domain/planning/athlete';
@@ -11,6 +11,7 @@ import { movedTo, sessionOf } from '@/domain/planning/sessions';
 import { tidyWeek } from '@/domain/planning/tidy';
 import { habitsOf, type LoadContext } from '@/domain/progress/load';
 import type { WorkoutLine } from '@/domain/summary/lines';
+import type { PlannedMonth } from '@/domain/summary/plannedMonths';
 import { putWorkouts, removeWorkouts, workoutsIn } from '@/domain/workout/days';
 import { skip } from '@/domain/workout/status';
 import type { Core } from '../Core';
@@ -94,7 +95,8 @@ export class PlanningStore {
   }
 
   async remainingOf({ id }: LaidPlan): Promise<WorkoutLine[]> {
-    return (await this.allPlanned()).filter(({ planId }) => planId === id);
+    const planned = await this.plannedIn(({ planIds }) => planIds.includes(id));
+    return planned.filter(({ planId }) => planId === id);
   }
 
   /** What was started, completed or skipped stays. */
@@ -139,7 +141,8 @@ export class PlanningStore {
 
   async previewShift(from: IsoDate, byDays: number): Promise<Shift> {
     const { db } = this.stores;
-    const planned = (await this.allPlanned()).filter(({ date }) => date >= from);
+    const lines = await this.plannedIn(({ month }) => month >= monthOf(from));
+    const planned = lines.filter(({ date }) => date >= from);
     await db.loadDays(datesOf(planned));
     return shiftWorkouts(this.loaded(planned), byDays, db.get('plans'));
   }
@@ -173,10 +176,12 @@ export class PlanningStore {
     return linesBetween(this.stores.db, from, to)?.filter(({ status }) => status === 'planned') ?? [];
   }
 
-  private async allPlanned(): Promise<WorkoutLine[]> {
+  /** Reads only the months that are wanted and hold planned workouts, however long the history. */
+  private async plannedIn(isWanted: (month: PlannedMonth) => boolean): Promise<WorkoutLine[]> {
     const { db } = this.stores;
-    await db.loadHistory();
-    return db.history?.flatMap((lines) => lines.filter(({ status }) => status === 'planned')) ?? [];
+    const months = db.plannedMonths.filter(isWanted).map(({ month }) => month);
+    await db.loadMonths(months);
+    return months.flatMap((month) => db.month(month)?.filter(({ status }) => status === 'planned') ?? []);
   }
 
   private loaded(refs: readonly WorkoutRef[]): Workout[] {

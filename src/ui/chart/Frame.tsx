@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View, type GestureResponderEvent } from 'react-native';
-import Svg, { G, Line, Text as SvgText } from 'react-native-svg';
+import Svg, { Path, Text as SvgText } from 'react-native-svg';
 import { clamp } from 'remeda';
 import { FONT_FAMILY } from '../font';
 import { Row } from '../layout';
@@ -8,6 +8,7 @@ import { Text } from '../Text';
 import { useTheme } from '../theme';
 import { CONTENT_WIDTH, space } from '../tokens';
 import { fitLabels, LABEL_SIZE, nearest, plotOf, type AxisLabel, type Plot, type ValueAxis } from './axes';
+import { rule } from './shapes';
 
 export interface ChartProps extends Omit<ValueAxis, 'extent'> {
   /** What the chart shows, in a sentence, for those who cannot see it. */
@@ -51,9 +52,10 @@ export function Frame({
   ...axis
 }: FrameProps): ReactElement {
   const { colors } = useTheme();
-  // A card's likely width, so that the first frame is not empty.
+  // A card's likely width, so that the first frame is not empty, and seldom needs a second.
   const guess = Math.min(useWindowDimensions().width, CONTENT_WIDTH) - 60;
-  const [width = guess, setWidth] = useState<number>();
+  const [measured, setMeasured] = useState<number>();
+  const width = measured ?? guess;
   const plot = plotOf(width, height, axis);
   const { marks, labels, stops } = draw(plot);
   const last = stops.length - 1;
@@ -90,7 +92,7 @@ export function Frame({
 
   return (
     <View>
-      <Row style={styles.readout}>
+      <Row top>
         <Text variant="small" tone="muted">
           {unit}
         </Text>
@@ -104,17 +106,17 @@ export function Frame({
         {...(last >= 0 ? control : { role: 'img' })}
         style={{ height }}
         // A screen that is hidden behind another measures nothing.
-        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
+        onLayout={({ nativeEvent: { layout } }) =>
+          layout.width > 0 && layout.width !== width && setMeasured(layout.width)
+        }
       >
         <View aria-hidden style={styles.drawing}>
           <Svg width={width} height={height}>
+            <Path d={plot.yTicks.map(({ y }) => rule(plot.left, width, y)).join('')} stroke={colors.line} />
             {plot.yTicks.map(({ y, label: text }) => (
-              <G key={y}>
-                <Line x1={plot.left} x2={width} y1={y} y2={y} stroke={colors.line} />
-                <SvgText x={0} y={y + 4} {...lettering}>
-                  {text}
-                </SvgText>
-              </G>
+              <SvgText key={y} x={0} y={y + 4} {...lettering}>
+                {text}
+              </SvgText>
             ))}
             {marks}
             {fitLabels(labels, plot.left - space.sm, width).map(({ x, label: text }) => (
@@ -130,7 +132,6 @@ export function Frame({
 }
 
 const styles = StyleSheet.create({
-  readout: { alignItems: 'flex-start' },
   value: { flex: 1, textAlign: 'right', fontWeight: '600' },
   // Touches must land on the frame, since their place is given within whatever they land on.
   drawing: { position: 'absolute', pointerEvents: 'none' },

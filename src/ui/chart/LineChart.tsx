@@ -1,10 +1,11 @@
 import { scaleLinear } from 'd3-scale';
-import { area, line } from 'd3-shape';
+import { area, curveLinear, curveStepAfter, line } from 'd3-shape';
 import { useState, type ReactElement } from 'react';
 import { Circle, G, Line, Path } from 'react-native-svg';
 import { useTheme } from '../theme';
 import type { AxisLabel } from './axes';
 import { Frame, type ChartProps } from './Frame';
+import { dot } from './shapes';
 
 export interface Point {
   x: number;
@@ -17,6 +18,8 @@ export interface Series {
   color: string;
   /** `planned` is what is still to come, and `guide` a thin line to compare with. */
   look?: 'solid' | 'planned' | 'guide';
+  /** A value holds until the next point. */
+  stepped?: boolean;
   filled?: boolean;
   dots?: 'each' | 'last';
   /** Makes the points answer a touch: gives a point's text. */
@@ -40,8 +43,6 @@ const STROKES = {
 };
 /** More dots than this would run together. */
 const MOST_DOTS = 40;
-/** More points than this read better in a finer line. */
-const DENSE = 150;
 const DOT_ROOM = 4;
 
 interface MarksProps {
@@ -52,33 +53,34 @@ interface MarksProps {
 }
 
 function Marks({ series, toX, toY, bottom }: MarksProps): ReactElement {
-  const { points, color, look = 'solid', filled, dots } = series;
+  const { points, color, look = 'solid', stepped, filled, dots } = series;
+  const curve = stepped ? curveStepAfter : curveLinear;
   const [x, y] = [(point: Point) => toX(point.x), (point: Point) => toY(point.y)];
-  const dotted = dots === 'each' && points.length <= MOST_DOTS ? points : dots ? points.slice(-1) : [];
+  const dotted = dots === 'each' && points.length <= MOST_DOTS ? points : points.slice(-1);
   return (
-    <G>
+    <>
       {filled && (
-        <Path d={area<Point>(x, bottom, y).digits(1)(points) ?? ''} fill={color} fillOpacity={0.12} />
+        <Path
+          d={area<Point>(x, bottom, y).curve(curve).digits(1)(points) ?? ''}
+          fill={color}
+          fillOpacity={0.12}
+        />
       )}
       <Path
-        d={line<Point>(x, y).digits(1)(points) ?? ''}
+        d={line<Point>(x, y).curve(curve).digits(1)(points) ?? ''}
         fill="none"
         stroke={color}
         strokeLinejoin="round"
         strokeLinecap="round"
         {...STROKES[look]}
-        {...(points.length > DENSE && { strokeWidth: 1.5 })}
       />
-      {dotted.map((point, index) => (
-        <Circle
-          key={index}
-          cx={x(point)}
-          cy={y(point)}
-          r={index === dotted.length - 1 ? 4.5 : 2.5}
+      {dots && (
+        <Path
+          d={dotted.map((point) => dot(x(point), y(point), point === dotted.at(-1) ? 4.5 : 2.5)).join('')}
           fill={color}
         />
-      ))}
-    </G>
+      )}
+    </>
   );
 }
 
@@ -114,9 +116,12 @@ export function LineChart({ series, xExtent, xLabels, fromZero, ...chart }: Line
           stops: stops.map(({ point }) => x(point.x)),
           marks: (
             <>
-              {series.map((each, index) => (
-                <Marks key={index} series={each} toX={x} toY={y} bottom={bottom} />
-              ))}
+              {series.map(
+                (each, index) =>
+                  each.points.length > 0 && (
+                    <Marks key={index} series={each} toX={x} toY={y} bottom={bottom} />
+                  ),
+              )}
               {touched && (
                 <G transform={`translate(${x(touched.point.x)})`}>
                   <Line x1={0} x2={0} y1={top} y2={bottom} stroke={colors.outline} />

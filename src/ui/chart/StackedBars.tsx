@@ -1,9 +1,10 @@
 import { scaleBand } from 'd3-scale';
 import { useState, type ReactElement } from 'react';
-import { G, Line, Rect } from 'react-native-svg';
-import { range, sumBy } from 'remeda';
+import { G, Line, Path } from 'react-native-svg';
+import { groupBy, range, sumBy } from 'remeda';
 import { useTheme } from '../theme';
 import { Frame, type ChartProps } from './Frame';
+import { roundedBox } from './shapes';
 
 export interface Bar {
   /** Under the bar, where there is room. */
@@ -34,6 +35,29 @@ function labelled(bars: readonly Bar[], step: number): number[] {
     .reverse();
 }
 
+interface Block {
+  color: string;
+  outline: string;
+}
+
+function blocksOf({ parts }: Bar, x: number, width: number, toY: (value: number) => number): Block[] {
+  const gap = width > 10 ? 1.5 : 0;
+  let total = 0;
+  return parts
+    .filter(({ value }) => value > 0)
+    .map(({ value, color }, place) => {
+      const [base, y] = [toY(total), toY((total += value))];
+      const height = Math.max(1, base - y - (place > 0 ? gap : 0));
+      return { color, outline: roundedBox({ x, y, width, height }, Math.min(3, width / 5)) };
+    });
+}
+
+function pathsOf(blocks: readonly Block[]): ReactElement[] {
+  return Object.entries(groupBy(blocks, ({ color }) => color)).map(([color, alike]) => (
+    <Path key={color} d={alike.map(({ outline }) => outline).join('')} fill={color} />
+  ));
+}
+
 export function StackedBars({ bars, target, onSelect, ...chart }: StackedBarsProps): ReactElement {
   const { colors } = useTheme();
   const [selected, setSelected] = useState<number | null>(null);
@@ -52,7 +76,8 @@ export function StackedBars({ bars, target, onSelect, ...chart }: StackedBarsPro
         const band = scaleBand(range(0, bars.length), [left, right]).paddingInner(0.22).paddingOuter(0.05);
         const width = Math.min(band.bandwidth(), WIDEST_BAR);
         const middles = bars.map((_, index) => (band(index) ?? 0) + band.bandwidth() / 2);
-        const gap = width > 10 ? 1.5 : 0;
+        const blocks = bars.map((bar, index) => blocksOf(bar, (middles[index] ?? 0) - width / 2, width, y));
+        const touched = blocks[selected ?? -1];
         return {
           stops: middles,
           labels: labelled(bars, band.step()).map((index) => ({
@@ -61,30 +86,8 @@ export function StackedBars({ bars, target, onSelect, ...chart }: StackedBarsPro
           })),
           marks: (
             <>
-              {bars.map(({ parts }, index) => {
-                let total = 0;
-                return (
-                  <G key={index} opacity={selected === null || selected === index ? 1 : 0.35}>
-                    {parts.map(({ value, color }, place) => {
-                      if (value <= 0) return null;
-                      const [base, top] = [y(total), y((total += value))];
-                      const height = Math.max(1, base - top - (place > 0 ? gap : 0));
-                      const x = (middles[index] ?? 0) - width / 2;
-                      return (
-                        <Rect
-                          key={place}
-                          x={x}
-                          y={top}
-                          width={width}
-                          height={height}
-                          rx={Math.min(3, width / 5)}
-                          fill={color}
-                        />
-                      );
-                    })}
-                  </G>
-                );
-              })}
+              <G opacity={touched ? 0.35 : 1}>{pathsOf(blocks.flat())}</G>
+              {touched && pathsOf(touched)}
               {target !== undefined && (
                 <Line
                   x1={left}

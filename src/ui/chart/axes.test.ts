@@ -8,7 +8,41 @@ const tickLabels = (axis: Parameters<typeof plotOf>[2]) =>
 
 it('labels round values, in few characters', () => {
   expect(tickLabels({ extent: [0, 57_300] })).toEqual(['0', '20k', '40k', '60k']);
-  expect(tickLabels({ extent: [0, 1], whole: true })).toEqual(['0', '1']);
+  expect(tickLabels({ extent: [0, 1], ticks: 'whole' })).toEqual(['0', '1']);
+});
+
+it('labels times at round minutes and seconds', () => {
+  expect(tickLabels({ extent: [6300, 6599], ticks: 'clock' })).toEqual([
+    '1:44:00',
+    '1:46:00',
+    '1:48:00',
+    '1:50:00',
+  ]);
+  expect(tickLabels({ extent: [320, 410], ticks: 'clock' })).toEqual([
+    '5:00',
+    '5:30',
+    '6:00',
+    '6:30',
+    '7:00',
+  ]);
+});
+
+it('fits any times between two to six ticks', () => {
+  const seconds = fc.integer({ min: 10, max: 400_000 }).map((tenths) => tenths / 10);
+  fc.assert(
+    fc.property(
+      seconds,
+      fc.oneof(fc.constant(0), fc.nat(9), seconds),
+      fc.constantFrom(124, 190),
+      (low, span, height) => {
+        const { y, top, bottom, yTicks } = plotOf(260, height, { extent: [low, low + span], ticks: 'clock' });
+        expect(yTicks.length).toBeGreaterThanOrEqual(2);
+        expect(yTicks.length).toBeLessThanOrEqual(6);
+        expect(y(low)).toBeLessThanOrEqual(bottom + 0.01);
+        expect(y(low + span)).toBeGreaterThanOrEqual(top - 0.01);
+      },
+    ),
+  );
 });
 
 it('fits any values, a single one included, inside the plot and between at least two ticks', () => {

@@ -1,5 +1,6 @@
 import { scaleLinear, type ScaleLinear } from 'd3-scale';
-import { clamp } from 'remeda';
+import { clamp, range } from 'remeda';
+import { formatClock } from '@/domain/duration';
 import { roundTo } from '@/domain/units';
 
 export const LABEL_SIZE = 11;
@@ -13,9 +14,8 @@ export interface ValueAxis {
   extent: [number, number];
   /** Puts small values at the top, as for a pace. */
   reversed?: boolean;
-  /** No ticks between whole numbers. */
-  whole?: boolean;
-  formatTick?: (value: number) => string;
+  /** `whole` has none between whole numbers, and `clock` reads the values as seconds. */
+  ticks?: 'whole' | 'clock';
 }
 
 /** The room inside the axes, in points from the chart's top left corner. */
@@ -46,15 +46,34 @@ function widened([low, high]: [number, number]): [number, number] {
   return [Math.max(0, low - room), high + room];
 }
 
-export function plotOf(width: number, height: number, axis: ValueAxis): Plot {
-  const { extent, reversed, whole, formatTick = compact } = axis;
+/** An extent widened to round values, and the ticks within it. */
+interface Steps {
+  domain: number[];
+  values: number[];
+}
+
+function numberSteps(extent: [number, number], count: number): Steps {
+  const scale = scaleLinear(extent, [0, 1]).nice(count);
+  return { domain: scale.domain(), values: scale.ticks(count) };
+}
+
+const ROUND_SECONDS = [1, 2, 5, 10, 15, 30, 60, 120, 300, 600, 900, 1800];
+
+function clockSteps([low, high]: [number, number], count: number): Steps {
+  const least = (high - low) / (count + 1);
+  const step = ROUND_SECONDS.find((each) => each >= least) ?? Math.ceil(least / 3600) * 3600;
+  const [first, last] = [Math.floor(low / step), Math.ceil(high / step)];
+  return { domain: [first * step, last * step], values: range(first, last + 1).map((index) => index * step) };
+}
+
+export function plotOf(width: number, height: number, { extent, reversed, ticks }: ValueAxis): Plot {
   const [top, bottom] = [MARGIN.top, height - MARGIN.bottom];
-  const count = height < 140 ? 2 : 3;
-  const y = scaleLinear(widened(extent), reversed ? [top, bottom] : [bottom, top]).nice(count);
-  const yTicks = y
-    .ticks(count)
-    .filter((value) => !whole || Number.isInteger(value))
-    .map((value) => ({ y: y(value), label: formatTick(value) }));
+  const [stepsFor, format] = ticks === 'clock' ? [clockSteps, formatClock] : [numberSteps, compact];
+  const { domain, values } = stepsFor(widened(extent), height < 140 ? 2 : 3);
+  const y = scaleLinear(domain, reversed ? [top, bottom] : [bottom, top]);
+  const yTicks = values
+    .filter((value) => ticks !== 'whole' || Number.isInteger(value))
+    .map((value) => ({ y: y(value), label: format(value) }));
   const left = Math.max(0, ...yTicks.map(({ label }) => label.length)) * CHARACTER_WIDTH + LABEL_GAP;
   return { left, right: width - MARGIN.right, top, bottom, y, yTicks };
 }
