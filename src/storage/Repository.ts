@@ -2,6 +2,7 @@ import { fromKeys, isPlainObject } from 'remeda';
 import type { IsoMonth } from '@/domain/calendar';
 import { collectionNames, FORMAT_VERSION } from '@/domain/model';
 import type { Collections, Days, IsoDate, Workout } from '@/domain/model';
+import { compiledWorkoutSchema } from '@/domain/model/compiled';
 import type { WorkoutLine } from '@/domain/summary/lines';
 import type { KeyValueStore, StorageError } from '@/platform/types';
 import { decodeCollection, decodeDay, parseJson, type Decoded } from './decode';
@@ -9,12 +10,10 @@ import { DAY_PREFIX, dayKey, INDEX_KEY, META_KEY, MONTH_PREFIX, monthKey, SET_AS
 import { currentMeta, metaSchema } from './meta';
 import { NewerFormatError } from './migrations';
 import { encodePatch, encodeStore, type Patch } from './patch';
+import type { Pause, PreparedDays } from './preparedDays';
 import { RetryingStore } from './RetryingStore';
 import { summarise, SUMMARY_VERSION, type HistoryIndex, type Months, type Summaries } from './summaries';
 import { upgradeBatch } from './upgrade';
-
-/** Awaited between the steps of long work, with the share that is done, so that the screen can be drawn. */
-export type Pause = (done: number) => Promise<void>;
 
 export interface RepositoryListener {
   /** After each write: why it failed, or null once everything is saved. */
@@ -67,7 +66,7 @@ export class Repository {
     for (const [position, [key, text]] of texts.entries()) {
       if (pause) await pause(position / texts.length);
       const date = key.slice(DAY_PREFIX.length);
-      days[date] = this.acceptDay(date, text);
+      days[date] = this.accept(key, text, decodeDay(date, text, compiledWorkoutSchema()));
     }
     return days;
   }
@@ -104,12 +103,12 @@ export class Repository {
     return this.store.readPrefix(SET_ASIDE_PREFIX);
   }
 
-  save(patch: Patch): Promise<boolean> {
-    return this.store.write(encodePatch(patch));
+  save(patch: Patch, prepared?: PreparedDays): Promise<boolean> {
+    return this.store.write(encodePatch(patch, prepared));
   }
 
-  replaceAll(whole: Patch & Summaries): Promise<void> {
-    return this.store.replaceAll(encodeStore(whole));
+  replaceAll(whole: Patch & Summaries, prepared?: PreparedDays): Promise<void> {
+    return this.store.replaceAll(encodeStore(whole, prepared));
   }
 
   private acceptDay(date: IsoDate, text: string | undefined): Workout[] {

@@ -24,9 +24,13 @@ function decodeList<T>(json: unknown, itemSchema: z.ZodType<T>): Decoded<T[]> {
   return { value, isDamaged: value.length < json.length };
 }
 
-export function decodeDay(date: IsoDate, text: string | undefined): Decoded<Workout[]> {
+export function decodeDay(
+  date: IsoDate,
+  text: string | undefined,
+  schema = workoutSchema,
+): Decoded<Workout[]> {
   if (text === undefined) return { value: [], isDamaged: false };
-  const { value, isDamaged } = decodeList(parseJson(text), workoutSchema);
+  const { value, isDamaged } = decodeList(parseJson(text), schema);
   const ofThisDay = value.filter((workout) => workout.date === date);
   return { value: ofThisDay, isDamaged: isDamaged || ofThisDay.length < value.length };
 }

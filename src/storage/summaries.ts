@@ -1,10 +1,10 @@
 import { groupBy, sortBy } from 'remeda';
 import { monthOf, type IsoMonth } from '@/domain/calendar';
-import type { Days, WorkoutRef } from '@/domain/model';
+import type { Days, IsoDate, WorkoutRef } from '@/domain/model';
 import { restsOn, withLines, type ExerciseSummaries } from '@/domain/summary/exerciseSummaries';
 import { lineOf, type WorkoutLine } from '@/domain/summary/lines';
 import { withMonths, type PlannedMonth } from '@/domain/summary/plannedMonths';
-import { workoutsIn } from '@/domain/workout/days';
+import type { PreparedDays } from './preparedDays';
 
 /** Raise this when the shape or meaning of a summary changes: they are then rebuilt from the days. */
 export const SUMMARY_VERSION = 2;
@@ -37,8 +37,14 @@ export function indexOf(lines: readonly WorkoutLine[]): HistoryIndex {
   return { exercises: withLines({}, lines), live: liveAmong(lines), planned: withMonths([], byMonth(lines)) };
 }
 
-export function summarise(days: Days): Summaries {
-  const lines = workoutsIn(days).map(lineOf);
+function linesOn(date: IsoDate, days: Days, prepared?: PreparedDays): WorkoutLine[] {
+  return prepared?.get(date)?.lines ?? (days[date] ?? []).map(lineOf);
+}
+
+export function summarise(days: Days, prepared?: PreparedDays): Summaries {
+  const lines = Object.keys(days)
+    .sort()
+    .flatMap((date) => linesOn(date, days, prepared));
   return { months: byMonth(lines), index: indexOf(lines) };
 }
 
@@ -59,16 +65,17 @@ export function summariseChange(
   days: Days,
   index: HistoryIndex,
   linesOf: (month: IsoMonth) => readonly WorkoutLine[],
+  prepared?: PreparedDays,
 ): Partial<Summaries> {
   const months: Record<IsoMonth, WorkoutLine[]> = {};
   const removed: WorkoutLine[] = [];
   const added: WorkoutLine[] = [];
-  for (const [date, workouts] of Object.entries(days)) {
+  for (const date of Object.keys(days)) {
     const month = monthOf(date);
     const lines = months[month] ?? linesOf(month);
     const before = lines.filter((line) => line.date === date);
-    const after = workouts.map(lineOf);
-    if (isSame(before, after)) continue;
+    const after = linesOn(date, days, prepared);
+    if (before.length === after.length && isSame(before, after)) continue;
     months[month] = sortBy([...lines.filter((line) => line.date !== date), ...after], (line) => line.date);
     removed.push(...before);
     added.push(...after);

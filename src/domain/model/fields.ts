@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-// Hermes would compile zod's generated parsers at run time; this gives one code path everywhere.
+// Hermes would compile zod's generated parsers at launch. Only work on all of history asks for one: see compiled.ts.
 z.config({ jitless: true });
 
 export const LIMITS = {

@@ -18,7 +18,8 @@ import type { PlannedMonth } from '@/domain/summary/plannedMonths';
 import { workoutsIn } from '@/domain/workout/days';
 import type { Device, KeyValueStore } from '@/platform/types';
 import { collectionsIn, validateChange, type Change } from '@/storage/patch';
-import { Repository, type Pause } from '@/storage/Repository';
+import { prepareDays, type Pause, type PreparedDays } from '@/storage/preparedDays';
+import { Repository } from '@/storage/Repository';
 import { summarise, summariseChange } from '@/storage/summaries';
 import { Loader } from './Loader';
 import { Records } from './Records';
@@ -124,13 +125,22 @@ export class Database {
     return this.make(change);
   }
 
+  /**
+   * `commit` for a change of many days, with pauses in which the screen is drawn. Nothing has changed if it
+   * rejects, as it does when `pause` throws or one of its records has changed meanwhile.
+   */
+  async commitInSteps(change: Change, pause: Pause): Promise<Commit> {
+    const { generation } = this;
+    const before = this.currentValuesOf(change);
+    const prepared = await prepareDays(change.days ?? {}, pause);
+    if (!this.holds(before, generation)) throw new Error('Your workouts changed meanwhile. Try again.');
+    for (const guard of this.guards) guard(change);
+    return runInAction(() => this.make(change, prepared));
+  }
+
   /** Undo is on offer only while the commit's records have not changed since. */
   canUndo({ after, generation }: Commit): boolean {
-    return (
-      generation === this.generation &&
-      collectionsIn(after).every(([name, value]) => this.get(name) === value) &&
-      Object.entries(after.days ?? {}).every(([date, workouts]) => this.day(date) === workouts)
-    );
+    return this.holds(after, generation);
   }
 
   undo(commit: Commit): boolean {
@@ -156,15 +166,19 @@ export class Database {
 
   /**
    * Puts validated data, or nothing, in place of everything but the PRO status. It rejects if that cannot
-   * be saved, and then nothing has changed.
+   * be saved or `pause` throws, and then nothing has changed.
    */
-  async replaceAll({ workouts = [], ...values }: Partial<Collections & UserData> = {}): Promise<void> {
-    const collections = { ...emptyCollections(this.device.unitSystem()), ...values, pro: this.get('pro') };
+  async replaceAll(
+    { workouts = [], ...values }: Partial<Collections & UserData> = {},
+    pause?: Pause,
+  ): Promise<void> {
     const days: Days = groupBy(workouts, (workout) => workout.date);
-    const { months, index } = summarise(days);
+    const prepared = pause && (await prepareDays(days, pause));
+    const collections = { ...emptyCollections(this.device.unitSystem()), ...values, pro: this.get('pro') };
+    const { months, index } = summarise(days, prepared);
     this.isReplacing = true;
     try {
-      await this.repository.replaceAll({ ...collections, days, months, index });
+      await this.repository.replaceAll({ ...collections, days, months, index }, prepared);
     } finally {
       this.isReplacing = false;
     }
@@ -184,27 +198,39 @@ export class Database {
     });
   }
 
-  private make(change: Change): Commit {
+  private make(change: Change, prepared?: PreparedDays): Commit {
     const { generation } = this;
     // A timer that fires while everything is being replaced must not write old data over the new.
     if (this.isReplacing) return { before: {}, after: {}, saved: Promise.resolve(false), generation };
 
-    validateChange(change, (id) => this.workout(id));
+    validateChange(change, (id) => this.workout(id), prepared);
     const days = omitBy(change.days ?? {}, (workouts, date) => workouts === this.day(date)) as Days;
     const after = { ...change, days };
-    const before = {
-      ...Object.fromEntries(collectionsIn(change).map(([name]) => [name, this.get(name)])),
-      days: mapValues(days, (_, date) => this.loadedDay(date)),
-    };
+    const before = this.currentValuesOf(after);
     const patch = {
       ...after,
-      ...summariseChange(days, this.records.index, (month) => this.month(month) ?? NO_LINES),
+      ...summariseChange(days, this.records.index, (month) => this.month(month) ?? NO_LINES, prepared),
     };
     this.records.apply(patch);
-    const saved = this.repository.save(patch);
+    const saved = this.repository.save(patch, prepared);
     // A failed recount leaves its mark in the index, so the next commit or launch tries again.
     this.loader.recountIfNeeded().catch(() => undefined);
     return { before, after, saved, generation };
+  }
+
+  private currentValuesOf(change: Change): Change {
+    return {
+      ...Object.fromEntries(collectionsIn(change).map(([name]) => [name, this.get(name)])),
+      days: mapValues(change.days ?? {}, (_, date) => this.loadedDay(date)),
+    };
+  }
+
+  private holds(values: Change, generation: number): boolean {
+    return (
+      generation === this.generation &&
+      collectionsIn(values).every(([name, value]) => this.get(name) === value) &&
+      Object.entries(values.days ?? {}).every(([date, workouts]) => this.day(date) === workouts)
+    );
   }
 
   private loadedDay(date: IsoDate): readonly Workout[] {
