@@ -2,9 +2,14 @@ const SET_UP = '<rootDir>/src/testing/jest';
 const SCRIPT_FILES = '\\.[jt]sx?$';
 
 /** Packages that ship ES modules, which Jest runs only after Babel has seen them. */
-const ES_MODULES = ['@exodus/bytes', 'd3-', 'internmap', 'lucide-react-native', 'mobx.*\\.esm\\.js'].join(
-  '|',
-);
+const ES_MODULES = [
+  '@exodus/bytes',
+  'd3-',
+  'fit-file-parser/dist/profile',
+  'internmap',
+  'lucide-react-native',
+  'mobx.*\\.esm\\.js',
+].join('|');
 
 /** Jest has no `import()` of its own, so Babel turns it into `require`. */
 const babel = (options) => [

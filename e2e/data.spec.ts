@@ -18,7 +18,7 @@ async function openSettings(page: Page) {
   await tab(page, 'Settings');
 }
 
-async function pick(page: Page, action: RegExp, name: string, text: string) {
+async function pick(page: Page, action: RegExp, name: string, text: string | Buffer) {
   const choosing = page.waitForEvent('filechooser');
   await button(page, action).click();
   await (await choosing).setFiles({ name, mimeType: 'text/plain', buffer: Buffer.from(text) });
@@ -31,7 +31,7 @@ async function download(page: Page, action: RegExp) {
   return { name: file.suggestedFilename(), text: await readFile(await file.path(), 'utf8') };
 }
 
-test('back up, delete all, restore: every record is equal @data @faults', async ({ page }) => {
+test('back up, delete all, restore: every record is equal @data @faults @a11y', async ({ page }) => {
   await seed(page, sampleHistory({ workouts: 60, today: TODAY }));
   await openSettings(page);
   await expect(page.getByText('A good time for a backup')).toBeVisible();
@@ -58,7 +58,7 @@ test('back up, delete all, restore: every record is equal @data @faults', async 
   expect({ ...JSON.parse(again.text), createdAt: '' }).toEqual({ ...JSON.parse(backup.text), createdAt: '' });
 });
 
-test('an import is previewed, corrected, undone, and removed later @data', async ({ page }) => {
+test('an import is previewed, corrected, undone, and removed later @data @a11y', async ({ page }) => {
   await openSettings(page);
   await pick(page, /^Import workouts/, 'strong.csv', STRONG);
   const preview = page.getByRole('dialog', { name: 'Import from Strong' });
@@ -98,6 +98,7 @@ test('an import is previewed, corrected, undone, and removed later @data', async
   await expect(page.getByText('Nothing new')).toBeVisible();
   await button(page, 'Done').click();
   await button(page, /^Past imports/).click();
+  await expectAccessible(page);
   await button(page, 'Remove Strong · strong.csv').click();
   await button(page, 'Remove import').click();
   await expect(page.getByText('Import removed')).toBeVisible();
@@ -105,7 +106,33 @@ test('an import is previewed, corrected, undone, and removed later @data', async
   await expect(page.getByText('No workouts this week')).toBeVisible();
 });
 
-test('the CSV export is read back, and a file of another kind is refused @data', async ({ page }) => {
+test('a preview asks for the alphabet, and lists doubts and duplicates @data @a11y', async ({ page }) => {
+  await openSettings(page);
+  await pick(page, /^Import workouts/, 'strong.csv', STRONG);
+  await button(page, 'Import 2 workouts').click();
+  await expect(page.getByText('2 workouts imported')).toBeVisible();
+  const polish = `${STRONG_HEADER}
+2027-01-04 18:01:00,Nogi,1h,Squat (Barbell),1,100,5,0,0,
+2027-01-02 18:00:00,Plecy,99h,Podci\xb9ganie,1,800,5,0,0,`;
+  await pick(page, /^Import workouts/, 'polish.csv', Buffer.from(polish, 'latin1'));
+  await button(page, 'Alphabet: Western European').click();
+  await page.getByRole('radio', { name: 'Central European' }).click();
+  await expect(page.getByText('misspelt: Podciąganie')).toBeVisible();
+  await expectAccessible(page);
+
+  for (const [list, item] of [
+    ['Recorded twice', 'Same as “Heavy legs”'],
+    ['Unlikely values', '800 kg'],
+    ['Adjusted', 'A timer ran for 99:00:00'],
+  ] as const) {
+    await button(page, new RegExp(`^${list}`)).click();
+    await expect(page.getByRole('dialog', { name: list })).toContainText(item);
+    await expectAccessible(page);
+    await button(page, 'Done').click();
+  }
+});
+
+test('the CSV export is read back, and a file of another kind is refused @data @a11y', async ({ page }) => {
   await seed(page, sampleHistory({ workouts: 20, today: TODAY }));
   await openSettings(page);
   const csv = await download(page, /^Export as CSV/);
@@ -116,9 +143,10 @@ test('the CSV export is read back, and a file of another kind is refused @data',
   await expect(page.getByRole('dialog', { name: 'Nothing was restored' })).toContainText(
     'not a Hybrid Planner backup',
   );
+  await expectAccessible(page);
 });
 
-test('a long import shows its progress and can be cancelled @data', async ({ page }) => {
+test('a long import shows its progress and can be cancelled @data @a11y', async ({ page }) => {
   await openSettings(page);
   // The file arrives only when the test lets it, so that no machine is too fast for this.
   await page.evaluate(() => {
@@ -130,6 +158,7 @@ test('a long import shows its progress and can be cancelled @data', async ({ pag
   });
   await pick(page, /^Import workouts/, 'strong.csv', STRONG);
   await expect(page.getByRole('progressbar', { name: 'Reading your workouts' })).toBeVisible();
+  await expectAccessible(page);
   await button(page, 'Cancel').click();
   await page.evaluate(() => dispatchEvent(new Event('release')));
   await pick(page, /^Import workouts/, 'later.csv', STRONG);

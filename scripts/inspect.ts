@@ -3,6 +3,7 @@ import { readFile, stat } from 'node:fs/promises';
 import { parseArgs } from 'node:util';
 import { z } from 'zod';
 import { builtInExercises } from '@/domain/library/builtIn';
+import { encodingFor, ENCODINGS } from '@/domain/transfer/encodings';
 import type { Answers, Reading, Remark } from '@/domain/transfer/imported';
 import { matchExercises } from '@/domain/transfer/matches';
 import { totalsIn } from '@/domain/transfer/totals';
@@ -12,7 +13,7 @@ import { createJob } from '@/formats/job';
 import { readFiles } from '@/formats/readFiles';
 
 const USAGE =
-  'Usage: npm run -s inspect -- FILE… [--weight kg|lb] [--distance km|mi] [--zone Z] [--pool m|yd] [--dates dmy|mdy]';
+  'Usage: npm run -s inspect -- FILE… [--weight kg|lb] [--distance km|mi] [--zone Z] [--pool m|yd] [--dates dmy|mdy] [--encoding E]';
 
 const optionsSchema = z.object({
   weight: z.enum(['kg', 'lb']).optional(),
@@ -20,12 +21,19 @@ const optionsSchema = z.object({
   pool: z.enum(['m', 'yd']).optional(),
   dates: z.enum(['dmy', 'mdy']).optional(),
   zone: z.string().optional(),
+  encoding: z.enum(ENCODINGS.map(({ value }) => value)).optional(),
 });
 type Options = z.infer<typeof optionsSchema>;
 
-function answersOf({ weight = 'kg', distance = 'km', pool, dates }: Options): Answers {
+function answersOf({ weight = 'kg', distance = 'km', pool, dates, encoding }: Options): Answers {
   const dateOrder = dates === 'mdy' ? 'monthFirst' : 'dayFirst';
-  return { weight, distance, pool: pool ?? (distance === 'mi' ? 'yd' : 'm'), dateOrder };
+  return {
+    weight,
+    distance,
+    pool: pool ?? (distance === 'mi' ? 'yd' : 'm'),
+    dateOrder,
+    encoding: encoding ?? encodingFor([Intl.DateTimeFormat().resolvedOptions().locale]),
+  };
 }
 
 function remark({ fileName, line, cause }: Remark): void {
@@ -61,11 +69,11 @@ async function inspect(path: string, options: Options, zone: Zone): Promise<obje
       refused: `The date “${unclearDate}” could be day or month first. Add --dates dmy or --dates mdy.`,
     };
   }
-  for (const name of ['weight', 'distance', 'pool'] as const) {
+  for (const name of ['weight', 'distance', 'pool', 'encoding'] as const) {
     if (options[name] || !readings.some(({ questions }) => name in questions)) continue;
     remark({
       fileName: path,
-      cause: `It gives no ${name} unit, so ${answers[name]} is taken. See --${name}.`,
+      cause: `It does not give its ${name === 'encoding' ? name : `${name} unit`}, so ${answers[name]} is taken. See --${name}.`,
     });
   }
   [...refused, ...readings.flatMap(({ leftOut }) => leftOut)].forEach(remark);

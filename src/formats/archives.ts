@@ -1,5 +1,6 @@
 import { Gunzip, unzipSync, type UnzipFileInfo } from 'fflate';
 import { sumBy } from 'remeda';
+import { joinBytes } from './bytes';
 import type { Job } from './job';
 import { checkSize, FILE_LIMITS, PastLimit, Refusal } from './limits';
 
@@ -41,13 +42,7 @@ export async function gunzip(bytes: Uint8Array, job: Job): Promise<Uint8Array> {
     checkSize('Unpacked, this file', size, FILE_LIMITS.fileBytes);
     await job.step(from / bytes.length);
   }
-  const whole = new Uint8Array(size);
-  let offset = 0;
-  for (const chunk of chunks) {
-    whole.set(chunk, offset);
-    offset += chunk.length;
-  }
-  return whole;
+  return joinBytes(chunks);
 }
 
 /** The files worth unpacking, and the names of the pictures and pages that are not. */

@@ -1,8 +1,10 @@
 import type { Answers, ImportedWorkout, Reading, Source } from '@/domain/transfer/imported';
+import { wordsBeyondAscii } from '@/domain/transfer/samples';
 import { SAVE_AS_CSV } from './archives';
 import type { Job } from './job';
 import { checkSize, FILE_LIMITS, Refusal } from './limits';
-import { isFit, readFit } from './readers/fit';
+import { readFit } from './readers/fit';
+import { isFit } from './readers/fitSummaries';
 import { fitNotesAndroid, fitNotesIos } from './readers/fitNotes';
 import { garmin } from './readers/garmin';
 import { readGpx } from './readers/gpx';
@@ -13,7 +15,7 @@ import { strong } from './readers/strong';
 import { readTcx } from './readers/tcx';
 import { readTable } from './table/readTable';
 import { decodeText } from './text';
-import { parseXml, xmlRootName } from './xml';
+import { xmlRootName } from './xml';
 
 const TABLE_FORMATS = [ownCsv, hevy, strava, garmin, fitNotesIos, fitNotesAndroid, strong];
 
@@ -25,29 +27,31 @@ function isOldExcel(bytes: Uint8Array): boolean {
   return bytes[0] === 0xd0 && bytes[1] === 0xcf && bytes[2] === 0x11;
 }
 
-async function recognise(fileName: string, bytes: Uint8Array, answers: Answers, job: Job): Promise<Reading> {
-  const recording = (source: Source, workouts: ImportedWorkout[]): Reading => ({
-    fileName,
-    source,
-    workouts,
-    leftOut: [],
-    questions: {},
-  });
-  if (isFit(bytes)) return recording('FIT', await readFit(bytes));
-  if (isOldExcel(bytes)) throw new Refusal(SAVE_AS_CSV);
+function recording(fileName: string, source: Source, workouts: ImportedWorkout[]): Reading {
+  return { fileName, source, workouts, leftOut: [], questions: {} };
+}
 
-  const text = decodeText(bytes);
+async function readText(fileName: string, text: string, answers: Answers, job: Job): Promise<Reading> {
   if (text.trim() === '') throw new Refusal('This file is empty.');
-  await job.step(0.1);
+  await job.step(0);
   const root = xmlRootName(text);
-  if (root === 'gpx') return recording('GPX', readGpx(parseXml(text, root)));
-  if (root === 'trainingcenterdatabase') return recording('TCX', readTcx(parseXml(text, root)));
+  if (root === 'gpx') return recording(fileName, 'GPX', await readGpx(text, job));
+  if (root === 'trainingcenterdatabase') return recording(fileName, 'TCX', await readTcx(text, job));
   if (/^\s*\{/.test(text) && text.includes('"hybrid-planner"')) {
     throw new Refusal('This is a backup. Open it with “Restore a backup”.');
   }
   const reading = await readTable(fileName, text, TABLE_FORMATS, answers, job);
   if (!reading) throw new Refusal(OTHER_KIND);
   return reading;
+}
+
+async function recognise(fileName: string, bytes: Uint8Array, answers: Answers, job: Job): Promise<Reading> {
+  if (isFit(bytes)) return recording(fileName, 'FIT', await readFit(bytes, job));
+  if (isOldExcel(bytes)) throw new Refusal(SAVE_AS_CSV);
+  const { text, isUnicode } = decodeText(bytes, answers.encoding);
+  const reading = await readText(fileName, text, answers, job);
+  const encoding = isUnicode ? '' : wordsBeyondAscii(reading.workouts);
+  return encoding ? { ...reading, questions: { ...reading.questions, encoding } } : reading;
 }
 
 /** Recognises one unpacked file by its content and reads it, or throws a `Refusal`. */

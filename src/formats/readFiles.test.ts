@@ -1,5 +1,8 @@
 import { randomBytes } from 'node:crypto';
+import { createMultibyteEncoder } from '@exodus/bytes/multi-byte.js';
+import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
 import { gzipSync, strToU8, zipSync } from 'fflate';
+import { encodingFor } from '@/domain/transfer/encodings';
 import { aFile, atOnce, fitFile, GPX, HEVY, METRIC, read, STRONG } from '@/testing/transferFixtures';
 import { Cancelled, createJob } from './job';
 import { FILE_LIMITS } from './limits';
@@ -34,6 +37,28 @@ describe('a file as people save it reads like the clean one', () => {
       `${STRONG.replace('è', 'e')}${filler}2026-12-20 10:00:00,${name},1h,Curl,1,5,5,0,0,,,`,
     );
     expect(workouts.at(-1)!.name).toBe(name);
+  });
+});
+
+describe('an older encoding', () => {
+  test.each([
+    [['en-GB'], 'Knebøy', createSinglebyteEncoder('windows-1252')],
+    [['pl-PL', 'de-DE'], 'Podciąganie', createSinglebyteEncoder('windows-1250')],
+    [['en-US', 'ru-RU'], 'Жим', createSinglebyteEncoder('windows-1251')],
+    [['zh-Hans-CN'], '深蹲', createMultibyteEncoder('gbk')],
+    [['zh-Hant-TW'], '臥推', createMultibyteEncoder('big5')],
+    [['ja-JP'], '胸', createMultibyteEncoder('shift_jis')],
+  ])('goes by the languages %j, and is asked about with %s', async (languages, name, encode) => {
+    const file = encode(STRONG.replace('Pont très lent', name));
+    const { workouts, questions } = await read(file, { encoding: encodingFor(languages) });
+    expect([workouts[0]!.entries[1]!.name, questions.encoding]).toEqual([name, name]);
+  });
+
+  test('is not asked about for Unicode, even with a replacement character in it', async () => {
+    const { workouts, questions } = await read(STRONG.replace('Slept well', 'Slept \ufffd'), {
+      encoding: 'gbk',
+    });
+    expect([workouts[0]!.entries[1]!.name, questions.encoding]).toEqual(['Pont très lent', undefined]);
   });
 });
 

@@ -1,20 +1,11 @@
-import { isomorphicDecode, isomorphicEncode, legacyHookDecode } from '@exodus/bytes/encoding.js';
-import { detect } from 'chardet';
-import { unique } from 'remeda';
+import { getBOMEncoding, legacyHookDecode } from '@exodus/bytes/encoding.js';
+import { utf8toString } from '@exodus/bytes/utf8.js';
 
-const SAMPLE_BYTES = 8000;
-const PHRASE_BEYOND_ASCII = /\b[A-Za-z ]{0,30}[\x80-\xff][^\n,;\t"<]*|[\x80-\xff][^\n,;\t"<]*/g;
-
-/**
- * chardet takes seconds over a whole export, so it is shown the phrases on which encodings differ.
- * They are repeated, as it wants four characters before it is sure of anything.
- */
-function sampleOf(bytes: Uint8Array): Uint8Array {
-  const raw = isomorphicDecode(bytes);
-  const phrases = /[\x80-\xff]/.test(raw) ? unique(raw.match(PHRASE_BEYOND_ASCII) ?? []) : [];
-  return isomorphicEncode(`${phrases.join(' ').slice(0, SAMPLE_BYTES)} `.repeat(4).slice(0, SAMPLE_BYTES));
-}
-
-export function decodeText(bytes: Uint8Array): string {
-  return legacyHookDecode(bytes, detect(sampleOf(bytes)) ?? undefined);
+/** `encoding` is for text that is not Unicode. It is the user's answer, as no detector can go by a few names. */
+export function decodeText(bytes: Uint8Array, encoding: string): { text: string; isUnicode: boolean } {
+  try {
+    return { text: getBOMEncoding(bytes) ? legacyHookDecode(bytes) : utf8toString(bytes), isUnicode: true };
+  } catch {
+    return { text: legacyHookDecode(bytes, encoding), isUnicode: false };
+  }
 }

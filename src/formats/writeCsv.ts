@@ -42,8 +42,17 @@ function groupLabel({ group }: Entry, { entries }: Workout): string | null {
   return `${group.kind} ${number}${group.seconds === undefined ? '' : ` ${group.seconds}s`}`;
 }
 
-/** A row for each set. A workout or an exercise with no sets still gets one. */
-function rowsOf(workout: Workout, { exerciseOf, typeNameOf, unitSystem }: CsvContext): Cells[] {
+/** A line for each set, or one if there is none. A set's cells hold no text of the user's, so they need no escaping. */
+function linesOf(shared: Cells, sets: readonly Cells[]): string[] {
+  const [before, after] = [CSV_COLUMNS.before, CSV_COLUMNS.after].map((columns) =>
+    Papa.unparse([columns.map((column) => shared[column])], { escapeFormulae: NEEDS_ESCAPE }),
+  );
+  return (sets.length > 0 ? sets : [{}]).map(
+    (set: Cells) => `${before},${CSV_COLUMNS.set.map((column) => set[column]).join(',')},${after}`,
+  );
+}
+
+function workoutLines(workout: Workout, { exerciseOf, typeNameOf, unitSystem }: CsvContext): string[] {
   const workoutCells: Cells = {
     Date: workout.date,
     Workout: workout.name,
@@ -57,7 +66,7 @@ function rowsOf(workout: Workout, { exerciseOf, typeNameOf, unitSystem }: CsvCon
     'Workout notes': workout.notes,
     'Workout ID': workout.id,
   };
-  if (workout.entries.length === 0) return [workoutCells];
+  if (workout.entries.length === 0) return linesOf(workoutCells, []);
   return workout.entries.flatMap((entry, position) => {
     const exercise = exerciseOf(entry.exerciseId);
     const units = unitsFor(exercise, unitSystem);
@@ -69,16 +78,15 @@ function rowsOf(workout: Workout, { exerciseOf, typeNameOf, unitSystem }: CsvCon
       'Rest seconds': entry.restSec,
       'Exercise notes': entry.notes,
     };
-    if (entry.sets.length === 0) return [cells];
-    return entry.sets.map((set, index) => ({ ...cells, ...setCells(set, index, units) }));
+    return linesOf(
+      cells,
+      entry.sets.map((set, index) => setCells(set, index, units)),
+    );
   });
 }
 
 export async function writeCsv(workouts: readonly Workout[], context: CsvContext, job: Job): Promise<string> {
-  const parts = [BYTE_ORDER_MARK + CSV_COLUMNS.join(',')];
-  await forEachInSteps(workouts, job, (workout) => {
-    const rows = rowsOf(workout, context).map((cells) => CSV_COLUMNS.map((column) => cells[column]));
-    parts.push(Papa.unparse(rows, { escapeFormulae: NEEDS_ESCAPE }));
-  });
+  const parts = [BYTE_ORDER_MARK + Object.values(CSV_COLUMNS).flat().join(',')];
+  await forEachInSteps(workouts, job, (workout) => parts.push(workoutLines(workout, context).join('\r\n')));
   return `${parts.join('\r\n')}\r\n`;
 }

@@ -14,8 +14,8 @@ export interface OutgoingFile {
 export interface Files {
   /** Opens the system's picker. It gives no files when that is dismissed. */
   pick(options: { multiple: boolean }): Promise<PickedFile[]>;
-  /** Hands a file to the share sheet, or to the browser's downloads. */
-  save(file: OutgoingFile): Promise<void>;
+  /** A browser saves the file. A phone offers it in the share sheet, which closes alike whether or not it was sent. */
+  save(file: OutgoingFile): Promise<'saved' | 'offered'>;
   /** Removes the copies that picking and sharing leave in the app's cache. */
   clearCopies(): void;
 }

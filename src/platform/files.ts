@@ -32,6 +32,7 @@ export const files: Files = {
     file.create({ intermediates: true });
     file.write(text);
     await shareAsync(file.uri, { mimeType: MIME_TYPES[kind], UTI: APPLE_TYPES[kind], dialogTitle: name });
+    return 'offered';
   },
 
   clearCopies() {

@@ -20,6 +20,7 @@ export const files: Files = {
     link.download = name;
     link.click();
     setTimeout(() => URL.revokeObjectURL(link.href), KEEP_URL_MS);
+    return 'saved';
   },
 
   // A browser makes no copies.

@@ -5,9 +5,10 @@ import { aFile, atOnce } from './transferFixtures';
 /** Lets work that shares the thread run to its end on the fake clock. */
 export async function finished<T>(work: Promise<T>): Promise<T> {
   let isOver = false;
-  const watched = work.finally(() => (isOver = true));
+  const end = () => (isOver = true);
+  work.then(end, end);
   while (!isOver) await jest.advanceTimersByTimeAsync(0);
-  return watched;
+  return work;
 }
 
 /** A preview of the files, for someone in Berlin. */
@@ -23,6 +24,6 @@ export async function draftOf(app: TestApp, ...contents: (string | Uint8Array)[]
 
 /** Gives the import's id. */
 export async function importFiles(app: TestApp, ...contents: (string | Uint8Array)[]): Promise<string> {
-  await (await draftOf(app, ...contents)).save();
+  await (await draftOf(app, ...contents)).save(atOnce);
   return app.db.get('imports').at(-1)!.id;
 }

@@ -2,14 +2,25 @@ import { FitBaseType, FitEncoder } from 'fit-file-parser';
 import type { Answers } from '@/domain/transfer/imported';
 import { totalsIn } from '@/domain/transfer/totals';
 import { zoneNamed } from '@/domain/transfer/zone';
-import type { Job } from '@/formats/job';
+import { Cancelled, type Job } from '@/formats/job';
 import { readFiles } from '@/formats/readFiles';
 import type { PickedFile } from '@/platform/fileTypes';
 
-export const METRIC: Answers = { weight: 'kg', distance: 'km', pool: 'm', dateOrder: 'dayFirst' };
+export const METRIC: Answers = {
+  weight: 'kg',
+  distance: 'km',
+  pool: 'm',
+  dateOrder: 'dayFirst',
+  encoding: 'windows-1252',
+};
 
 /** Never waits, so it also runs on a fake clock. */
 export const atOnce: Job = { step: async () => undefined };
+
+/** The user taps Cancel once this share is done. */
+export function cancelledPast(share: number): Job {
+  return { step: (done) => (done > share ? Promise.reject(new Cancelled()) : Promise.resolve()) };
+}
 
 export function aFile(content: string | Uint8Array, name = 'export'): PickedFile {
   const bytes = typeof content === 'string' ? new TextEncoder().encode(content) : content;
@@ -75,8 +86,12 @@ interface FitLeg {
   sport: number;
   /** Metres and seconds. */
   laps: [number, number][];
-  /** Reps, kilograms and FIT's exercise category; null is a rest. */
-  sets?: ([number, number, number] | null)[];
+  /** Reps, kilograms, and FIT's exercise category and variant, or the watch's three guesses at them; null is a rest. */
+  sets?: ([number, number, number | number[], number?] | null)[];
+  /** Writes a record for each second. */
+  isRecorded?: boolean;
+  /** The watch died before the summary. */
+  isUnfinished?: boolean;
 }
 
 export function fitFile(start: string, legs: FitLeg[], offsetHours: number | null = 1): Uint8Array {
@@ -93,15 +108,17 @@ export function fitFile(start: string, legs: FitLeg[], offsetHours: number | nul
   ];
   const file = new FitEncoder().writeMessage(0, [choice(0, 4)]);
   let now = FitEncoder.toFitTimestamp(new Date(start));
-  for (const { sport, laps, sets = [] } of legs) {
+  for (const { sport, laps, sets = [], isRecorded, isUnfinished } of legs) {
     const from = now;
     for (const set of sets) {
-      const [reps, kg, category] = set ?? [0, 0, 65534];
+      const [reps, kg, category, variant = 65535] = set ?? [0, 0, 65534];
+      const guesses = new Uint8Array(Uint16Array.from([category].flat()).buffer);
       file.writeMessage(225, [
         long(6, from),
         short(3, reps),
         short(4, kg * 16),
-        short(7, category),
+        { ...short(7, 0), size: guesses.length, value: guesses },
+        short(8, variant),
         choice(5, set ? 1 : 0),
       ]);
     }
@@ -110,6 +127,13 @@ export function fitFile(start: string, legs: FitLeg[], offsetHours: number | nul
       now += seconds;
     }
     const metres = laps.reduce((sum, [each]) => sum + each, 0);
+    for (let at = from; isRecorded && at <= now; at++) {
+      file.writeMessage(20, [
+        long(253, at),
+        long(5, Math.round((metres * 100 * (at - from)) / (now - from))),
+      ]);
+    }
+    if (isUnfinished) continue;
     file.writeMessage(18, [
       long(2, from),
       choice(5, sport),

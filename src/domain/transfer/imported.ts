@@ -55,6 +55,8 @@ export interface Answers {
   distance: 'km' | 'mi';
   pool: 'm' | 'yd';
   dateOrder: 'dayFirst' | 'monthFirst';
+  /** Of text that is not Unicode. */
+  encoding: string;
 }
 
 /** The answers that a file needed, each with a value from the file that shows why. */

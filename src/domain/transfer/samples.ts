@@ -1,5 +1,8 @@
-import { firstBy, sortBy, sumBy } from 'remeda';
-import type { ImportedEntry, ImportedSet, Reading } from './imported';
+import { firstBy, sortBy, sumBy, unique } from 'remeda';
+import type { ImportedEntry, ImportedSet, ImportedWorkout, Reading } from './imported';
+
+const WORDS_SHOWN = 4;
+const LONGEST_WORD = 24;
 
 /** A set that the user will recognise, and so can tell at a glance whether it was read right. */
 export interface Sample {
@@ -25,4 +28,14 @@ export function samplesOf(
     });
   }
   return sortBy([...byName.values()], ({ total }) => -total).slice(0, count);
+}
+
+/** A few of the words that another encoding would spell differently. Blank if there are none. */
+export function wordsBeyondAscii(workouts: readonly ImportedWorkout[]): string {
+  const named = [...workouts.flatMap(({ entries }) => entries), ...workouts];
+  const texts = unique([...named.map(({ name }) => name), ...named.map(({ notes }) => notes)]);
+  const words = texts.flatMap((text) => text.split(/\s+/)).filter((word) => /[^\0-\x7f]/.test(word));
+  return unique(words.map((word) => word.slice(0, LONGEST_WORD)))
+    .slice(0, WORDS_SHOWN)
+    .join(', ');
 }

@@ -61,12 +61,24 @@ test.each(['latin1', 'utf16le'] as const)(
   },
 );
 
+test('shows the words of an older encoding, and spells them in the alphabet that is chosen', async () => {
+  const { db } = await openSettings();
+  willPick(new Uint8Array(Buffer.from(STRONG.replace('Pont très lent', 'Podci\xb9ganie'), 'latin1')));
+  await tap(/^Import workouts/);
+  await tap('Alphabet: Western European');
+  await tap('Central European', 'radio');
+  expect(screen.getByText(/misspelt: Podciąganie/)).toBeOnTheScreen();
+  await tap('Import 2 workouts');
+  expect(db.get('exercises')).toMatchObject([{ name: 'Podciąganie' }]);
+});
+
 test('shares a backup that restores, and leaves no copy once they are cleared', async () => {
   const app = await openSettings();
   await act(() => app.workouts.add([aWorkout('2027-01-08', [], { name: 'Größe 💪' })]));
   await tap(/^Save a backup/);
   const [uri, options] = jest.mocked(shareAsync).mock.lastCall!;
   expect(options).toMatchObject({ mimeType: 'application/json', UTI: 'public.json' });
+  await tap('Yes, it is saved');
   expect(screen.getByText('Last backup: today')).toBeOnTheScreen();
 
   willPick(await new File(uri).text());
@@ -78,6 +90,13 @@ test('shares a backup that restores, and leaves no copy once they are cleared', 
 
   files.clearCopies();
   expect(new Directory(Paths.cache).list()).toEqual([]);
+});
+
+test('a share sheet that was only opened is no backup', async () => {
+  const { db } = await openSettings();
+  await tap(/^Save a backup/);
+  await tap('Not yet');
+  expect(db.get('lastBackup')).toBeNull();
 });
 
 test('a dismissed picker does nothing, and a share that fails is no backup', async () => {

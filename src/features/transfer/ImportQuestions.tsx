@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo, type ReactElement } from 'react';
+import { ENCODINGS } from '@/domain/transfer/encodings';
 import type { Answers, Reading } from '@/domain/transfer/imported';
 import { samplesOf } from '@/domain/transfer/samples';
 import { needsZone } from '@/domain/transfer/zone';
@@ -87,8 +88,18 @@ export const ImportQuestions = observer(function ImportQuestions({
   draft: ImportDraft;
 }): ReactElement {
   const { readings, matches } = draft.preview;
+  const spelling = readings.find(({ questions }) => questions.encoding)?.questions.encoding;
   return (
     <>
+      {spelling !== undefined && (
+        <SelectField
+          label="Alphabet"
+          hint={`The file does not say. Choose another if these are misspelt: ${spelling}`}
+          options={ENCODINGS}
+          value={draft.answers.encoding}
+          onChange={(encoding) => draft.answer({ encoding })}
+        />
+      )}
       <WeightQuestion draft={draft} />
       <Question
         draft={draft}

@@ -1,5 +1,4 @@
 import { observer } from 'mobx-react-lite';
-import { useState } from 'react';
 import { countOf } from '@/domain/text';
 import type { PickedFile } from '@/platform/fileTypes';
 import type { Stores } from '@/state/Stores';
@@ -11,32 +10,23 @@ import { useUndo } from '../useUndo';
 import { ImportDetails } from './ImportDetails';
 import { ImportQuestions } from './ImportQuestions';
 import { ImportSamples, ImportTotals } from './ImportSummary';
-import { nextPaint } from './nextPaint';
-import { readWithProgress } from './withProgress';
+import { readWithProgress, withProgress } from './withProgress';
 
 const ImportButton = observer(function ImportButton({ draft }: { draft: ImportDraft }) {
   const dismiss = useDismiss();
   const offerUndo = useUndo();
-  const [isSaving, setIsSaving] = useState(false);
   const workouts = countOf(draft.workoutCount, 'workout');
 
   async function save(): Promise<void> {
-    setIsSaving(true);
-    await nextPaint();
-    const commit = await draft.save().finally(() => setIsSaving(false));
+    const commit = await withProgress('Saving your workouts', (job) => draft.save(job));
+    if (!commit) return;
     dismiss();
     offerUndo(`${workouts} imported`, commit);
   }
 
   if (draft.workoutCount === 0 && !draft.isUpdating) return <Button large label="Done" onPress={dismiss} />;
   return (
-    <Button
-      large
-      look="primary"
-      label={isSaving ? 'Importing…' : `Import ${workouts}`}
-      disabled={draft.isUpdating}
-      onPress={save}
-    />
+    <Button large look="primary" label={`Import ${workouts}`} disabled={draft.isUpdating} onPress={save} />
   );
 });
 

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { formatDate, localDateOf } from '@/domain/calendar';
 import type { Backup } from '@/domain/model';
 import { formatNumber } from '@/domain/units';
+import { Cancelled, type Job } from '@/formats/job';
 import { readBackup } from '@/formats/readBackup';
 import type { PickedFile } from '@/platform/fileTypes';
 import type { Stores } from '@/state/Stores';
@@ -19,8 +20,7 @@ import { space } from '@/ui/tokens';
 import { useStores } from '../useStores';
 import { describeDates } from './describe';
 import { saveBackup } from './exports';
-import { nextPaint } from './nextPaint';
-import { readWithProgress } from './withProgress';
+import { readWithProgress, withProgress } from './withProgress';
 
 const KINDS = [
   ['exercises', 'Own exercises'],
@@ -34,7 +34,7 @@ function RestoreSheet({ backup }: { backup: Backup }): ReactElement {
   const stores = useStores();
   const { db } = stores;
   const dismiss = useDismiss();
-  const [state, setState] = useState<'ready' | 'restoring' | 'failed'>('ready');
+  const [hasFailed, setHasFailed] = useState(false);
   const counts = [
     { label: 'Workouts', here: db.history?.flat().length ?? 0, saved: backup.workouts.length },
     ...KINDS.map(([name, label]) => ({ label, here: db.get(name).length, saved: backup[name].length })),
@@ -42,19 +42,16 @@ function RestoreSheet({ backup }: { backup: Backup }): ReactElement {
   const hasData = counts.some(({ here }) => here > 0);
   const dates = backup.workouts.map(({ date }) => date).sort();
 
-  async function restore(): Promise<void> {
-    setState('restoring');
-    await nextPaint();
+  async function restore(job: Job): Promise<void> {
     try {
-      await restoreBackup(stores, backup);
-    } catch {
-      return setState('failed');
+      await restoreBackup(stores, backup, job);
+    } catch (error) {
+      return setHasFailed(!(error instanceof Cancelled));
     }
     dismiss();
     showToast({ title: 'Backup restored' });
   }
 
-  const label = hasData ? 'Replace everything' : 'Restore';
   return (
     <Sheet
       title="Restore this backup?"
@@ -64,14 +61,14 @@ function RestoreSheet({ backup }: { backup: Backup }): ReactElement {
           <Button
             large
             look={hasData ? 'danger' : 'primary'}
-            label={state === 'restoring' ? 'Restoring…' : label}
-            onPress={restore}
+            label={hasData ? 'Replace everything' : 'Restore'}
+            onPress={() => withProgress('Restoring the backup', restore)}
           />
           {hasData && <Button large label="Back up this device first" onPress={() => saveBackup(stores)} />}
         </>
       }
     >
-      {state === 'failed' && (
+      {hasFailed && (
         <Banner
           alert
           look="danger"

@@ -25,7 +25,10 @@ const ProgressSheet = observer(function ProgressSheet({ title, done, onCancel }:
   );
 });
 
-/** Runs long work under a sheet that shows its progress. It gives undefined if the user cancels. */
+/**
+ * Runs long work under a sheet that shows its progress. It gives undefined if the user stops it, which they can
+ * until its last step: from there on, a save is made and is reported.
+ */
 export async function withProgress<T>(title: string, work: (job: Job) => Promise<T>): Promise<T | undefined> {
   const done = observable.box(0);
   const cancelling = new AbortController();
@@ -37,8 +40,7 @@ export async function withProgress<T>(title: string, work: (job: Job) => Promise
     }).then(() => cancelling.abort());
   }, QUIET_MS);
   try {
-    const result = await work(createJob((share) => runInAction(() => done.set(share)), cancelling.signal));
-    return cancelling.signal.aborted ? undefined : result;
+    return await work(createJob((share) => runInAction(() => done.set(share)), cancelling.signal));
   } catch (error) {
     if (error instanceof Cancelled) return undefined;
     throw error;

@@ -1,16 +1,6 @@
-import { LIMITS, type Amounts } from '@/domain/model';
+import { LIMITS } from '@/domain/model';
 import type { ImportedEntry, ImportedWorkout } from '@/domain/transfer/imported';
 import { RowProblem } from '../table/Table';
-
-/** Gym apps write 0 for "no value". Only 0 reps of a real weight means something: a missed lift. */
-export function withoutZeros({ reps, weightKg, distanceM, durationSec }: Amounts): Amounts {
-  return {
-    reps: reps === 0 && weightKg && !distanceM && !durationSec ? 0 : reps || null,
-    weightKg: weightKg || null,
-    distanceM: distanceM || null,
-    durationSec: durationSec || null,
-  };
-}
 
 /** Notes repeat on every row, and some apps write a line break as a backslash and an n. */
 export function addNote(holder: { notes: string }, text: string): void {

@@ -2,17 +2,15 @@ import FitParser, { type ParsedFit } from 'fit-file-parser';
 import { sumBy } from 'remeda';
 import type { ImportedWorkout, Start } from '@/domain/transfer/imported';
 import { dateOnClock } from '@/domain/transfer/zone';
+import { Cancelled, type Job } from '../job';
 import { checkSize, FILE_LIMITS, Refusal } from '../limits';
 import { meanHeartRate } from './activity';
 import { entriesOf, type Session } from './fitEntries';
+import { fitSummaries } from './fitSummaries';
 
 const WIDEST_OFFSET_MS = 14 * 3_600_000;
 /** Below 2^28 seconds from FIT's epoch, a time is how long the watch has been on. */
 const FIRST_REAL_TIME_MS = Date.UTC(1989, 11, 31) + 2 ** 28 * 1000;
-
-export function isFit(bytes: Uint8Array): boolean {
-  return (bytes[0] === 12 || bytes[0] === 14) && String.fromCharCode(...bytes.subarray(8, 12)) === '.FIT';
-}
 
 function startOf(file: ParsedFit, startMs: number): Start {
   const [activity] = file.messages?.activity ?? [];
@@ -43,7 +41,7 @@ function sessionsOf({ sessions = [], records = [], sports }: ParsedFit): Session
 function workoutsOf(file: ParsedFit): ImportedWorkout[] {
   const sessions = sessionsOf(file);
   const [first] = sessions;
-  const start = first?.start_time ?? file.records?.[0]?.timestamp ?? first?.timestamp;
+  const start = first?.start_time ?? file.laps?.[0]?.start_time ?? first?.timestamp;
   const kind = file.messages?.file_id?.[0]?.type ?? 'activity';
   if (!first || !start || kind !== 'activity') return [];
   const legs = sessions.map((session) => ({
@@ -65,15 +63,19 @@ function workoutsOf(file: ParsedFit): ImportedWorkout[] {
   ];
 }
 
-export async function readFit(bytes: Uint8Array): Promise<ImportedWorkout[]> {
+async function decode(bytes: Uint8Array, job: Job): Promise<ParsedFit[]> {
+  // `force` accepts a file with no checksum, and these have been checked.
+  const parser = new FitParser({ force: true });
+  try {
+    return await Promise.all((await fitSummaries(bytes, job)).map((summary) => parser.parseAsync(summary)));
+  } catch (error) {
+    throw error instanceof Cancelled ? error : new Refusal('This FIT file is damaged or cut short.');
+  }
+}
+
+export async function readFit(bytes: Uint8Array, job: Job): Promise<ImportedWorkout[]> {
   checkSize('This FIT file', bytes.length, FILE_LIMITS.fitBytes);
-  // Without `force: false`, checksums go unchecked.
-  const files = await new FitParser({ force: false })
-    .parseFilesAsync(new Uint8Array(bytes).buffer)
-    .catch(() => {
-      throw new Refusal('This FIT file is damaged or cut short.');
-    });
-  const workouts = files.flatMap(workoutsOf);
+  const workouts = (await decode(bytes, job)).flatMap(workoutsOf);
   if (workouts.length === 0) {
     throw new Refusal(
       'This FIT file holds no recorded activity: it is a course, a plan or daily health data.',

@@ -1,8 +1,10 @@
 import type { ParsedFit } from 'fit-file-parser';
 import { capitalize, sumBy, unique } from 'remeda';
 import type { ImportedEntry, ImportedSet } from '@/domain/transfer/imported';
+// The package has the names of FIT's exercises, but does not export them.
+import { PROFILE_TYPES } from '../../../node_modules/fit-file-parser/dist/profile.js';
 import { activityEntry, lap } from './activity';
-import { withoutZeros } from './SetLog';
+import { withoutZeros } from './amounts';
 
 export type Session = Partial<NonNullable<ParsedFit['sessions']>[number]>;
 type FitSet = NonNullable<ParsedFit['sets']>[number];
@@ -33,20 +35,26 @@ function lapsOf(session: Session, laps: readonly FitLap[]): ImportedSet[] {
   return last || missingM === 0 ? sets : whole;
 }
 
-/** A watch lists its guesses at the exercise. Where they disagree, none is taken. */
-function exerciseOf(set: FitSet, file: ParsedFit): string {
-  const guesses = unique(
-    (set.category ?? []).filter((name) => typeof name === 'string' && name !== 'unknown'),
-  );
-  const [category] = guesses;
-  if (!category || guesses.length > 1) return 'Unnamed exercise';
-  const variant = set.category_subtype?.[set.category?.indexOf(category) ?? 0];
+function nameOf(category: string, variant: number | null | undefined, file: ParsedFit): string {
   if (typeof variant !== 'number') return inWords(category);
   const title = file.messages?.exercise_title?.find(
     (known) => known.exercise_category === category && known.exercise_name === variant,
   );
-  // A variant of the squat may be a leg press, so one that the file does not name must match nothing.
-  return title?.wkt_step_name ?? `${inWords(category)}, variant ${variant}`;
+  const standard = PROFILE_TYPES[`${category}_exercise_name`]?.[variant];
+  // A variant of the squat may be a leg press, so one too new to have a name must match nothing.
+  return title?.wkt_step_name ?? inWords(String(standard ?? `${category}, variant ${variant}`));
+}
+
+/** A watch lists its guesses at the exercise. Where they disagree, the first is marked, and so matches nothing. */
+function exerciseOf(set: FitSet, file: ParsedFit): string {
+  const guesses = (set.category ?? []).flatMap((category, index) =>
+    typeof category === 'string' && category !== 'unknown' ? { category, index } : [],
+  );
+  const [first] = guesses;
+  if (!first) return 'Unnamed exercise';
+  const name = nameOf(first.category, set.category_subtype?.[first.index], file);
+  const isAgreed = first.index === 0 && guesses.every(({ category }) => category === first.category);
+  return isAgreed ? name : `${name} (watch’s guess)`;
 }
 
 function liftsOf(sets: readonly FitSet[], file: ParsedFit): ImportedEntry[] {

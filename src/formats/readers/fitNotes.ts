@@ -3,7 +3,8 @@ import { toStored } from '@/domain/units';
 import { looksLikeDate, secondsFrom, startOf } from '../dates';
 import { isNumberOrBlank, isTrue, isWord, type TableFormat } from '../table/format';
 import { optional, quote, RowProblem } from '../table/Table';
-import { addNote, SetLog, withoutZeros } from './SetLog';
+import { amountsColumn, withoutZeros } from './amounts';
+import { addNote, SetLog } from './SetLog';
 
 const CATEGORIES_IN_NAME = 3;
 const AFTER_WEIGHT = ['reps', 'distance', 'distance unit', 'time', 'comment'];
@@ -16,6 +17,18 @@ function isTooShortForMetres(distanceM: number, durationSec: number | null): boo
 export const fitNotesAndroid: TableFormat = {
   source: 'FitNotes',
   required: [['date'], ['exercise'], ['category'], ['weight'], ['reps']],
+  namesByWords: [
+    ['weight unit', 'weight', 'unit'],
+    ['distance unit', 'distance', 'unit'],
+    ['date', 'date'],
+    ['category', 'category'],
+    ['exercise', 'exercise'],
+    ['weight', 'weight'],
+    ['reps', 'reps'],
+    ['distance', 'distance'],
+    ['time', 'time'],
+    ['comment', 'notes'],
+  ],
   namesByPosition(header, has) {
     const weight = header[3]?.unit ? ['weight'] : ['weight', 'weight unit'];
     const names = ['date', 'exercise', 'category', ...weight, ...AFTER_WEIGHT];
@@ -33,23 +46,19 @@ export const fitNotesAndroid: TableFormat = {
     const date = table.moment('date');
     const exercise = table.text('exercise');
     const category = table.text('category');
-    const weight = table.quantity('weight', 'weight', 'weight unit');
-    const reps = table.number('reps');
-    const distance = table.quantity('distance', 'distance', 'distance unit');
+    const amountsOf = amountsColumn(table, 'time');
     const distanceUnit = table.text('distance unit');
-    const time = table.duration('time');
     const comment = table.text(['comment', 'notes']);
     const log = new SetLog();
     const categories = new Map<ImportedWorkout, Set<string>>();
     return {
       add(row) {
         const moment = date(row);
-        const durationSec = time(row);
-        let distanceM = distance(row);
+        const amounts = withoutZeros(amountsOf(row));
+        const { distanceM, durationSec } = amounts;
         if (distanceM && distanceUnit(row) === 'm' && isTooShortForMetres(distanceM, durationSec)) {
-          distanceM = toStored(distanceM, table.ask('distance', String(distanceM)));
+          amounts.distanceM = toStored(distanceM, table.ask('distance', String(distanceM)));
         }
-        const amounts = withoutZeros({ reps: reps(row), weightKg: weight(row), distanceM, durationSec });
         const { workout, entry } = log.place(
           String(moment.wallMs),
           () => ({ line: row.line, name: '', start: startOf(moment, 'local'), durationSec: null }),
@@ -84,10 +93,7 @@ export const fitNotesIos: TableFormat = {
     const end = table.momentIfAny('end time');
     const exercise = table.text('exercise');
     const equipment = table.text('equipment');
-    const reps = table.number('reps');
-    const weight = table.quantity('weight', 'weight');
-    const time = table.duration('time');
-    const distance = table.quantity('distance', 'distance');
+    const amountsOf = amountsColumn(table, 'time');
     const status = table.text('status');
     const isWarmup = table.text('is warmup');
     const effort = optional(table.number('rpe'));
@@ -101,12 +107,7 @@ export const fitNotesIos: TableFormat = {
         if (!/^done/i.test(status(row).normalize('NFKC'))) {
           throw new RowProblem(`The set was not done: its status is ${quote(status(row))}.`);
         }
-        const amounts = withoutZeros({
-          reps: reps(row),
-          weightKg: weight(row),
-          distanceM: distance(row),
-          durationSec: time(row),
-        });
+        const amounts = withoutZeros(amountsOf(row));
         const { entry } = log.place(
           `${from.wallMs} ${name(row)}`,
           () => ({

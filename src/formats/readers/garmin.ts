@@ -17,8 +17,6 @@ const FIRST_COLUMNS = [
   'time',
   'avg hr',
 ];
-const ASCENT =
-  /ascen[ts]|elev gain|anstieg|aufstieg|stijging|subida|ascesa|salita|stigning|nousu|wznios|vystup|emelked|tirmanis|yukselis|подъем|набор|上昇|爬升|上升|상승/;
 /** A whole number that would be faster than this in kilometres is in metres. */
 const FASTEST_KM_PER_HOUR = 80;
 
@@ -50,6 +48,15 @@ function distanceColumn(
 export const garmin: TableFormat = {
   source: 'Garmin Connect',
   required: [['activity type'], ['date'], ['title', 'favorite'], ['distance'], ['time', 'total time']],
+  namesByWords: [
+    ['activity type', 'activity', 'type'],
+    ['date', 'date'],
+    ['title', 'title'],
+    ['distance', 'onlyDistance'],
+    ['time', 'time'],
+    ['avg hr', 'average', 'heartRate'],
+    ['total ascent', 'ascent'],
+  ],
   namesByPosition(_header, has) {
     const fits =
       has(0, isWord) &&
@@ -68,7 +75,7 @@ export const garmin: TableFormat = {
     const time = table.duration(['time', 'total time']);
     const distance = distanceColumn(table, sport, time);
     const heartRate = optional(table.number('avg hr'));
-    const ascent = table.text(table.header.findIndex(({ name }) => ASCENT.test(name)));
+    const ascent = table.text(['total ascent', 'elev gain']);
     const workouts: ImportedWorkout[] = [];
     return {
       add(row) {

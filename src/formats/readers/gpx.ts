@@ -1,8 +1,9 @@
 import { sumBy } from 'remeda';
 import type { ImportedSet, ImportedWorkout } from '@/domain/transfer/imported';
 import { parseIsoMoment, secondsFrom, startOf, type Moment } from '../dates';
+import type { Job } from '../job';
 import { Refusal } from '../limits';
-import { elementsAt, numberIn, textAt, type XmlElement } from '../xml';
+import { elementsAt, numberIn, parseRecording, textAt, type XmlElement } from '../xml';
 import { activityEntry, climbOver, lap, meanHeartRate } from './activity';
 
 const EARTH_RADIUS_M = 6_371_000;
@@ -57,13 +58,14 @@ function wholeTrack(segments: readonly Point[][]): ImportedSet {
   return lap(distanceM, durationSec);
 }
 
-export function readGpx(gpx: XmlElement): ImportedWorkout[] {
+export async function readGpx(text: string, job: Job): Promise<ImportedWorkout[]> {
+  const { root: gpx, pointsIn } = await parseRecording(text, { root: 'gpx', point: 'trkpt' }, pointOf, job);
   const tracks = elementsAt(gpx, 'trk')
     .map((track) => ({
       name: textAt(track, 'name'),
       notes: textAt(track, 'desc'),
       sport: textAt(track, 'type'),
-      segments: elementsAt(track, 'trkseg').map((segment) => elementsAt(segment, 'trkpt').map(pointOf)),
+      segments: elementsAt(track, 'trkseg').map(pointsIn),
     }))
     .filter(({ segments }) => segments.some((points) => points.length > 0));
   const points = tracks.flatMap(({ segments }) => segments.flat());

@@ -2,7 +2,8 @@ import type { SetKind } from '@/domain/model';
 import { secondsFrom, startOf } from '../dates';
 import type { TableFormat } from '../table/format';
 import { optional } from '../table/Table';
-import { addNote, SetLog, withoutZeros } from './SetLog';
+import { amountsColumn, withoutZeros } from './amounts';
+import { addNote, SetLog } from './SetLog';
 
 const SET_KINDS = new Map<string, SetKind>([
   ['warmup', 'warmup'],
@@ -22,22 +23,14 @@ export const hevy: TableFormat = {
     const superset = table.text('superset id');
     const notes = table.text('exercise notes');
     const setType = table.text('set type');
-    const weight = table.quantity('weight', 'weight');
-    const reps = table.number('reps');
-    const distance = table.quantity('distance', 'distance');
-    const seconds = table.duration('duration seconds');
+    const amountsOf = amountsColumn(table, 'duration seconds');
     const effort = optional(table.number('rpe'));
     const log = new SetLog();
     return {
       add(row) {
         const from = start(row);
         const to = end(row);
-        const amounts = withoutZeros({
-          reps: reps(row),
-          weightKg: weight(row),
-          distanceM: distance(row),
-          durationSec: seconds(row),
-        });
+        const amounts = withoutZeros(amountsOf(row));
         const { workout, entry } = log.place(
           `${from.wallMs} ${to?.wallMs} ${title(row)}`,
           () => ({

@@ -6,6 +6,7 @@ import { isTrue, type TableFormat } from '../table/format';
 import { headingOf } from '../table/header';
 import type { Row } from '../table/rows';
 import { optional, type Column, type Table } from '../table/Table';
+import { amountsColumn } from './amounts';
 
 const nameOf = (column: CsvColumn): string => headingOf(column).name;
 
@@ -78,10 +79,7 @@ export const ownCsv: TableFormat = {
     const setNumber = table.text(nameOf('Set'));
     const kind = table.text(nameOf('Set kind'));
     const done = table.text(nameOf('Done'));
-    const weight = table.quantity('weight', nameOf('Weight'), nameOf('Weight unit'));
-    const reps = table.number(nameOf('Reps'));
-    const distance = table.quantity('distance', nameOf('Distance'), nameOf('Distance unit'));
-    const seconds = table.duration(nameOf('Seconds'));
+    const amountsOf = amountsColumn(table, nameOf('Seconds'));
     const effort = optional(table.number(nameOf('Set effort')));
     const workouts = new Map<string, ImportedWorkout>();
     const entries = new Map<string, ImportedEntry>();
@@ -93,10 +91,7 @@ export const ownCsv: TableFormat = {
       const entry = entries.get(entryKey) ?? newEntry(row);
       const set = {
         line: row.line,
-        reps: reps(row),
-        weightKg: weight(row),
-        distanceM: distance(row),
-        durationSec: seconds(row),
+        ...amountsOf(row),
         kind: kind(row) ? setKindSchema.safeParse(kind(row).toLowerCase()).data : undefined,
         effort: effort(row),
         undone: !isTrue(done(row)),

@@ -1,4 +1,6 @@
-import { fitFile, GPX, read, TCX } from '@/testing/transferFixtures';
+import { aFile, fitFile, GPX, METRIC, read, TCX } from '@/testing/transferFixtures';
+import { Cancelled } from '../job';
+import { readFiles } from '../readFiles';
 
 const START = '2026-06-07T23:30:00Z';
 
@@ -48,6 +50,40 @@ describe('FIT', () => {
     expect(workouts[0]!.entries.map(({ name }) => name)).toEqual(['Bench press', 'Unnamed exercise']);
   });
 
+  test('names an exercise by its variant, and marks one that the watch only guessed', async () => {
+    const sets: [number, number, number | number[], number?][] = [
+      [5, 100, 28, 6],
+      [10, 150, 28, 0],
+      [5, 20, 28, 9000],
+      [10, 0, [22, 22, 65534]],
+      [10, 0, [27, 28, 30]],
+    ];
+    const { workouts } = await read(fitFile(START, [{ sport: 10, laps: [[0, 900]], sets }]));
+    expect(workouts[0]!.entries.map(({ name }) => name)).toEqual([
+      'Barbell back squat',
+      'Leg press',
+      'Squat, variant 9000',
+      'Push up',
+      'Sit up (watch’s guess)',
+    ]);
+  });
+
+  test.each([false, true])(
+    'a long ride reads the same from its summary or its records',
+    async (isUnfinished) => {
+      const file = fitFile(START, [{ sport: 2, laps: [[90_000, 9000]], isRecorded: true, isUnfinished }]);
+      expect((await read(file)).workouts).toMatchObject([
+        {
+          start: { utcMs: Date.parse(START) },
+          entries: [{ sets: [{ distanceM: 90_000, durationSec: 9000 }] }],
+        },
+      ]);
+      expect((await read(file.map((byte, at) => (at === 70_000 ? byte ^ 1 : byte)))).refusal).toMatch(
+        /damaged/,
+      );
+    },
+  );
+
   test('reads chained files, and refuses a changed byte or a file with no activity', async () => {
     const file = fitFile(START, [{ sport: 1, laps: [[5000, 1500]] }]);
     expect((await read(new Uint8Array([...file, ...fitFile(START, [])]))).totals.distanceM).toBe(5000);
@@ -69,6 +105,7 @@ describe('GPX', () => {
     [GPX.replace(/<time>.*?<\/time>/g, ''), /planned route/],
     [GPX.slice(0, -40), /cut short/],
     [GPX.replace('<trk>', '<script><trk>'), /cut short/],
+    [GPX.replace('</ele>', '</time>'), /tags do not match/],
     [GPX.replace('</name>', '</title>'), /tags do not match/],
     [`<gpx>${'<a>'.repeat(100_000)}</gpx>`, /nested too deeply/],
   ])('refuses what is no whole recording, and says why (%#)', async (text, cause) => {
@@ -81,4 +118,19 @@ test('TCX: laps are sets, and a real offset gives the date', async () => {
   expect(totals).toMatchObject({ distanceM: 14000, firstDate: '2026-12-24' });
   expect(workouts).toMatchObject([{ durationSec: 1800, avgHeartRate: 140, notes: 'Wind & rain' }]);
   expect(workouts[0]!.entries[0]!.sets).toHaveLength(2);
+});
+
+test.each([
+  ['FIT', fitFile(START, [{ sport: 2, laps: [[200_000, 30_000]], isRecorded: true }])],
+  ['GPX', GPX.replace(/<trkpt.*\n/, (point) => point.repeat(1000))],
+  ['TCX', TCX.replace(/<Trackpoint>.*<\/Trackpoint>/, (point) => point.repeat(1000))],
+])('one big %s file is read in steps, and can be cancelled halfway', async (_, content) => {
+  const shares: number[] = [];
+  async function step(done: number) {
+    shares.push(done);
+    if (done > 0.5) throw new Cancelled();
+  }
+  await expect(readFiles([aFile(content)], METRIC, { step })).rejects.toBeInstanceOf(Cancelled);
+  expect(new Set(shares).size).toBeGreaterThan(4);
+  expect(shares.at(-1)).toBeLessThan(0.7);
 });

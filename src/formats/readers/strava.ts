@@ -72,6 +72,18 @@ function distanceColumn(table: Table, sport: Column<string>): Column<number | nu
 export const strava: TableFormat = {
   source: 'Strava',
   required: [['activity id', 'id'], ['activity date', 'date'], ['activity type', 'type'], ['elapsed time']],
+  namesByWords: [
+    ['activity id', 'activity', 'id'],
+    ['activity date', 'activity', 'date'],
+    ['activity name', 'activity', 'name'],
+    ['activity description', 'activity', 'description'],
+    ['activity type', 'activity', 'type'],
+    ['elapsed time', 'elapsed'],
+    ['moving time', 'moving'],
+    ['distance', 'onlyDistance'],
+    ['average heart rate', 'average', 'heartRate'],
+    ['elevation gain', 'ascent'],
+  ],
   namesByPosition,
   reader(table) {
     const date = table.moment(['activity date', 'date']);

@@ -4,10 +4,9 @@ import { isNumberOrBlank, isWord, type Shape, type TableFormat } from '../table/
 import { findHeading, unitNamed, type Heading } from '../table/header';
 import { parseSpelledDuration } from '../table/numbers';
 import { optional } from '../table/Table';
-import { addNote, SetLog, withoutZeros } from './SetLog';
+import { amountsColumn, WEIGHT, withoutZeros } from './amounts';
+import { addNote, SetLog } from './SetLog';
 
-const WEIGHT = ['weight', 'kg', 'lbs', 'lb'];
-const DISTANCE = ['distance', 'km', 'mi'];
 const NOTES = ['notes', 'workout notes'];
 
 function kindOf(order: string): SetKind | undefined {
@@ -61,6 +60,21 @@ function repair(text: string, header: readonly Heading[]): string {
 export const strong: TableFormat = {
   source: 'Strong',
   required: [['date'], ['exercise name'], ['set order'], WEIGHT, ['reps']],
+  namesByWords: [
+    ['workout notes', 'workout', 'notes'],
+    ['notes', 'notes'],
+    ['duration', 'duration'],
+    ['weight unit', 'weight', 'unit'],
+    ['distance unit', 'distance', 'unit'],
+    ['date', 'date'],
+    ['set order', 'set'],
+    ['workout name', 'workout', 'name'],
+    ['exercise name', 'exercise'],
+    ['weight', 'weight'],
+    ['reps', 'reps'],
+    ['distance', 'distance'],
+    ['seconds', 'seconds'],
+  ],
   namesByPosition,
   repair,
   reader(table) {
@@ -69,10 +83,7 @@ export const strong: TableFormat = {
     const length = optional(table.duration(['duration', 'duration sec', 'workout duration']));
     const exercise = table.text('exercise name');
     const order = table.text('set order');
-    const weight = table.quantity('weight', WEIGHT, 'weight unit');
-    const reps = table.number('reps');
-    const distance = table.quantity('distance', DISTANCE, 'distance unit');
-    const seconds = table.duration('seconds');
+    const amountsOf = amountsColumn(table, 'seconds');
     const effort = optional(table.number('rpe'));
     const notes = table.text('notes');
     const workoutNotes = table.text('workout notes');
@@ -80,12 +91,7 @@ export const strong: TableFormat = {
     return {
       add(row) {
         const moment = date(row);
-        const amounts = withoutZeros({
-          reps: reps(row),
-          weightKg: weight(row),
-          distanceM: distance(row),
-          durationSec: seconds(row),
-        });
+        const amounts = withoutZeros(amountsOf(row));
         const { workout, entry } = log.place(
           `${moment.wallMs} ${name(row)}`,
           () => ({

@@ -1,3 +1,5 @@
+import fc from 'fast-check';
+import Papa from 'papaparse';
 import { FIT_NOTES, GARMIN, HEVY, read, STRAVA, STRONG } from '@/testing/transferFixtures';
 
 const withHeader = (csv: string, header: string) => csv.replace(/.*/, header);
@@ -160,5 +162,53 @@ Laufen,2026-12-19 09:00:00,false,"A","3,40","255","00:17:01,5","130","21"
     );
     expect(workouts.map(({ entries }) => entries[0]!.sets[0]!.distanceM)).toEqual([3400, 1000]);
     expect(workouts[0]).toMatchObject({ avgHeartRate: 130, climbM: 21 });
+  });
+});
+
+describe('a translated header', () => {
+  const TRANSLATIONS: [string, string][] = [
+    ...[
+      'Datum,Workout-Name,Dauer,Name der Übung,Reihenfolge festlegen,Gewicht,Wiederh.,Entfernung,Sekunden,Notizen,Workout-Notizen,RPE',
+      'Date,Nom de l’entraînement,Durée,Nom de l’exercice,Ordre de la série,Poids,Réps,Distance,Secondes,Notes,Notes de séance,RPE',
+      'Fecha,Nombre del entrenamiento,Duración,Nombre del ejercicio,Orden de la serie,Peso,Reps.,Distancia,Segundos,Notas,Notas del entrenamiento,RPE',
+      'Data,Nome do treino,Duração,Nome do exercício,Ordem da série,Peso,Repetições,Distância,Segundos,Notas,Notas do treino,RPE',
+      'Data,Nome allenamento,Durata,Nome esercizio,Ordine serie,Peso,Ripetizioni,Distanza,Secondi,Note,Note allenamento,RPE',
+      'Datum,Naam training,Duur,Naam oefening,Volgorde set,Gewicht,Herhalingen,Afstand,Seconden,Notities,Trainingsnotities,RPE',
+      'Data,Nazwa treningu,Czas trwania,Nazwa ćwiczenia,Kolejność serii,Ciężar,Powtórzenia,Dystans,Sekundy,Notatki,Notatki z treningu,RPE',
+      'Дата,Название тренировки,Длительность,Название упражнения,Порядок подходов,Вес,Повторы,Расстояние,Секунды,Заметки,Заметки тренировки,RPE',
+      '日付,ワークアウト名,時間,エクササイズ名,セット順,重量,回数,距離,秒,メモ,ワークアウトメモ,RPE',
+    ].map((header): [string, string] => [header, STRONG]),
+    ...[
+      'Aktivitätstyp,Datum,Favorit,Titel,Distanz,Kalorien,Zeit,Ø HF,Max. HF,Positiver Höhenunterschied',
+      'Type d’activité,Date,Favori,Titre,Distance,Calories,Durée,Fréquence cardiaque moyenne,Fréquence cardiaque maximale,Ascension totale',
+      'Tipo de actividad,Fecha,Favorito,Título,Distancia,Calorías,Tiempo,Frecuencia cardiaca media,FC máxima,Ascenso total',
+    ].map((header): [string, string] => [header, GARMIN]),
+    ['Datum,Übung,Kategorie,Gewicht,Gewichtseinheit,Wdh.,Distanz,Distanzeinheit,Zeit,Kommentar', FIT_NOTES],
+  ];
+
+  test.each(TRANSLATIONS)('is read with its columns in any order: %s', async (header, english) => {
+    const rows = Papa.parse<string[]>(withHeader(english, header).trim()).data;
+    const places = rows[0]!.map((_, index) => index);
+    const { workouts } = await read(english);
+    await fc.assert(
+      fc.asyncProperty(fc.shuffledSubarray(places, { minLength: places.length }), async (order) => {
+        const shuffled = Papa.unparse(rows.map((cells) => order.map((index) => cells[index])));
+        expect((await read(shuffled)).workouts).toEqual(workouts);
+      }),
+      { numRuns: 5, examples: [[places]] },
+    );
+  });
+
+  test('with weight and reps swapped is not read by position', async () => {
+    const { workouts } = await read(
+      'Datum,Workout-Name,Dauer,Name der Übung,Reihenfolge,Wiederh.,Gewicht,Entfernung,Sekunden,RPE\n' +
+        '2026-03-01 10:00:00,A,1h,Curl,1,8,20,0,0,',
+    );
+    expect(workouts[0]!.entries[0]!.sets).toMatchObject([{ reps: 8, weightKg: 20 }]);
+  });
+
+  test('in a language with no known words is read by position', async () => {
+    const header = 'Tarehe,Jina,Muda,Zoezi,Mpangilio,Uzito,Marudio,Umbali,Sekunde,Maelezo,Maelezo 2,RPE';
+    expect((await read(withHeader(STRONG, header))).workouts).toEqual((await read(STRONG)).workouts);
   });
 });

@@ -1,5 +1,6 @@
 import type { ImportedWorkout, Source } from '@/domain/transfer/imported';
 import type { Heading } from './header';
+import type { HeadingWord } from './headingWords';
 import type { Row } from './rows';
 import type { Table } from './Table';
 
@@ -16,7 +17,9 @@ export interface TableFormat {
   source: Source;
   /** The columns that make the format, each with the names it goes by. */
   required: readonly (readonly string[])[];
-  /** For a translated header: the English names of its columns, from their order and content. */
+  /** For a translated header: English names, each with the words that its heading holds. The first that fits wins. */
+  namesByWords?: readonly (readonly [name: string, ...words: HeadingWord[]])[];
+  /** For a header in any language: the English names of its columns, from their order and content. */
   namesByPosition?(header: readonly Heading[], has: Shape): string[] | null;
   /** Mends text that the app is known to write as invalid CSV. */
   repair?(text: string, header: readonly Heading[]): string;

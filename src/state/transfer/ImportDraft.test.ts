@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { gzipSync, strToU8, zipSync } from 'fflate';
 import { userDataSchema } from '@/domain/model';
+import { Cancelled } from '@/formats/job';
 import { Refusal } from '@/formats/limits';
 import { StorageError } from '@/platform/types';
 import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
@@ -9,6 +10,7 @@ import { openTestApp, type TestApp } from '@/testing/testApp';
 import {
   aFile,
   atOnce,
+  cancelledPast,
   FIT_NOTES,
   fitFile,
   GARMIN,
@@ -41,7 +43,7 @@ beforeEach(async () => {
 test('saves nothing until asked, and then completed workouts that survive a restart', async () => {
   const draft = await draftOf(app, STRONG);
   expect(await workoutsOf(app)).toEqual([]);
-  await draft.save();
+  await draft.save(atOnce);
   const { workouts, exercises, types, categories } = await (await app.restart()).db.readAll();
   expect(workouts).toMatchObject([
     {
@@ -71,7 +73,7 @@ test('answers and corrections change what is saved, the latest winning', async (
       draft.correct(squat!.key, null),
     ]),
   );
-  await draft.save();
+  await draft.save(atOnce);
   const [first, second] = (await workoutsOf(app))[0]!.entries;
   expect(first!.sets[1]!.weightKg).toBeCloseTo(46.493);
   expect([app.catalog.exercise(first!.exerciseId).name, second!.exerciseId]).toEqual([
@@ -119,7 +121,7 @@ describe('duplicates', () => {
 
   test('a double tap on Import saves once @faults', async () => {
     const draft = await draftOf(app, STRONG);
-    await Promise.allSettled([draft.save(), draft.save()]);
+    await Promise.allSettled([draft.save(atOnce), draft.save(atOnce)]);
     expect([(await workoutsOf(app)).length, app.db.get('imports').length]).toEqual([2, 1]);
   });
 
@@ -218,11 +220,40 @@ test('removal finds moved workouts, and keeps a new exercise that the user has s
 test('an import that cannot be stored changes nothing, and can be tried again @faults', async () => {
   const draft = await draftOf(app, STRONG);
   app.services.store.failure = new StorageError('full');
-  await expect(draft.save()).rejects.toThrow(/nothing was imported/);
+  await expect(draft.save(atOnce)).rejects.toThrow(/nothing was imported/);
   expect(await app.db.readAll()).toMatchObject({ workouts: [], exercises: [], imports: [] });
   app.services.store.failure = null;
-  await draft.save();
+  await draft.save(atOnce);
   expect(await workoutsOf(await app.restart())).toHaveLength(2);
+});
+
+test('a save that is cancelled changes nothing', async () => {
+  const draft = await draftOf(app, STRONG, HEVY);
+  const before = await app.db.readAll();
+  await expect(draft.save(cancelledPast(0.5))).rejects.toBeInstanceOf(Cancelled);
+  expect(await (await app.restart()).db.readAll()).toEqual(before);
+});
+
+test('a save never overwrites a day that changed while it ran @faults', async () => {
+  const draft = await draftOf(app, STRONG);
+  const step = async (done: number) => {
+    if (done === 0.5)
+      await app.workouts.add([aWorkout('2026-12-14', [], { name: 'Added meanwhile', typeId: 'yoga' })]);
+  };
+  await expect(draft.save({ step })).rejects.toThrow(/changed meanwhile/);
+  await draft.save(atOnce);
+  expect((await app.db.readAll()).workouts.map(({ name }) => name)).toEqual([
+    'Added meanwhile',
+    'Legs, heavy',
+    'Cardio',
+  ]);
+});
+
+test('an answer under which no row can be read is taken back', async () => {
+  const hevy = Buffer.from(HEVY.replaceAll('Dec', 'déc.').replace('Push', 'Poussée'), 'latin1');
+  const draft = await draftOf(app, new Uint8Array(hevy));
+  await expect(finished(draft.answer({ encoding: 'windows-1251' }))).rejects.toBeInstanceOf(Refusal);
+  expect(draft).toMatchObject({ isUpdating: false, answers: { encoding: 'windows-1252' } });
 });
 
 test('a large import makes a backup due, until one is made', async () => {
@@ -265,7 +296,7 @@ test('a cut or mangled file is refused with a cause or imported whole, and its r
           (error) => error,
         );
         if (draft instanceof ImportDraft) {
-          await draft.save();
+          await draft.save(atOnce);
           const { workouts, imports } = userDataSchema.parse(await app.db.readAll());
           expect(workouts).toHaveLength(draft.workoutCount);
           await removeImport(app, imports[0]!.id);

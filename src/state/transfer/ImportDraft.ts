@@ -8,6 +8,7 @@ import {
   type Candidates,
   type Choices,
 } from '@/domain/transfer/candidates';
+import { encodingFor } from '@/domain/transfer/encodings';
 import type { Answers, Source } from '@/domain/transfer/imported';
 import { datesAround, placeWorkouts, type Placement } from '@/domain/transfer/placeWorkouts';
 import { totalsIn, type FileTotals } from '@/domain/transfer/totals';
@@ -18,19 +19,21 @@ import { Refusal } from '@/formats/limits';
 import { readFiles, readWithAnswers, type Batch } from '@/formats/readFiles';
 import type { PickedFile } from '@/platform/fileTypes';
 import type { Core } from '../Core';
-import type { Commit } from '../data/Database';
+import type { Change, Commit } from '../data/Database';
 
 /** All that an import would do, with nothing saved yet. */
 export interface Preview extends Batch, Candidates, Placement {
-  /** The answers that it was read with. */
+  /** What it was made with. */
   answers: Answers;
+  choices: Choices;
   totals: FileTotals;
 }
 
-function likelyAnswers({ settings }: Core): Answers {
+function likelyAnswers({ settings, device }: Core): Answers {
+  const encoding = encodingFor(device.languages());
   return settings.current.unitSystem === 'metric'
-    ? { weight: 'kg', distance: 'km', pool: 'm', dateOrder: 'dayFirst' }
-    : { weight: 'lb', distance: 'mi', pool: 'yd', dateOrder: 'monthFirst' };
+    ? { weight: 'kg', distance: 'km', pool: 'm', dateOrder: 'dayFirst', encoding }
+    : { weight: 'lb', distance: 'mi', pool: 'yd', dateOrder: 'monthFirst', encoding };
 }
 
 function place(
@@ -61,7 +64,7 @@ async function previewOf(
   await job.step(0.9);
   const { readings, refused } = batch;
   const totals = totalsIn(readings, zoneNamed(choices.zone));
-  return { readings, refused, ...prepared, ...place(core, prepared, choices), answers, totals };
+  return { readings, refused, ...prepared, ...place(core, prepared, choices), answers, choices, totals };
 }
 
 /** An import between reading its files and saving it. */
@@ -133,9 +136,24 @@ export class ImportDraft {
     return this.choose({ keptApart });
   }
 
-  /** Saves it all in one commit. If storage refuses that, it rejects and nothing has changed. */
-  async save(): Promise<Commit> {
+  /** Saves it all in one commit. If it is cancelled or storage refuses, it rejects and nothing has changed. */
+  async save(job: Job): Promise<Commit> {
     if (this.isSaved) throw new Error('These workouts have been imported already.');
+    this.isSaved = true;
+    try {
+      const commit = await this.core.db.commitInSteps(this.change(), job.step);
+      if (await commit.saved) return commit;
+      this.core.db.undo(commit);
+      throw new Error(
+        'The workouts could not be stored, so nothing was imported. Free some space and try again.',
+      );
+    } catch (error) {
+      this.isSaved = false;
+      throw error;
+    }
+  }
+
+  private change(): Change {
     const { db, clock } = this.core;
     // Placed once more, as a timer may have changed a day since the preview.
     const { days, added, replaced } = place(this.core, this.preview, this.choices);
@@ -148,18 +166,11 @@ export class ImportDraft {
       createdExerciseIds: exercises.map(({ id }) => id),
       replaced,
     };
-    const commit = db.commit({
+    return {
       days,
       exercises: [...db.get('exercises'), ...exercises],
       imports: [...db.get('imports'), record],
-    });
-    this.isSaved = true;
-    if (await commit.saved) return commit;
-    db.undo(commit);
-    this.isSaved = false;
-    throw new Error(
-      'The workouts could not be stored, so nothing was imported. Free some space and try again.',
-    );
+    };
   }
 
   private newExercisesIn(days: Placement['days']): Exercise[] {
@@ -181,7 +192,11 @@ export class ImportDraft {
       const preview = await previewOf(this.core, this.id, batch, { answers, choices }, job);
       runInAction(() => Object.assign(this, { preview, isUpdating: false }));
     } catch (error) {
-      if (!(error instanceof Cancelled)) throw error;
+      if (error instanceof Cancelled) return;
+      // The preview still stands, so what it was made with is shown again.
+      const { answers: shown, choices: chosen } = this.preview;
+      runInAction(() => Object.assign(this, { answers: shown, choices: chosen, isUpdating: false }));
+      throw error;
     }
   }
 }

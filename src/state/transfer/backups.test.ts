@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import Papa from 'papaparse';
 import type { Workout } from '@/domain/model';
+import { Cancelled } from '@/formats/job';
 import { Refusal } from '@/formats/limits';
 import { readBackup } from '@/formats/readBackup';
 import { StorageError } from '@/platform/types';
@@ -8,7 +9,7 @@ import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
 import formatOne from '@/testing/fixtures/backup-format-1.json';
 import { draftOf, importFiles } from '@/testing/importing';
 import { openTestApp, type TestApp } from '@/testing/testApp';
-import { aFile, atOnce, HEVY, STRAVA, STRONG } from '@/testing/transferFixtures';
+import { aFile, atOnce, cancelledPast, HEVY, STRAVA, STRONG } from '@/testing/transferFixtures';
 import { backupFile, restoreBackup } from './backups';
 import { csvFile } from './csvFile';
 
@@ -27,7 +28,7 @@ beforeEach(async () => {
 describe('backup', () => {
   // The file uses every optional field of format 1. It is never edited: a change of format brings a migration.
   test('a backup of format 1 is restored whole', async () => {
-    await restoreBackup(app, await readBackup(aFile(JSON.stringify(formatOne)), atOnce));
+    await restoreBackup(app, await readBackup(aFile(JSON.stringify(formatOne)), atOnce), atOnce);
     const reopened = await app.restart();
     const { app: _app, format: _format, createdAt, ...data } = formatOne;
     expect(await reopened.db.readAll()).toEqual(data);
@@ -43,6 +44,7 @@ describe('backup', () => {
     await restoreBackup(
       app,
       await readBackup(aFile(backup.replace('{', '{"pro": {"isPro": true},')), atOnce),
+      atOnce,
     );
     const reopened = await app.restart();
     expect(await reopened.db.readAll()).toEqual(before);
@@ -72,12 +74,19 @@ describe('backup', () => {
     );
   });
 
+  test('a restore that is cancelled changes nothing', async () => {
+    const before = await app.db.readAll();
+    const other = await readBackup(aFile(JSON.stringify(formatOne)), atOnce);
+    await expect(restoreBackup(app, other, cancelledPast(0.9))).rejects.toBeInstanceOf(Cancelled);
+    expect(await (await app.restart()).db.readAll()).toEqual(before);
+  });
+
   test('a restore that cannot be stored changes nothing @faults', async () => {
     const other = await openTestApp();
     await other.workouts.add([aWorkout('2027-01-01')]);
     const before = await other.db.readAll();
     other.services.store.failure = new StorageError('full');
-    await expect(restoreBackup(other, await readBackup(aFile(backup), atOnce))).rejects.toThrow();
+    await expect(restoreBackup(other, await readBackup(aFile(backup), atOnce), atOnce)).rejects.toThrow();
     other.services.store.failure = null;
     expect(await other.db.readAll()).toEqual(before);
     expect(await (await other.restart()).db.readAll()).toEqual(before);

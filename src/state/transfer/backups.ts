@@ -1,7 +1,7 @@
 import type { Backup } from '@/domain/model';
 import { partOf, type Job } from '@/formats/job';
 import { writeBackup } from '@/formats/writeBackup';
-import type { Files, OutgoingFile } from '@/platform/fileTypes';
+import type { OutgoingFile } from '@/platform/fileTypes';
 import type { Core } from '../Core';
 
 export async function backupFile({ db, clock }: Core, job: Job): Promise<OutgoingFile> {
@@ -13,15 +13,15 @@ export async function backupFile({ db, clock }: Core, job: Job): Promise<Outgoin
   return { name: `hybrid-planner-backup-${clock.today}.json`, kind: 'json', text };
 }
 
-export async function shareBackup({ db, clock }: Core, files: Files, file: OutgoingFile): Promise<void> {
-  await files.save(file);
+export function noteBackup({ db, clock }: Core): void {
   db.commit({ lastBackup: { at: clock.now() } });
 }
 
-/** It rejects if the data cannot be stored, and then nothing has changed. */
-export function restoreBackup({ db }: Core, backup: Backup): Promise<void> {
+/** It rejects if it is cancelled or the data cannot be stored, and then nothing has changed. */
+export function restoreBackup({ db }: Core, backup: Backup, job: Job): Promise<void> {
   const { app: _app, format: _format, createdAt, ...data } = backup;
-  return db.replaceAll({ ...data, lastBackup: { at: createdAt }, alertsOffered: db.get('alertsOffered') });
+  const ofThisDevice = { lastBackup: { at: createdAt }, alertsOffered: db.get('alertsOffered') };
+  return db.replaceAll({ ...data, ...ofThisDevice }, job.step);
 }
 
 /** The damaged records, each as the text that was found. */
