@@ -1,28 +1,30 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { countOf } from '@/domain/text';
 import { saveSetAside } from '@/features/transfer';
 import { useStores } from '@/features/useStores';
-import { restartApp } from '@/platform/restart';
 import { Stack } from '@/ui/layout';
 import { Banner } from '@/ui/notices';
 import { columnStyle } from '@/ui/Screen';
 import { space } from '@/ui/tokens';
 
-const SAVE_FAILURES = {
-  full: 'Storage is full. Free some space and try again; your changes are kept until the app closes.',
-  unavailable: 'Storage is not available. Your changes are kept until the app closes.',
-  otherTab: 'Your training was changed in another tab. Reload to carry on here.',
-};
+const FULL = 'Storage is full. Free some space and try again; your changes are kept until the app closes.';
+const UNAVAILABLE = 'Storage is not available. Your changes are kept until the app closes.';
 
 /** Tells of a failed save or a damaged record, above whichever screen is open. */
 export const StorageNotices = observer(function StorageNotices({ children }: { children: ReactNode }) {
   const stores = useStores();
+  const { db, device } = stores;
   const insets = useSafeAreaInsets();
-  const { saveFailure, setAsideCount, acknowledgeSetAside } = stores.db.health;
+  const { saveFailure, setAsideCount, acknowledgeSetAside } = db.health;
   const hasNotice = saveFailure !== null || setAsideCount > 0;
+  // Leaving the app may be the last chance to save, and whoever returns to it may have made room.
+  useEffect(
+    () => (saveFailure ? device.lifecycle.onChange(() => void db.retrySave()) : undefined),
+    [saveFailure, db, device],
+  );
   return (
     <>
       {hasNotice && (
@@ -36,12 +38,8 @@ export const StorageNotices = observer(function StorageNotices({ children }: { c
               look="danger"
               icon={TriangleAlert}
               title="Not saved"
-              message={SAVE_FAILURES[saveFailure]}
-              action={
-                saveFailure === 'otherTab'
-                  ? { label: 'Reload', onPress: restartApp }
-                  : { label: 'Try again', onPress: () => stores.db.retrySave() }
-              }
+              message={saveFailure === 'full' ? FULL : UNAVAILABLE}
+              action={{ label: 'Try again', onPress: () => db.retrySave() }}
             />
           )}
           {setAsideCount > 0 && (

@@ -6,6 +6,7 @@ import { StorageError, type Batch, type KeyValueStore } from '@/platform/types';
  */
 export class RetryingStore {
   private readonly unsaved = new Map<string, string | null>();
+  private lastSent: Batch | undefined;
 
   constructor(
     private readonly store: KeyValueStore,
@@ -15,14 +16,15 @@ export class RetryingStore {
   /** Resolves with whether it was saved. */
   async write(batch: Batch): Promise<boolean> {
     for (const [key, value] of batch) this.unsaved.set(key, value);
-    const sent = new Map(this.unsaved);
+    const sent = (this.lastSent = new Map(this.unsaved));
     try {
       await this.store.write(sent);
     } catch (cause) {
       this.onOutcome(cause instanceof StorageError ? cause : new StorageError('unavailable', { cause }));
       return false;
     }
-    for (const [key, value] of sent) if (this.unsaved.get(key) === value) this.unsaved.delete(key);
+    // While a later write is on its way, it may yet change these values, and fail to change them back.
+    if (sent === this.lastSent) this.unsaved.clear();
     this.onOutcome(null);
     return true;
   }

@@ -37,6 +37,7 @@ function asCopy(mmkv: MMKV): Copy {
 /**
  * Deleting a file frees its native instance, yet the library's own listeners go on calling these two
  * methods, on every return to the foreground and memory warning, for as long as the object exists.
+ * They are read-only on its prototype, so they can be shadowed but not assigned to.
  */
 function retire(mmkv: MMKV): void {
   const nothing = { value: (): void => undefined };

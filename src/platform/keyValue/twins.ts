@@ -114,6 +114,8 @@ class Twins {
     const { side } = this.spare;
     this.files.destroy(side);
     this.spare = { side, copy: this.files.open(side, { salvage: false }) };
+    // MMKV does not say when it could not delete a file, and old values must not be sealed in with the new.
+    if (sizeOf(this.spare) > 0) throw new Error('The old file is still there.');
     this.changeSpare(values);
   }
 
