@@ -8,6 +8,9 @@ export function useShowInWeek(): (date: IsoDate) => void {
   const navigator = useNavigator();
   return (date) => {
     week.select(date);
-    navigator.navigate('Tabs', { screen: 'Week' }, { pop: true });
+    // Naming the tab draws both navigators a second time, so it is named only when another is open.
+    const stack = navigator.getParent() ?? navigator;
+    const isOnWeek = !stack.getState().routes[0]?.state?.index;
+    navigator.navigate('Tabs', isOnWeek ? undefined : { screen: 'Week' }, { pop: true });
   };
 }

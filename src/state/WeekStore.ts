@@ -1,4 +1,4 @@
-import { action, computed, computedStruct, makeObservable, observableRef, reaction, runInAction } from 'mobx';
+import { action, computed, computedStruct, makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
 import { sortBy } from 'remeda';
 import { addDays, dateInWeek, datesBetween, startOfWeek, weekDates, weekdayOf } from '@/domain/calendar';
 import type { Days, IsoDate, Workout } from '@/domain/model';
@@ -13,6 +13,7 @@ export class WeekStore {
   selectedDate: IsoDate;
   /** Whether storage refused the last read of a week. */
   hasFailedToLoad = false;
+  private readonly heldDays = observable.map<IsoDate, readonly Workout[] | undefined>(undefined, { deep: false });
 
   constructor(private readonly core: Core) {
     const { clock, db, lifetime } = core;
@@ -27,6 +28,8 @@ export class WeekStore {
       isEmpty: computed,
       totals: computedStruct,
       select: action,
+      hold: action,
+      release: action,
     });
     lifetime.add(
       reaction(
@@ -53,11 +56,11 @@ export class WeekStore {
   }
 
   get workouts(): Workout[] {
-    return this.dates.flatMap((date) => this.core.db.day(date) ?? []);
+    return this.dates.flatMap((date) => this.day(date) ?? []);
   }
 
   get isLoaded(): boolean {
-    return this.dates.every((date) => this.core.db.day(date));
+    return this.dates.every((date) => this.day(date));
   }
 
   get isEmpty(): boolean {
@@ -71,7 +74,22 @@ export class WeekStore {
     return sortBy(totals, ({ typeId }) => catalog.types.findIndex(({ id }) => id === typeId));
   }
 
+  /** A day as the week shows it. Undefined until it is loaded. */
+  day(date: IsoDate): readonly Workout[] | undefined {
+    return this.heldDays.get(date) ?? this.core.db.day(date);
+  }
+
+  /** Keeps a day as it is now while the live screen covers it, so that a tick redraws nothing out of sight. */
+  hold(date: IsoDate): void {
+    this.heldDays.set(date, this.core.db.day(date));
+  }
+
+  release(): void {
+    this.heldDays.clear();
+  }
+
   select(date: IsoDate): void {
+    this.release();
     this.selectedDate = date;
   }
 

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
+import { paint } from './paint';
 import { Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -37,7 +38,7 @@ export function Button({
     <Tappable
       style={[
         styles.button,
-        ground && { backgroundColor: colors[ground] },
+        ground && paint('backgroundColor', colors[ground]),
         large && styles.large,
         grow && styles.grow,
         style,

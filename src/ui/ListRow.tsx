@@ -92,7 +92,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.md,
   },
-  titles: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 1, maxWidth: '60%', textAlign: 'right' },
+  titles: { flex: 1 },
+  value: { maxWidth: '60%', textAlign: 'right' },
   heading: { marginTop: space.sm, marginLeft: space.xxs },
 });

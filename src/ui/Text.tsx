@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { mapValues } from 'remeda';
 import { FONT_FAMILY } from './font';
+import { paint } from './paint';
 import { useTheme } from './theme';
 import { typography, type Colors } from './tokens';
 
@@ -33,7 +34,7 @@ export function Text({
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         textStyles[variant],
-        { color: color ?? colors[tone] },
+        paint('color', color ?? colors[tone]),
         tabular && styles.tabular,
         center && styles.center,
         style,

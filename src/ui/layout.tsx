@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { mapValues } from 'remeda';
 import { themedStyles } from './theme';
 import { radius, space } from './tokens';
 
@@ -10,7 +11,7 @@ interface BoxProps extends ViewProps {
 }
 
 export function Stack({ gap, grow, style, ...props }: BoxProps): ReactElement {
-  return <View style={[gap && { gap: space[gap] }, grow && styles.grow, style]} {...props} />;
+  return <View style={[gap && gaps[gap], grow && styles.grow, style]} {...props} />;
 }
 
 interface RowProps extends BoxProps {
@@ -31,6 +32,8 @@ export function Card({ rows, style, ...props }: BoxProps & { rows?: boolean }): 
 export function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
+
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },

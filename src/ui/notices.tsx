@@ -4,6 +4,7 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 import { Button, IconButton } from './Button';
 import { Icon, type Glyph } from './Icon';
 import { Row, Stack } from './layout';
+import { paint } from './paint';
 import type { Action } from './Tappable';
 import { Text } from './Text';
 import { useTheme } from './theme';
@@ -72,13 +73,13 @@ export function Banner({
   const { colors } = useTheme();
   const { ground, ink } = BANNER_LOOKS[look];
   return (
-    <Row role={alert ? 'alert' : undefined} style={[styles.banner, { backgroundColor: colors[ground] }]}>
+    <Row role={alert ? 'alert' : undefined} style={[styles.banner, paint('backgroundColor', colors[ground])]}>
       {icon && <Icon glyph={icon} size={18} tone={ink} />}
       <Stack grow style={styles.bannerText}>
         <Text variant="label">{title}</Text>
         {message ? <Text variant="caption">{message}</Text> : null}
       </Stack>
-      {action && <Button {...action} style={[styles.bannerAction, { backgroundColor: colors.surface }]} />}
+      {action && <Button {...action} style={[styles.bannerAction, paint('backgroundColor', colors.surface)]} />}
       {onDismiss && <IconButton label="Dismiss" icon={X} tone="muted" onPress={onDismiss} />}
     </Row>
   );

@@ -2,7 +2,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { observer } from 'mobx-react-lite';
-import { memo, useCallback, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { notesSchema, type Workout } from '@/domain/model';
 import { focusOf } from '@/domain/session/focus';
 import { describeProgress } from '@/domain/workout/describe';
@@ -77,7 +77,7 @@ const WorkoutExtras = memo(function WorkoutExtras({ id, notes }: Pick<Workout, '
 
 export const SessionScreen = observer(function SessionScreen({ navigation, route }: ScreenProps<'Session'>) {
   const { id } = route.params;
-  const { workouts, player } = useStores();
+  const { workouts, player, week } = useStores();
   const workout = workouts.get(id);
   const isLive = workout?.status === 'in_progress';
   const editor = useWorkoutEditor(id, true);
@@ -86,6 +86,11 @@ export const SessionScreen = observer(function SessionScreen({ navigation, route
   useKeepAwake(isLive);
   useProblemGuard(isLive ? problems.first : null);
   useLeaveWhen(!isLive);
+  const date = workout?.date;
+  useEffect(() => {
+    if (date) week.hold(date);
+    return () => week.release();
+  }, [week, date]);
 
   // An exercise that the user opens stays open until the next tick, which hands the lead back to the workout.
   const [picked, setPicked] = useState<{ entryId: string; doneCount: number }>();

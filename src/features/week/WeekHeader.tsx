@@ -3,6 +3,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
 import { observer } from 'mobx-react-lite';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatWeek } from '@/domain/calendar';
 import { weekCaption } from '@/domain/week/caption';
@@ -40,11 +41,10 @@ const Arrow = observer(function Arrow({ weeks }: { weeks: 1 | -1 }) {
   );
 });
 
-export const WeekHeader = observer(function WeekHeader() {
+const Title = observer(function Title() {
   const styles = useStyles();
   const { clock, week } = useStores();
   const { isCramped, textRoom } = useWeekLayout();
-  const { copy, paste } = useWeekClipboard();
   const title = formatWeek(week.firstDay);
   const caption = weekCaption(week.firstDay, clock.today);
   const fittingSize = isCramped ? Infinity : (textRoom - TOOLS_AND_PADDING) / textWidth(title);
@@ -55,25 +55,30 @@ export const WeekHeader = observer(function WeekHeader() {
   }
 
   return (
+    <View role="heading" aria-level={1} style={styles.heading}>
+      <Tappable
+        aria-label={`${caption}, ${title}. Go to date`}
+        style={[styles.title, isCramped && styles.oneLine]}
+        onPress={goToDate}
+      >
+        <Text variant="small" tone="muted">
+          {caption}
+        </Text>
+        <Text variant="title" numberOfLines={1} style={{ fontSize: Math.min(fittingSize, typography.title.fontSize) }}>
+          {title}
+        </Text>
+      </Tappable>
+    </View>
+  );
+});
+
+export function WeekHeader(): ReactElement {
+  const styles = useStyles();
+  const { isCramped } = useWeekLayout();
+  const { copy, paste } = useWeekClipboard();
+  return (
     <View style={[styles.header, isCramped && styles.stacked]}>
-      <View role="heading" aria-level={1} style={styles.heading}>
-        <Tappable
-          aria-label={`${caption}, ${title}. Go to date`}
-          style={[styles.title, isCramped && styles.oneLine]}
-          onPress={goToDate}
-        >
-          <Text variant="small" tone="muted">
-            {caption}
-          </Text>
-          <Text
-            variant="title"
-            numberOfLines={1}
-            style={{ fontSize: Math.min(fittingSize, typography.title.fontSize) }}
-          >
-            {title}
-          </Text>
-        </Tappable>
-      </View>
+      <Title />
       <View style={styles.tools}>
         <Arrow weeks={-1} />
         <Arrow weeks={1} />
@@ -83,7 +88,7 @@ export const WeekHeader = observer(function WeekHeader() {
       </View>
     </View>
   );
-});
+}
 
 const useStyles = themedStyles(({ colors }) => ({
   header: {

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Icon, type Glyph } from '../Icon';
+import { paint } from '../paint';
 import { Tappable, type TappableProps } from '../Tappable';
 import { Text } from '../Text';
 import { useTheme } from '../theme';
@@ -23,7 +24,7 @@ export function Chip({ label, icon, isOn, style, ...props }: ChipProps): ReactEl
       style={[styles.target, style]}
       {...props}
     >
-      <View style={[styles.chip, { backgroundColor: isOn ? colors.text : colors.fill }]}>
+      <View style={[styles.chip, paint('backgroundColor', isOn ? colors.text : colors.fill)]}>
         {icon && <Icon glyph={icon} size={15} tone={tone} />}
         <Text variant="label" tone={tone} numberOfLines={1}>
           {label}

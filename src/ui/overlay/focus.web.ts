@@ -11,9 +11,11 @@ export function useSheetFocus(sheet: RefObject<View | null>, hasOwnFocus: boolea
   const [opener] = useState(document.activeElement);
   useEffect(() => {
     if (!hasOwnFocus) (sheet.current as HTMLElement | null)?.focus({ preventScroll: true });
-    return () => {
+    function giveBack(): void {
       if (opener instanceof HTMLButtonElement && document.activeElement === document.body)
         opener.focus({ preventScroll: true });
-    };
+    }
+    // Later, since taking the focus lays out a page that the sheet's answer is about to change.
+    return () => void setTimeout(giveBack);
   }, [sheet, hasOwnFocus, opener]);
 }

@@ -5,12 +5,13 @@ import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { clamp } from 'remeda';
 import type { Workout } from '@/domain/model';
 import { standingOf, type Standing } from '@/domain/week/standing';
 import { describeWorkout } from '@/domain/workout/describe';
 import { Icon, type Glyph } from '@/ui/Icon';
+import { paint } from '@/ui/paint';
 import { SPORT_GLYPHS } from '@/ui/sport';
 import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
@@ -31,18 +32,20 @@ const LISTED_EXERCISES = 5;
 const NARROW_INSET = 11;
 const SMALLEST_NAME = 9;
 
-function lookOf(standing: Standing, { solid, soft }: SportColors, colors: Colors): [ViewStyle, ink: string] {
+type Look = Record<'ground' | 'edge' | 'ink', string>;
+
+function lookOf(standing: Standing, { solid, soft }: SportColors, colors: Colors): Look {
   switch (standing) {
     case 'planned':
-      return [{ backgroundColor: soft, borderColor: soft }, solid];
+      return { ground: soft, edge: soft, ink: solid };
     case 'in progress':
-      return [{ backgroundColor: soft, borderColor: solid }, solid];
+      return { ground: soft, edge: solid, ink: solid };
     case 'done':
-      return [{ backgroundColor: solid, borderColor: solid }, colors.inverse];
+      return { ground: solid, edge: solid, ink: colors.inverse };
     case 'missed':
-      return [{ borderColor: solid, borderStyle: 'dashed' }, solid];
+      return { ground: 'transparent', edge: solid, ink: solid };
     case 'skipped':
-      return [{ backgroundColor: colors.fill, borderColor: colors.fill }, colors.muted];
+      return { ground: colors.fill, edge: colors.fill, ink: colors.muted };
   }
 }
 
@@ -93,11 +96,11 @@ export const CardFace = observer(function CardFace({ workout }: { workout: Worko
   const { isWide, columnWidth } = useWeekLayout();
   const type = catalog.type(workout.typeId);
   const standing = standingOf(workout, clock.today);
-  const [ground, ink] = lookOf(standing, sports[type.color], colors);
+  const { ground, edge, ink } = lookOf(standing, sports[type.color], colors);
   const mark = MARKS[standing] ?? (workout.pinned && Pin);
 
   return (
-    <View style={[styles.card, isWide && styles.wideCard, ground]}>
+    <View style={[styles.card, isWide && styles.wideCard, standing === 'missed' && styles.dashed, paint('backgroundColor', ground), paint('borderColor', edge)]}>
       <View style={styles.icons}>
         <Icon glyph={SPORT_GLYPHS[type.icon]} size={isWide ? 18 : 15} color={ink} />
         {mark && <Icon glyph={mark} size={isWide ? 16 : 13} color={ink} strokeWidth={2.6} />}
@@ -132,6 +135,7 @@ const styles = StyleSheet.create({
     gap: space.xs,
     borderRadius: radius.md,
   },
+  dashed: { borderStyle: 'dashed' },
   icons: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between' },
   name: { flexGrow: 1, letterSpacing: -0.1 },
   list: { flexGrow: 1 },

@@ -2,7 +2,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { memo, useMemo } from 'react';
 import { View } from 'react-native';
-import { formatDate } from '@/domain/calendar';
+import { dateInWeek, formatDate, weekdayOf } from '@/domain/calendar';
 import type { IsoDate } from '@/domain/model';
 import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
@@ -42,11 +42,12 @@ const ColumnHead = observer(function ColumnHead({ date, isSelected }: DayProps) 
   );
 });
 
-/** The free part of the column, which selects the day like its head, and the + below it. */
-const ColumnFoot = memo(function ColumnFoot({ date }: { date: IsoDate }) {
+/** The free part of the column, which selects the day like its head, and the + below it. It is alike in every week. */
+const ColumnFoot = memo(function ColumnFoot({ weekday, dayName }: { weekday: number; dayName: string }) {
   const styles = useStyles();
   const { week } = useStores();
   const navigator = useNavigator();
+  const date = (): IsoDate => dateInWeek(week.firstDay, weekday);
   return (
     <>
       <Tappable
@@ -55,12 +56,12 @@ const ColumnFoot = memo(function ColumnFoot({ date }: { date: IsoDate }) {
         tabIndex={-1}
         role="none"
         style={styles.free}
-        onPress={() => week.select(date)}
+        onPress={() => week.select(date())}
       />
       <Tappable
-        aria-label={`Add workout on ${formatDate(date, 'weekday')}`}
+        aria-label={`Add workout on ${dayName}`}
         style={styles.add}
-        onPress={() => navigator.navigate('Workout', { date })}
+        onPress={() => navigator.navigate('Workout', { date: date() })}
       >
         <Icon glyph={Plus} size={18} tone="muted" />
       </Tappable>
@@ -74,7 +75,7 @@ interface DayColumnProps extends DayProps {
 
 export const DayColumn = observer(function DayColumn({ date, isSelected, hintedIds }: DayColumnProps) {
   const styles = useStyles();
-  const { db } = useStores();
+  const { week } = useStores();
   const { isWide } = useWeekLayout();
   const ref = usePlace(useMemo(() => ({ kind: 'day', date }), [date]));
   return (
@@ -87,11 +88,11 @@ export const DayColumn = observer(function DayColumn({ date, isSelected, hintedI
     >
       <ColumnHead date={date} isSelected={isSelected} />
       <View style={[styles.cards, isWide && styles.wideCards]}>
-        {db.day(date)?.map((workout, slot) => (
+        {week.day(date)?.map((workout, slot) => (
           <WorkoutCard key={slot} workout={workout} isHinted={hintedIds.has(workout.id)} />
         ))}
       </View>
-      <ColumnFoot date={date} />
+      <ColumnFoot weekday={weekdayOf(date)} dayName={formatDate(date, 'weekday')} />
     </View>
   );
 });

@@ -6,7 +6,7 @@ import { View } from 'react-native';
 import { capitalize } from 'remeda';
 import type { Workout } from '@/domain/model';
 import { nextStepFor, standingOf, type Standing } from '@/domain/week/standing';
-import { describeWorkout } from '@/domain/workout/describe';
+import { describeEntry, describeWorkout } from '@/domain/workout/describe';
 import { Button, IconButton } from '@/ui/Button';
 import { Row, Stack } from '@/ui/layout';
 import { SportBadge } from '@/ui/sport';
@@ -28,10 +28,10 @@ const TONES: Partial<Record<Standing, keyof Colors>> = {
 };
 
 const NextStepButton = observer(function NextStepButton({ workout }: { workout: Workout }) {
-  const { catalog, clock, db } = useStores();
+  const { catalog, clock, week } = useStores();
   const { start } = useWorkoutActions();
   const logAsDone = useLogAsDone();
-  const step = nextStepFor(workout, db.day(workout.date) ?? [], clock.today, catalog.exercise);
+  const step = nextStepFor(workout, week.day(workout.date) ?? [], clock.today, catalog.exercise);
   if (!step) return null;
   if (step === 'log') return <Button label="Log as done" onPress={() => logAsDone(workout)} />;
   return (
@@ -50,7 +50,7 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
   const { catalog, clock, settings } = useStores();
   const { open, showMenu } = useWorkoutActions();
   const { isCramped } = useWeekLayout();
-  // It outlasts an edit to the workout, so that a tick redraws one exercise's row and not them all.
+  // It outlasts an edit to the workout, so that only the rows whose words change are redrawn.
   const workoutRef = useMemo(() => ({ id: workout.id, date: workout.date }), [workout.id, workout.date]);
   const { ref, handle, isLifted } = useDraggable(
     useMemo(() => ({ kind: 'workout', workout: workoutRef }), [workoutRef]),
@@ -92,9 +92,18 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
           <NextStepButton workout={workout} />
         </View>
       )}
-      {workout.entries.map((entry, position) => (
-        <ExerciseRow key={position} workout={workoutRef} entry={entry} />
-      ))}
+      {workout.entries.map((entry, position) => {
+        const exercise = catalog.exercise(entry.exerciseId);
+        return (
+          <ExerciseRow
+            key={position}
+            workout={workoutRef}
+            entryId={entry.id}
+            name={exercise.name}
+            summary={describeEntry(entry, exercise, settings.current.unitSystem)}
+          />
+        );
+      })}
     </View>
   );
 });

@@ -1,9 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
 import { View } from 'react-native';
-import type { Entry, WorkoutRef } from '@/domain/model';
+import type { WorkoutRef } from '@/domain/model';
 import type { EntryDestination } from '@/domain/week/moveExercise';
-import { describeEntry } from '@/domain/workout/describe';
 import { lazyComponent } from '@/ui/lazyComponent';
 import { openOverlay } from '@/ui/overlay/overlays';
 import { Tappable } from '@/ui/Tappable';
@@ -11,7 +10,6 @@ import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 import { space, TOUCH_SIZE } from '@/ui/tokens';
 import { useNavigator } from '../../routes';
-import { useStores } from '../../useStores';
 import { LIFTED_STYLE, useDraggable } from '../drag/places';
 import { useMove } from '../useMove';
 import { Grip } from './Grip';
@@ -20,25 +18,25 @@ const MoveExerciseSheet = lazyComponent(async () => (await import('./MoveExercis
 
 interface ExerciseRowProps {
   workout: WorkoutRef;
-  entry: Entry;
+  entryId: string;
+  name: string;
+  summary: string;
 }
 
 /** A long press anywhere on it lifts the exercise, and a tap on its grip offers the same moves as a list. */
-export const ExerciseRow = observer(function ExerciseRow({ workout, entry }: ExerciseRowProps) {
+export const ExerciseRow = observer(function ExerciseRow({ workout, entryId, name, summary }: ExerciseRowProps) {
   const styles = useStyles();
-  const { catalog, settings } = useStores();
   const move = useMove();
   const navigator = useNavigator();
   const item = useMemo(
-    () => ({ kind: 'exercise', workout, entryId: entry.id }) as const,
-    [workout, entry.id],
+    () => ({ kind: 'exercise', workout, entryId }) as const,
+    [workout, entryId],
   );
   const { ref, handle, isLifted } = useDraggable(item);
-  const exercise = catalog.exercise(entry.exerciseId);
 
   async function moveTo(): Promise<void> {
     const to = await openOverlay<EntryDestination>((close) => (
-      <MoveExerciseSheet name={exercise.name} from={item} onPick={close} />
+      <MoveExerciseSheet name={name} from={item} onPick={close} />
     ));
     if (to) await move({ kind: 'exercise', from: item, to });
   }
@@ -46,13 +44,13 @@ export const ExerciseRow = observer(function ExerciseRow({ workout, entry }: Exe
   return (
     <View ref={ref} collapsable={false} style={[styles.row, isLifted && LIFTED_STYLE]}>
       <View style={styles.rule} />
-      <Tappable aria-label={`Move ${exercise.name} to…`} style={styles.grip} onPress={moveTo} {...handle}>
+      <Tappable aria-label={`Move ${name} to…`} style={styles.grip} onPress={moveTo} {...handle}>
         <Grip />
       </Tappable>
       <Tappable style={styles.texts} onPress={() => navigator.navigate('Workout', workout)} {...handle}>
-        <Text style={styles.name}>{exercise.name}</Text>
+        <Text style={styles.name}>{name}</Text>
         <Text variant="caption" tone="muted" tabular>
-          {describeEntry(entry, exercise, settings.current.unitSystem)}
+          {summary}
         </Text>
       </Tappable>
     </View>

@@ -36,10 +36,10 @@ export const DayHeading = observer(function DayHeading() {
 
 /** The selected day's workouts in full, below the columns. Like theirs, its views are kept from day to day. */
 export const SelectedDay = observer(function SelectedDay() {
-  const { db, week } = useStores();
+  const { week } = useStores();
   const { selectedDate: date } = week;
   const ref = usePlace(useMemo(() => ({ kind: 'day', date }), [date]));
-  const workouts = db.day(date);
+  const workouts = week.day(date);
   return (
     <View ref={ref} role="region" aria-label="Selected day" style={styles.workouts}>
       {workouts?.map((workout, slot) => (
