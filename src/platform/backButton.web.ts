@@ -1,3 +1,5 @@
+import { onBrowserBack } from './browserHistory';
+
 let newestFirst: readonly (() => boolean)[] = [];
 
 function onKeyDown(event: KeyboardEvent): void {
@@ -5,12 +7,14 @@ function onKeyDown(event: KeyboardEvent): void {
   if (newestFirst.some((handler) => handler())) event.preventDefault();
 }
 
-/** Escape stands in for Android's back button. */
+/** Escape and the browser's Back stand in for Android's back button. */
 export function onBackButton(handler: () => boolean): () => void {
   newestFirst = [handler, ...newestFirst];
   // In the capture phase, because a text field keeps its key presses to itself.
   window.addEventListener('keydown', onKeyDown, { capture: true });
+  const leaveHistory = onBrowserBack(handler);
   return () => {
+    leaveHistory();
     newestFirst = newestFirst.filter((other) => other !== handler);
   };
 }

@@ -10,6 +10,7 @@ import { TemplateScreen, WorkoutScreen } from '@/features/workout';
 import { OverlayHost } from '@/ui/overlay/OverlayHost';
 import { useTheme } from '@/ui/theme';
 import { CrashBoundary } from './CrashBoundary';
+import { Scene, STACK_OPTIONS } from './scenes';
 import { StorageNotices } from './StorageNotices';
 import { Tabs } from './Tabs';
 
@@ -24,12 +25,14 @@ export function Navigation(): ReactElement {
       <OverlayHost>
         <StorageNotices>
           <Stack.Navigator
-            screenOptions={{ headerShown: false }}
+            screenOptions={STACK_OPTIONS}
             screenLayout={({ navigation, children }) => (
-              <CrashBoundary onLeave={navigation.goBack}>{children}</CrashBoundary>
+              <Scene onBack={navigation.goBack}>
+                <CrashBoundary onLeave={navigation.goBack}>{children}</CrashBoundary>
+              </Scene>
             )}
           >
-            <Stack.Screen name="Tabs" component={Tabs} layout={({ children }) => children} />
+            <Stack.Screen name="Tabs" component={Tabs} layout={({ children }) => <Scene>{children}</Scene>} />
             <Stack.Screen name="Workout" component={WorkoutScreen} />
             <Stack.Screen
               name="Session"

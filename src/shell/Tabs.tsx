@@ -18,6 +18,7 @@ import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { CrashBoundary } from './CrashBoundary';
+import { Scene } from './scenes';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -65,7 +66,11 @@ export function Tabs(): ReactElement {
     <Tab.Navigator
       tabBar={(props) => <TabBar {...props} />}
       screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenLayout={({ children }) => (
+        <Scene>
+          <CrashBoundary>{children}</CrashBoundary>
+        </Scene>
+      )}
     >
       {TABS.map(({ name, screen }) => (
         <Tab.Screen key={name} name={name} component={screen} />

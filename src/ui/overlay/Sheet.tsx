@@ -1,5 +1,13 @@
 import X from 'lucide-react-native/icons/x';
-import { useContext, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import {
+  useContext,
+  useEffect,
+  useEffectEvent,
+  useRef,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import { Animated, Easing, Platform, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { onBackButton } from '@/platform/backButton';
@@ -53,13 +61,11 @@ export function Sheet(props: SheetProps): ReactElement {
   const sheet = useRef<View>(null);
   const dismiss = onDismiss ?? overlay.dismiss;
   useSheetFocus(sheet, hasAutoFocus);
-  useEffect(() => {
-    if (!overlay.isTop) return undefined;
-    return onBackButton(() => {
-      dismiss();
-      return true;
-    });
-  }, [overlay.isTop, dismiss]);
+  const goBack = useEffectEvent(() => {
+    if (overlay.isTop) dismiss();
+    return overlay.isTop;
+  });
+  useEffect(() => onBackButton(() => goBack()), []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: insets.top + space.xl }]}>
