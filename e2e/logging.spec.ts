@@ -184,7 +184,8 @@ test('@logging a key pressed the moment a field takes the focus is kept', async 
 
   // As on a busy page, where keys are handled before timers.
   await page.clock.pauseAt(`${TODAY}T23:00+01:00`);
-  await field(page, 'Set 1 distance').press('2');
+  await field(page, 'Set 1 distance').focus();
+  await page.keyboard.press('2');
   await page.clock.resume();
   await page.clock.runFor(10);
   await page.keyboard.press('1');

@@ -37,6 +37,19 @@ test('the selection follows today over midnight, unless another day was chosen',
   expect(week.selectedDate).toBe(MONDAY);
 });
 
+test('a held day stands still while its sets are ticked, and catches up when a day is selected', async () => {
+  const { week, workouts, session } = await openTestApp();
+  const workout = aWorkout('2027-01-06', [squats()]);
+  await workouts.add([workout]);
+  const ticks = () => week.workouts[0].entries[0].sets.map((set) => set.done);
+  session.start(workout.id);
+  week.hold(workout.date);
+  session.tick(workout.id, workout.entries[0].sets[0].id);
+  expect(ticks()).toEqual([false, false]);
+  week.select(workout.date);
+  expect(ticks()).toEqual([true, false]);
+});
+
 test('a week that cannot be read is not shown as empty, and can be tried again', async () => {
   const { week, services } = await openTestApp();
   const read = jest.spyOn(services.store, 'read').mockRejectedValue(new Error('No disk'));

@@ -1,4 +1,13 @@
-import { action, computed, computedStruct, makeObservable, observable, observableRef, reaction, runInAction } from 'mobx';
+import {
+  action,
+  computed,
+  computedStruct,
+  makeObservable,
+  observable,
+  observableRef,
+  reaction,
+  runInAction,
+} from 'mobx';
 import { sortBy } from 'remeda';
 import { addDays, dateInWeek, datesBetween, startOfWeek, weekDates, weekdayOf } from '@/domain/calendar';
 import type { Days, IsoDate, Workout } from '@/domain/model';
@@ -13,7 +22,9 @@ export class WeekStore {
   selectedDate: IsoDate;
   /** Whether storage refused the last read of a week. */
   hasFailedToLoad = false;
-  private readonly heldDays = observable.map<IsoDate, readonly Workout[] | undefined>(undefined, { deep: false });
+  private readonly heldDays = observable.map<IsoDate, readonly Workout[] | undefined>(undefined, {
+    deep: false,
+  });
 
   constructor(private readonly core: Core) {
     const { clock, db, lifetime } = core;
@@ -79,9 +90,9 @@ export class WeekStore {
     return this.heldDays.get(date) ?? this.core.db.day(date);
   }
 
-  /** Keeps a day as it is now while the live screen covers it, so that a tick redraws nothing out of sight. */
-  hold(date: IsoDate): void {
-    this.heldDays.set(date, this.core.db.day(date));
+  /** Keeps a day as it is while the live screen covers it, so that a tick redraws nothing out of sight. */
+  hold(date: IsoDate, workouts = this.day(date)): void {
+    this.heldDays.set(date, workouts);
   }
 
   release(): void {

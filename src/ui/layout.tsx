@@ -33,7 +33,8 @@ export function Divider(): ReactElement {
   return <View style={useStyles().divider} />;
 }
 
-const gaps = StyleSheet.create(mapValues(space, (gap) => ({ gap })));
+// As two properties, so that a style can override either in a browser too.
+const gaps = StyleSheet.create(mapValues(space, (gap) => ({ rowGap: gap, columnGap: gap })));
 
 const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },

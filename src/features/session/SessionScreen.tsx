@@ -8,6 +8,7 @@ import { focusOf } from '@/domain/session/focus';
 import { describeProgress } from '@/domain/workout/describe';
 import { allSets } from '@/domain/workout/entries';
 import { useKeepAwake } from '@/platform/keepAwake';
+import { BelowTheFold } from '@/ui/belowTheFold';
 import { Button } from '@/ui/Button';
 import { useProblems } from '@/ui/fields/NumberField';
 import { ProblemsContext } from '@/ui/fields/problems';
@@ -137,8 +138,11 @@ export const SessionScreen = observer(function SessionScreen({ navigation, route
             />
           ))}
         </Stack>
-        <AddExerciseButton editor={editor} onAdded={open} />
-        <WorkoutExtras id={id} notes={workout.notes} />
+        <BelowTheFold>
+          {' '}
+          <AddExerciseButton editor={editor} onAdded={open} />
+          <WorkoutExtras id={id} notes={workout.notes} />
+        </BelowTheFold>
       </ProblemsContext>
     </Screen>
   );

@@ -1,16 +1,19 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import type { ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import type { Entry } from '@/domain/model';
 import { reorderEntry } from '@/domain/workout/groups';
 import { haptics } from '@/platform/haptics';
+import { useShownCount } from '@/ui/belowTheFold';
 import { space } from '@/ui/tokens';
 import { AddExerciseButton, EntryCard, type EntriesEditor } from '../entries';
 import { useStores } from '../useStores';
 import { useUndo } from '../useUndo';
 
 const HOLD_MS = 300;
+/** The first card is open, so two reach the foot of a phone. */
+const SCREENFUL = 2;
 
 interface SortableEntriesProps {
   editor: EntriesEditor;
@@ -24,6 +27,8 @@ export function SortableEntries({ editor, entries, scrollRef }: SortableEntriesP
   const offerUndo = useUndo();
   const [pickedId, setPickedId] = useState<string>();
   const openId = (entries.find(({ id }) => id === pickedId) ?? entries[0])?.id;
+  const shownCount = useShownCount(SCREENFUL);
+  const shown = useMemo(() => entries.slice(0, shownCount), [entries, shownCount]);
   const renderItem = useCallback(
     ({ item }: { item: Entry }) => (
       <EntryCard
@@ -54,7 +59,7 @@ export function SortableEntries({ editor, entries, scrollRef }: SortableEntriesP
       {entries.length > 0 && (
         <Sortable.Grid
           customHandle
-          data={entries}
+          data={shown}
           renderItem={renderItem}
           rowGap={space.sm}
           scrollableRef={scrollRef}
@@ -71,7 +76,7 @@ export function SortableEntries({ editor, entries, scrollRef }: SortableEntriesP
           onDragEnd={drop}
         />
       )}
-      <AddExerciseButton editor={editor} onAdded={setPickedId} />
+      {entries.length <= shownCount && <AddExerciseButton editor={editor} onAdded={setPickedId} />}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { formatDate } from '@/domain/calendar';
 import { nameSchema, notesSchema, type WorkoutStatus } from '@/domain/model';
 import { joinDetails } from '@/domain/text';
 import { workoutFromTemplate } from '@/domain/workout/workouts';
+import { BelowTheFold } from '@/ui/belowTheFold';
 import { Button, IconButton } from '@/ui/Button';
 import { useProblems } from '@/ui/fields/NumberField';
 import { ProblemsContext } from '@/ui/fields/problems';
@@ -118,19 +119,22 @@ export const WorkoutScreen = observer(function WorkoutScreen({ navigation, route
         {!hasEntries && workout.status === 'planned' && (
           <Button large label="Use a template" icon={BookOpen} onPress={fillFromTemplate} />
         )}
-        <Card gap="md">
-          <SavedTextField
-            multiline
-            label="Notes"
-            value={workout.notes}
-            schema={notesSchema}
-            onSave={(notes) => save((current) => ({ ...current, notes }))}
-          />
-          <CategoryField
-            value={workout.categoryId}
-            onChange={(categoryId) => save((current) => ({ ...current, categoryId }))}
-          />
-        </Card>
+        <BelowTheFold>
+          {' '}
+          <Card gap="md">
+            <SavedTextField
+              multiline
+              label="Notes"
+              value={workout.notes}
+              schema={notesSchema}
+              onSave={(notes) => save((current) => ({ ...current, notes }))}
+            />
+            <CategoryField
+              value={workout.categoryId}
+              onChange={(categoryId) => save((current) => ({ ...current, categoryId }))}
+            />
+          </Card>
+        </BelowTheFold>
       </ProblemsContext>
     </Screen>
   );

@@ -6,6 +6,7 @@ import Pin from 'lucide-react-native/icons/pin';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import Trash from 'lucide-react-native/icons/trash-2';
+import { runInAction } from 'mobx';
 import { formatDate } from '@/domain/calendar';
 import type { Workout } from '@/domain/model';
 import { confirm, showMenu } from '@/ui/overlay/dialogs';
@@ -31,9 +32,13 @@ export function useWorkoutActions(): WorkoutActions {
   const saveAsTemplate = useSaveAsTemplate();
   const logAsDone = useLogAsDone();
 
-  async function start({ id, status, entries }: Workout): Promise<void> {
+  async function start({ id, date, status, entries }: Workout): Promise<void> {
     await workouts.loadLastTimes(entries.map(({ exerciseId }) => exerciseId));
-    if (status !== 'in_progress') session.start(id);
+    runInAction(() => {
+      const day = week.day(date);
+      if (status !== 'in_progress') session.start(id);
+      week.hold(date, day);
+    });
     // The live screen sits straight on the tabs, so that one step back leaves it.
     navigator.navigate('Tabs', undefined, { pop: true });
     navigator.navigate('Session', { id });
