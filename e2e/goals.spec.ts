@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
 
-import { aGoal, aPlannedRun, aRun } from '@/testing/goalFixtures';
+import { aGoal } from '@/testing/goalFixtures';
+import { aPlannedRun, aRun } from '@/testing/workoutFixtures';
 
 import { button, doneBox, field, planWorkout } from './support/flows';
 import { sampleHistory, seed } from './support/seed';

@@ -1,7 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { day, legDay, run } from '@/testing/planningFixtures';
-import { workout } from '@/testing/weekFixtures';
+import { day, legDay, run, workout } from '@/testing/workoutFixtures';
 
 import { seed } from './support/seed';
 import { expect, expectAccessible, openApp, test } from './support/test';

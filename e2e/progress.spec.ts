@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { aRun, aSquatDay } from '@/testing/goalFixtures';
+import { aRun, aSquatDay } from '@/testing/workoutFixtures';
 
 import { button, field } from './support/flows';
 import { sampleHistory, seed } from './support/seed';

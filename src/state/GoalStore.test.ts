@@ -1,7 +1,8 @@
 import { autorun } from 'mobx';
 import { formatProgress } from '@/domain/goals/describe';
 import { anEntry, aCompletedWorkout } from '@/testing/builders';
-import { aGoal, aPlannedRun, aRun, exerciseOf } from '@/testing/goalFixtures';
+import { aGoal } from '@/testing/goalFixtures';
+import { aPlannedRun, aRun, exerciseOf } from '@/testing/workoutFixtures';
 import { openTestApp, type TestApp } from '@/testing/testApp';
 
 const figures = ({ goals }: TestApp) =>

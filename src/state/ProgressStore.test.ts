@@ -1,7 +1,7 @@
 import { addDays } from '@/domain/calendar';
 import type { Range } from '@/domain/progress/ranges';
 import { sportsIn } from '@/domain/progress/totals';
-import { aPlannedRun, aRun } from '@/testing/goalFixtures';
+import { aPlannedRun, aRun } from '@/testing/workoutFixtures';
 import { openTestApp } from '@/testing/testApp';
 import { ProgressStore } from './ProgressStore';
 

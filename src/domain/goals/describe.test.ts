@@ -1,4 +1,5 @@
-import { aGoal, aRun, ledgerOf, monthsOf } from '@/testing/goalFixtures';
+import { aGoal, ledgerOf } from '@/testing/goalFixtures';
+import { aRun, monthsOf } from '@/testing/workoutFixtures';
 import type { Goal } from '../model';
 import { toStored } from '../units';
 import { describeStanding, formatProgress } from './describe';

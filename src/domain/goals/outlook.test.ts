@@ -1,5 +1,6 @@
 import { anEntry, aWorkout } from '@/testing/builders';
-import { aGoal, aPlannedRun, aRun, aSquatDay, ledgerOf, monthsOf } from '@/testing/goalFixtures';
+import { aGoal, ledgerOf } from '@/testing/goalFixtures';
+import { aPlannedRun, aRun, aSquatDay, monthsOf } from '@/testing/workoutFixtures';
 import type { Goal, SetRecord, Workout } from '../model';
 import { describeLead, describeNeed, describeProjection } from './describe';
 import { nextUntimedOf, projectionOf, scheduleOf } from './outlook';

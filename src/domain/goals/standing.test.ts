@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
-import { aGoal, aRun, aSquatDay, EXERCISE_IDS, exerciseOf, ledgerOf, monthsOf } from '@/testing/goalFixtures';
+import { aGoal, ledgerOf } from '@/testing/goalFixtures';
+import { aRun, aSquatDay, exerciseOf, monthsOf } from '@/testing/workoutFixtures';
 import { addDays, endOfMonth, startOfMonth, startOfWeek } from '../calendar';
 import type { Goal, Workout } from '../model';
 import { toStored } from '../units';
@@ -10,6 +11,8 @@ import { shareOf } from './metrics';
 import { moveBy } from './moves';
 import { standingOn, stepsOf } from './standing';
 import { stretchesOf } from './stretches';
+
+const EXERCISE_IDS = ['squat', 'assisted-triceps-dip', 'run', 'ride', 'plank'];
 
 const standing = (goal: Goal, workouts: Workout[], today = '2027-01-20') =>
   standingOn(ledgerOf(goal), monthsOf(workouts), today);

@@ -1,5 +1,5 @@
-import { day, exerciseOf, legDay, run, sessionsFrom, sets } from '@/testing/planningFixtures';
-import { workout } from '@/testing/weekFixtures';
+import { sessionsFrom } from '@/testing/planningFixtures';
+import { day, exerciseOf, legDay, run, sets, workout } from '@/testing/workoutFixtures';
 import type { Entry, Workout } from '../model';
 import { lineOf } from '../summary/lines';
 import { demandOf, hasHeavyLegs, usualOf } from './demands';

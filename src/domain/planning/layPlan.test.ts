@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { range } from 'remeda';
-import { day, exerciseOf, MONDAY, run, sets, tools } from '@/testing/planningFixtures';
-import { workout } from '@/testing/weekFixtures';
+import { tools } from '@/testing/planningFixtures';
+import { day, exerciseOf, MONDAY, run, sets, workout } from '@/testing/workoutFixtures';
 import { weekdayOf } from '../calendar';
 import { workoutSchema, type Workout } from '../model';
 import { lineOf } from '../summary/lines';

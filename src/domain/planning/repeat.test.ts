@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { day, legDay, run, sets, tools } from '@/testing/planningFixtures';
-import { entry, workout } from '@/testing/weekFixtures';
+import { tools } from '@/testing/planningFixtures';
+import { day, entry, legDay, run, sets, workout } from '@/testing/workoutFixtures';
 import { weekdayOf } from '../calendar';
 import { workoutSchema, type Entry, type Workout } from '../model';
 import { barbellFor, platesPerSide } from '../plates';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { day, legDay, run, sessionsFrom } from '@/testing/planningFixtures';
-import { daysOf, workout } from '@/testing/weekFixtures';
+import { sessionsFrom } from '@/testing/planningFixtures';
+import { day, daysOf, legDay, run, workout } from '@/testing/workoutFixtures';
 import { addDays } from '../calendar';
 import { workoutStatusSchema } from '../model';
 import { workoutsIn } from '../workout/days';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
-import { day, legDay, MONDAY, run, sessionsFrom, sets } from '@/testing/planningFixtures';
-import { workout } from '@/testing/weekFixtures';
+import { sessionsFrom } from '@/testing/planningFixtures';
+import { day, legDay, MONDAY, run, sets, workout } from '@/testing/workoutFixtures';
 import { dayNumber, weekDates } from '../calendar';
 import { findHints } from './hints';
 import { movedTo, type Session } from './sessions';

@@ -1,5 +1,5 @@
 import { aCompletedWorkout, anEntry } from '@/testing/builders';
-import { aPlannedRun, aRun, aSquatDay, exerciseOf, monthsOf } from '@/testing/goalFixtures';
+import { aPlannedRun, aRun, aSquatDay, exerciseOf, monthsOf } from '@/testing/workoutFixtures';
 import { addDays } from '../calendar';
 import type { UnitSystem, Workout } from '../model';
 import { describeSession, pointsFrom, sessionsOf, trendsOf } from './exerciseHistory';

@@ -1,5 +1,5 @@
 import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
-import { aPlannedRun, aRun, exerciseOf } from '@/testing/goalFixtures';
+import { aPlannedRun, aRun, exerciseOf } from '@/testing/workoutFixtures';
 import { addDays } from '../calendar';
 import type { Workout } from '../model';
 import { lineOf } from '../summary/lines';

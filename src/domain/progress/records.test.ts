@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { aCompletedWorkout, anEntry } from '@/testing/builders';
-import { aRun, aSquatDay, exerciseOf } from '@/testing/goalFixtures';
+import { aRun, aSquatDay, exerciseOf } from '@/testing/workoutFixtures';
 import { addDays } from '../calendar';
 import type { SetRecord, Workout } from '../model';
 import { bestsOf, estimateOneRepMax } from '../summary/bests';
@@ -57,8 +57,10 @@ it('makes no record of a first entry, a tie, a warm-up or a missed lift', () => 
 
 it('takes less weight as better on an assisted lift', () => {
   const before = [{ weightKg: 20, reps: 8 }];
-  expect(records('assisted-dip', before, [{ weightKg: 15, reps: 8 }])).toEqual(['Least assistance: 15 kg']);
-  expect(records('assisted-dip', before, [{ weightKg: 30, reps: 8 }])).toEqual([]);
+  expect(records('assisted-triceps-dip', before, [{ weightKg: 15, reps: 8 }])).toEqual([
+    'Least assistance: 15 kg',
+  ]);
+  expect(records('assisted-triceps-dip', before, [{ weightKg: 30, reps: 8 }])).toEqual([]);
 });
 
 it('keeps fastest times for sets within 2% of a standard distance', () => {

@@ -1,5 +1,5 @@
 import { aCompletedWorkout, anEntry } from '@/testing/builders';
-import { aPlannedRun, aRun, monthsOf } from '@/testing/goalFixtures';
+import { aPlannedRun, aRun, monthsOf } from '@/testing/workoutFixtures';
 import { lineOf } from '../summary/lines';
 import { excerptOf, WorkoutSearch } from './search';
 

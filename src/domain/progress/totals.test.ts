@@ -1,5 +1,5 @@
 import { aCompletedWorkout, anEntry } from '@/testing/builders';
-import { aPlannedRun, aRun, exerciseOf } from '@/testing/goalFixtures';
+import { aPlannedRun, aRun, exerciseOf } from '@/testing/workoutFixtures';
 import type { Workout } from '../model';
 import { lineOf } from '../summary/lines';
 import { calendarOf } from './consistency';
@@ -61,6 +61,7 @@ it('counts working sets in full for the main muscle and by half for the others',
   expect(setsPerMuscle([lineOf(workout)], exerciseOf)).toEqual([
     { muscle: 'quads', sets: 3 },
     { muscle: 'glutes', sets: 1.5 },
+    { muscle: 'hamstrings', sets: 1.5 },
   ]);
 });
 

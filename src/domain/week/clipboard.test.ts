@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { daysOf, entry, newId, workout } from '@/testing/weekFixtures';
+import { daysOf, entry, newId, workout } from '@/testing/workoutFixtures';
 import { addDays, weekDates, weekdayOf } from '../calendar';
 import { workoutStatusSchema } from '../model';
 import { workoutsIn } from '../workout/days';

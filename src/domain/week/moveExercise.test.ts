@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { daysOf, entry, exerciseOf, newId, workout } from '@/testing/weekFixtures';
+import { daysOf, entry, exerciseOf, newId, workout } from '@/testing/workoutFixtures';
 import { workoutSchema, workoutStatusSchema, type Days, type Group, type Workout } from '../model';
 import { findWorkout, workoutsIn } from '../workout/days';
 import { replaceableWorkouts } from './clipboard';

@@ -1,4 +1,4 @@
-import { entry, exerciseOf, workout } from '@/testing/weekFixtures';
+import { entry, exerciseOf, workout } from '@/testing/workoutFixtures';
 import type { Entry, UnitSystem, Workout } from '../model';
 import { logAsDone } from '../workout/status';
 import { describeSportTotal, formatSportTotal, shareDone, sportTotals } from './sportTotals';
@@ -17,19 +17,19 @@ function labels(workouts: Workout[], system: UnitSystem = 'metric') {
 
 test('each sport counts in its own unit', () => {
   const week = [
-    done('strength', entry('squat', [{ reps: 5 }]), entry('sled', [{ distanceM: 25 }])),
+    done('strength', entry('squat', [{ reps: 5 }]), entry('sled-push', [{ distanceM: 25 }])),
     planned('strength'),
     done('running', run(8000)),
-    planned('running', entry('track', [{ distanceM: 800 }, { distanceM: 800 }])),
+    planned('running', entry('track-repeats', [{ distanceM: 800 }, { distanceM: 800 }])),
     planned('swimming', entry('swim', [{ distanceM: 1500 }])),
-    done('yoga', minutes('flow', 30)),
+    done('yoga', minutes('vinyasa-flow', 30)),
   ];
   expect(labels(week)).toEqual(['strength 1/2', 'running 8/9.6 km', 'swimming 0/1500 m', 'yoga 30/30 min']);
   expect(labels(week, 'imperial').slice(1, 3)).toEqual(['running 5/6 mi', 'swimming 0/1640 yd']);
 });
 
 test('a run inside another workout counts as running, but a stretch makes no sport of its own', () => {
-  const mixed = done('strength', entry('squat'), run(2000), minutes('flow', 5));
+  const mixed = done('strength', entry('squat'), run(2000), minutes('vinyasa-flow', 5));
   expect(labels([mixed])).toEqual(['strength 1/1', 'running 2/2 km']);
 });
 

@@ -1,4 +1,4 @@
-import { entry, exerciseOf, workout } from '@/testing/weekFixtures';
+import { entry, exerciseOf, workout } from '@/testing/workoutFixtures';
 import type { Workout } from '../model';
 import { nextStepFor, standingOf } from './standing';
 

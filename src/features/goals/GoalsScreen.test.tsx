@@ -1,7 +1,8 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import type { Workout } from '@/domain/model';
 import { anEntry, aWorkout } from '@/testing/builders';
-import { aGoal, aPlannedRun, aRun, aSquatDay } from '@/testing/goalFixtures';
+import { aGoal } from '@/testing/goalFixtures';
+import { aPlannedRun, aRun, aSquatDay } from '@/testing/workoutFixtures';
 import { renderApp, tap, type } from '@/testing/renderApp';
 import { openTestApp } from '@/testing/testApp';
 

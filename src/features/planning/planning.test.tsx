@@ -1,9 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import type { Workout } from '@/domain/model';
-import { day, legDay, run } from '@/testing/planningFixtures';
+import { day, legDay, run, workout } from '@/testing/workoutFixtures';
 import { renderApp, tap, type } from '@/testing/renderApp';
 import { openTestApp, type TestApp } from '@/testing/testApp';
-import { workout } from '@/testing/weekFixtures';
 
 async function renderWith(...workouts: Workout[]) {
   const app = await openTestApp();

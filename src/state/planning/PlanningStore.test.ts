@@ -1,8 +1,7 @@
 import { autorun } from 'mobx';
 import { monthOf } from '@/domain/calendar';
-import { day, legDay, MONDAY, run } from '@/testing/planningFixtures';
+import { day, legDay, MONDAY, run, workout } from '@/testing/workoutFixtures';
 import { openTestApp, type TestApp } from '@/testing/testApp';
-import { workout } from '@/testing/weekFixtures';
 import type { Workout } from '@/domain/model';
 import { PlanningStore } from './PlanningStore';
 
