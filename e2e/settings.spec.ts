@@ -16,10 +16,13 @@ test('@check-11 Delete all data returns the app to its empty state, and keeps PR
   await radio(page, 'Imperial').click();
   await button(page, 'Upgrade').click();
   await button(page, 'Unlock PRO').click();
+  await field(page, 'Default rest').fill('700');
 
   await button(page, 'Delete all data').click();
   await button(page, 'Delete everything').click();
   await expect(page.getByText(EMPTY_WEEK)).toBeVisible();
+  await goTo(page, 'Settings');
+  await expect(field(page, 'Default rest')).toHaveValue('90');
 
   await page.reload();
   await expect(page.getByText(EMPTY_WEEK)).toBeVisible();

@@ -1,7 +1,12 @@
+import { readFile } from 'node:fs/promises';
 import type { Page } from '@playwright/test';
+import { storedValues } from '../scripts/sample/storedValues';
+import { aWorkout } from '../src/testing/builders';
 import { button, doneBox, field } from './support/flows';
 import { startLegDay } from './support/liveWorkout';
+import { seedValues } from './support/seed';
 import { expect, expectAccessible, openApp, test } from './support/test';
+import { cards } from './support/week';
 
 async function expectResumesWith(page: Page, done: boolean[]) {
   await button(page, 'Resume Leg day').click();
@@ -96,6 +101,28 @@ test('@faults denied storage is explained, and the data is there once it is allo
   await page.evaluate(() => sessionStorage.setItem('allowed', 'yes'));
   await button(page, 'Try again').click();
   await expectResumesWith(page, [true, false]);
+});
+
+test('@faults @a11y a truncated day is reported and can be saved, and the rest opens', async ({ page }) => {
+  const values = storedValues({ workouts: [aWorkout('2027-01-05'), aWorkout('2027-01-07')] });
+  const truncated = values.get('day/2027-01-05')!.slice(0, 70);
+  await seedValues(page, values.set('day/2027-01-05', truncated));
+  await openApp(page);
+  await expect(page.getByRole('alert')).toContainText('1 damaged record set aside');
+  await expect(cards(page, '2027-01-07')).toHaveCount(1);
+  await expectAccessible(page);
+
+  const downloading = page.waitForEvent('download');
+  await button(page, 'Save a copy').click();
+  const copy = await readFile(await (await downloading).path(), 'utf8');
+  expect(Object.values(JSON.parse(copy))).toEqual([truncated]);
+});
+
+test('@faults @a11y data from a newer version is explained', async ({ page }) => {
+  await seedValues(page, new Map([['meta', '{"format":99}']]));
+  await page.goto('./');
+  await expect(page.getByText('saved by a newer version')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('persistent storage is asked for once, after the first change that the user makes', async ({ page }) => {

@@ -4,11 +4,14 @@ import { saveBackup } from '@/features/transfer';
 import { useStores } from '@/features/useStores';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/notices';
+import { OverlayHost } from '@/ui/overlay/OverlayHost';
 import { Screen } from '@/ui/Screen';
 
 interface CrashBoundaryProps {
   /** Leaves a pushed screen. Without it, the way back is to today's week. */
   onLeave?: () => void;
+  /** The navigation's own host for sheets is inside it, so saving a backup needs another. */
+  isOutermost?: boolean;
   children: ReactNode;
 }
 
@@ -30,7 +33,7 @@ function CrashScreen({
     <Screen title="Something went wrong">
       <EmptyState
         icon={TriangleAlert}
-        title="This screen could not be shown. Your training is still saved."
+        title="This screen could not be shown. Your training is still here."
         message={error.message}
       >
         <Button
@@ -56,12 +59,13 @@ export class CrashBoundary extends Component<CrashBoundaryProps, { error: Error 
   override render(): ReactNode {
     const { error } = this.state;
     if (!error) return this.props.children;
-    return (
+    const screen = (
       <CrashScreen
         error={error}
         onLeave={this.props.onLeave}
         onRetry={() => this.setState({ error: null })}
       />
     );
+    return this.props.isOutermost ? <OverlayHost>{screen}</OverlayHost> : screen;
   }
 }

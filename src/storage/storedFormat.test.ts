@@ -5,7 +5,7 @@ import { MemoryStore } from '@/testing/MemoryStore';
 import { openTestApp } from '@/testing/testApp';
 
 // The fixture is a whole store, key by key. It is never edited: a change of format brings a migration.
-test('stored data of format 1 opens whole', async () => {
+test('@faults stored data of format 1 opens whole', async () => {
   const store = new MemoryStore(Object.entries(stored).map(([key, value]) => [key, JSON.stringify(value)]));
   const { db } = await openTestApp(fakeServices(store));
   await db.loadHistory();

@@ -14,7 +14,7 @@ test('data goes through the migrations from its own format on, and newer data th
   expect(() => migrate({}, 4, chain)).toThrow(NewerFormatError);
 });
 
-test('an upgrade rewrites collections and days in one batch, and leaves what it cannot parse', () => {
+test('@faults an upgrade rewrites collections and days in one batch, and leaves what it cannot parse', () => {
   const stored = new Map([
     ['aims', '[1]'],
     ['day/2027-01-05', '[{"date":"2027-01-05","title":"Legs"}]'],

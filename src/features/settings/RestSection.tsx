@@ -13,13 +13,14 @@ import type { Action } from '@/ui/Tappable';
 import { useStores } from '../useStores';
 
 export const RestSection = observer(function RestSection() {
-  const { settings, cues } = useStores();
+  const { db, settings, cues } = useStores();
   const { notifications, exactAlarms } = cues.permission ?? {};
   // A page cannot open its browser's settings.
   const isOutOfReach = notifications === 'blocked' && Platform.OS === 'web';
   return (
     <ListSection title="Rest timer">
-      <DefaultRest />
+      {/* Refused text stays in the field, but not past a restore or "Delete all data". */}
+      <DefaultRest key={db.generation} />
       <SwitchRow
         label="Sound"
         detail="Play a tone when time is up"
