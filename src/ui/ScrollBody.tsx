@@ -1,15 +1,11 @@
-import { createContext, useCallback, useContext, useEffect, useImperativeHandle, useRef } from 'react';
-import type { ReactElement, ReactNode, Ref, RefObject } from 'react';
+import { useCallback, useImperativeHandle, useRef } from 'react';
+import type { ReactElement, ReactNode, Ref } from 'react';
 import { StyleSheet, View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
-import { KeyboardAwareScrollView } from './keyboard';
-import { space } from './tokens';
+import { KEYBOARD_DISMISS_MODE, KeyboardAwareScrollView } from './keyboard';
+import { RevealContext, useRevealer } from './reveal';
 
 /** Room under a focused field for its error, and for the row below it. */
 const ABOVE_KEYBOARD = 72;
-/** Room above a revealed view for whatever names it. */
-const ABOVE_REVEALED = 110;
-
-const RevealContext = createContext((_view: View): void => undefined);
 
 interface ScrollBodyProps {
   scrollRef?: Ref<ScrollView>;
@@ -24,15 +20,11 @@ export function ScrollBody({ scrollRef, contentStyle, children }: ScrollBodyProp
   const offset = useRef(0);
   useImperativeHandle(scrollRef, () => scroller.current as ScrollView, []);
 
-  const reveal = useCallback((view: View) => {
-    frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
-      view.measureInWindow((_left, top, _viewWidth, height) => {
-        const tooLow = top + height + space.xl - (frameTop + frameHeight);
-        const by = tooLow > 0 ? tooLow : Math.min(0, top - ABOVE_REVEALED - frameTop);
-        if (by !== 0 && height > 0) scroller.current?.scrollTo({ y: Math.max(0, offset.current + by) });
-      }),
-    );
-  }, []);
+  const scrollBy = useCallback(
+    (by: number) => scroller.current?.scrollTo({ y: Math.max(0, offset.current + by) }),
+    [],
+  );
+  const reveal = useRevealer(frame, scrollBy);
 
   return (
     <View ref={frame} collapsable={false} style={styles.frame}>
@@ -40,6 +32,7 @@ export function ScrollBody({ scrollRef, contentStyle, children }: ScrollBodyProp
         ref={scroller as never}
         bottomOffset={ABOVE_KEYBOARD}
         keyboardShouldPersistTaps="handled"
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         scrollEventThrottle={32}
         onScroll={(event) => (offset.current = event.nativeEvent.contentOffset.y)}
         contentContainerStyle={contentStyle}
@@ -48,19 +41,6 @@ export function ScrollBody({ scrollRef, contentStyle, children }: ScrollBodyProp
       </KeyboardAwareScrollView>
     </View>
   );
-}
-
-/** A ref for a view that is scrolled into sight whenever `isWanted` turns true. */
-export function useReveal(isWanted: boolean): RefObject<View | null> {
-  const view = useRef<View>(null);
-  const reveal = useContext(RevealContext);
-  useEffect(() => {
-    if (!isWanted) return undefined;
-    // After a frame, when a card that has just opened has been laid out.
-    const request = requestAnimationFrame(() => view.current && reveal(view.current));
-    return () => cancelAnimationFrame(request);
-  }, [isWanted, reveal]);
-  return view;
 }
 
 const styles = StyleSheet.create({ frame: { flex: 1 } });

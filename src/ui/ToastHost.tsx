@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { useKeyboardHeight } from './keyboard';
 import { Row, Stack } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
@@ -49,7 +50,11 @@ const config: ToastConfig = {
 
 export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
-  return <Toast type="message" config={config} position="bottom" bottomOffset={bottom + ABOVE_BARS} />;
+  // The library's own keyboard avoidance is for iOS alone.
+  const offset = Math.max(bottom + ABOVE_BARS, useKeyboardHeight() + space.sm);
+  return (
+    <Toast type="message" config={config} position="bottom" avoidKeyboard={false} bottomOffset={offset} />
+  );
 }
 
 const useStyles = themedStyles(({ colors }) => ({

@@ -13,7 +13,7 @@ import { FieldError } from '@/ui/fields/Input';
 import { NumberInput, useProblems } from '@/ui/fields/NumberField';
 import { Icon } from '@/ui/Icon';
 import { Row } from '@/ui/layout';
-import { useReveal } from '@/ui/ScrollBody';
+import { useReveal } from '@/ui/reveal';
 import { Tappable } from '@/ui/Tappable';
 import { Text, textStyles } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';

@@ -6,7 +6,10 @@ import { decimalFormat, type NumberFormat } from './numberFormats';
 import { useReportedProblem, type ProblemReporter } from './problems';
 import { selectOnFocus } from './selectOnFocus';
 
-export interface NumberInputProps extends Omit<InputProps, 'value' | 'onChange' | 'onChangeText' | 'onFocus'> {
+export interface NumberInputProps extends Omit<
+  InputProps,
+  'value' | 'onChange' | 'onChangeText' | 'onFocus'
+> {
   /** In stored units. Null is blank. */
   value: number | null;
   /** Called at each keystroke that leaves a valid value. A field left untouched never calls it. */
@@ -49,6 +52,8 @@ export function NumberInput(props: NumberInputProps): ReactElement {
     <Input
       inputMode={format.inputMode}
       {...selectOnFocus}
+      // An iPhone's number pad has no other key that closes it.
+      enterKeyHint="done"
       autoComplete="off"
       isInvalid={problem !== null}
       value={showsDraft ? draft.text : value === null ? '' : format.show(value)}

@@ -26,7 +26,7 @@ export function Segmented<T>({ label, options, value, onChange, tabs }: Segmente
             {...(tabs
               ? { role: 'tab', 'aria-selected': isChosen }
               : { role: 'radio', 'aria-checked': isChosen })}
-            style={[styles.segment, options.length > 3 && styles.fitted, isChosen && styles.chosen]}
+            style={[styles.segment, options.length > 2 && styles.fitted, isChosen && styles.chosen]}
             onPress={() => onChange(option.value)}
           >
             <Text variant="label" tone={isChosen ? 'text' : 'muted'} center>

@@ -5,6 +5,7 @@ import { useMemo } from 'react';
 import { View } from 'react-native';
 import { capitalize } from 'remeda';
 import type { Workout } from '@/domain/model';
+import { describeLogged } from '@/domain/recap/logDone';
 import { nextStepFor, standingOf, type Standing } from '@/domain/week/standing';
 import { describeEntry, describeWorkout } from '@/domain/workout/describe';
 import { Button, IconButton } from '@/ui/Button';
@@ -56,6 +57,7 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
     useMemo(() => ({ kind: 'workout', workout: workoutRef }), [workoutRef]),
   );
   const standing = standingOf(workout, clock.today);
+  const describe = workout.status === 'completed' ? describeLogged : describeEntry;
   const tone = TONES[standing];
   const hasNextStep = workout.status === 'planned' || workout.status === 'in_progress';
 
@@ -100,7 +102,7 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
             workout={workoutRef}
             entryId={entry.id}
             name={exercise.name}
-            summary={describeEntry(entry, exercise, settings.current.unitSystem)}
+            summary={describe(entry, exercise, settings.current.unitSystem)}
           />
         );
       })}

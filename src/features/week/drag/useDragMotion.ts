@@ -34,6 +34,7 @@ interface Options {
 export interface DragMotion {
   gesture: PanGesture;
   onScroll: ScrollHandlerProcessed;
+  scrollY: SharedValue<number>;
   /** Where the finger went down and where it is, on the drag surface. */
   origin: SharedValue<Point>;
   finger: SharedValue<Point>;
@@ -119,6 +120,6 @@ export function useDragMotion({ scroller, onHover, onRelease }: Options): DragMo
       edgeScroll.setActive(false);
       map.set(null);
     }
-    return { gesture, onScroll, origin, finger, isLifted, map, start, stop };
-  }, [gesture, onScroll, origin, finger, isDown, isLifted, map, edgeScroll, onRelease]);
+    return { gesture, onScroll, scrollY, origin, finger, isLifted, map, start, stop };
+  }, [gesture, onScroll, scrollY, origin, finger, isDown, isLifted, map, edgeScroll, onRelease]);
 }
