@@ -110,6 +110,8 @@ describe('a refusal names its cause', () => {
   test.each<[string | Uint8Array, RegExp]>([
     ['', /empty/],
     ['Name,Street,Town,Phone\nA,B,C,1', /not an export/],
+    ['Date,Exercise,Sets,Reps,Weight\n2026-12-01,Squat,3,5,100', /no “category” column/],
+    ['Datum,Übung,Sätze,Wdh.,Gewicht\n2026-12-01,Squat,3,5,100', /not an export/],
     [STRONG.split('\n')[0]!, /Strong file holds no workouts/],
     [STRONG.replace('Reps', 'Other'), /no “reps” column/],
     ['{"app": "hybrid-planner"}', /Restore a backup/],

@@ -42,7 +42,7 @@ export interface MatchContext {
 export function matchKey({ name, isActivity }: Pick<ImportedEntry, 'name' | 'isActivity'>): string {
   // A spreadsheet or a keyboard may retype a name's spaces, apostrophes and dashes.
   const plain = name.normalize('NFKC').replace(/\s+/g, ' ').replace(/[‘’]/g, "'").replace(/[–—]/g, '-');
-  return `${isActivity ? 'sport' : 'exercise'}:${nameKey(plain)}`;
+  return `${isActivity ? 'sport' : 'exercise'}:${nameKey(isActivity ? plain.replace(/\.$/, '') : plain)}`;
 }
 
 function usagesIn(readings: readonly Reading[]): Usage[] {

@@ -10,6 +10,7 @@ import { useDismiss } from '@/ui/overlay/overlays';
 import { Sheet } from '@/ui/overlay/Sheet';
 import { useStores } from '../useStores';
 import { useUndo } from '../useUndo';
+import { withProgress } from './withProgress';
 
 export const PastImportsSheet = observer(function PastImportsSheet() {
   const stores = useStores();
@@ -26,7 +27,8 @@ export const PastImportsSheet = observer(function PastImportsSheet() {
       destructive: true,
     });
     if (!isSure) return;
-    const commit = await removeImport(stores, id);
+    const commit = await withProgress('Removing the import', (job) => removeImport(stores, id, job));
+    if (!commit) return;
     dismiss();
     offerUndo('Import removed', commit);
   }

@@ -207,6 +207,23 @@ describe('a translated header', () => {
     expect(workouts[0]!.entries[0]!.sets).toMatchObject([{ reps: 8, weightKg: 20 }]);
   });
 
+  test('with one word in two headings goes by their order', async () => {
+    const header =
+      '日付,ワークアウト名,時間,エクササイズ名,セット順,重量,回数,距離,時間（秒）,メモ,全体のメモ,RPE';
+    expect((await read(withHeader(STRONG, header))).workouts).toEqual((await read(STRONG)).workouts);
+  });
+
+  test('of Strava’s is read in reverse, with its repeated names', async () => {
+    const rows = [
+      'ID de l’activité;Date de l’activité;Nom de l’activité;Type d’activité;Temps écoulé;Distance;Déplacement-transport;Nom du fichier;Temps écoulé;Durée de déplacement;Distance;Dénivelé positif',
+      '9100000001;9 déc. 2026, 15:24:49;Midi;Course à pied;2000;5,02;false;;2000.0;1800.0;5020.5;12.0',
+    ];
+    const { workouts } = await read(rows.map((row) => row.split(';').reverse().join(';')).join('\n'));
+    expect(workouts).toMatchObject([
+      { name: 'Midi', climbM: 12, entries: [{ sets: [{ distanceM: 5020.5, durationSec: 1800 }] }] },
+    ]);
+  });
+
   test('in a language with no known words is read by position', async () => {
     const header = 'Tarehe,Jina,Muda,Zoezi,Mpangilio,Uzito,Marudio,Umbali,Sekunde,Maelezo,Maelezo 2,RPE';
     expect((await read(withHeader(STRONG, header))).workouts).toEqual((await read(STRONG)).workouts);

@@ -18,7 +18,8 @@ export const HEADING_WORDS = {
     /workout|tra?[ei]+nin|trænin|entra?[ei]+n|seance|allenam|trein|treen|antrenman|трен[иу]|ワークアウト|トレーニング|训练|訓練|锻炼|운동 (이름|메모)|워크아웃/,
   exercise:
     /ubung|oefening|e[xjs]erci|ovning|øvelse|liike|cwiczen|cvi[kc]|egzersiz|упражн|вправ|エクササイズ|種目|动作|動作|종목/,
-  set: /reihenfolge|volgorde|ord(re|en|em|ine|ning)|\b(satz|set|sæt|serie|sarja)|kolejnos|poradi|порядок|подход|підх|セット|组|組|세트/,
+  /** In the singular: a column of how many sets is no row per set. */
+  set: /reihenfolge|volgorde|ord(re|en|em|ine|ning)|\b(satz|set|sæt|serie|sarja)\b|kolejnos|poradi|порядок|подход|підх|セット|组|組|세트/,
   weight:
     /gewicht|poids|\bpeso|\bv(ikt|ægt|ekt)|paino|ciezar|\bwag[ai]|\bvah[ay]|hmotnost|agirlik|вес|ваг[аи]|重量|무게|중량/,
   reps: /^rep|wiederh|wdh|herhal|ripet|gentag|toisto|powt|opakov|tekrar|повтор|回数|レップ|次[数數]|횟수|반복/,
@@ -35,7 +36,7 @@ export const HEADING_WORDS = {
   elapsed:
     /verstrichen|verstreken|ecoule|transcurr|decorrido|trascorso|forfluten|czas całk|общее время|経過時間|经过时间|經過時間/,
   moving:
-    /bewegung|beweegtijd|deplacement|mouvement|movimi?ento|rorelse|czas ruchu|в движении|移動時間|移动时间/,
+    /bewegungszeit|beweegtijd|(temps|duree|ti?empo) .*(deplacement|mouvement|movimi?ento)|tid i rorelse|czas ruchu|в движении|移動時間|移动时间/,
   average:
     /^ø|durchschn|\bgem\b|gemiddeld|\bmoy|\bmedi[ao]\b|promedio|medel|snitt|keski|sredni|prumer|\bort|средн|平均|평균/,
   heartRate: /\b(hf|fc|hs)\b|herzfreq|hartslag|cardiac|cardiaq|puls|syke|tetno|пульс|чсс|心拍|心率|심박/,

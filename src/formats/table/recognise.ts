@@ -79,7 +79,13 @@ function byWords(candidate: Candidate): Candidate {
   const names = namesByWords(candidate);
   const worded = renamed(candidate, names);
   const ordered = isComplete(worded) && byPosition(candidate);
-  return ordered && isDeepEqual(placesOf(ordered), placesOf(worded)) ? renamed(ordered, names) : worded;
+  if (!ordered || !isDeepEqual(placesOf(ordered), placesOf(worded))) return worded;
+  // A column on which words and order agree is settled, whatever other heading has the same word in it.
+  const settled = names.filter((name, index) => name === ordered.header[index]?.name);
+  return renamed(
+    ordered,
+    names.map((name) => (settled.includes(name) ? undefined : name)),
+  );
 }
 
 function refuseIfOneIsMissing(layouts: readonly Layout[]): void {
@@ -107,6 +113,5 @@ export function recogniseTable(text: string, formats: readonly TableFormat[]): L
     const ordered = byPosition(candidate);
     if (ordered) return ordered;
   }
-  refuseIfOneIsMissing(worded);
   return null;
 }

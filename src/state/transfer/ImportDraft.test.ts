@@ -154,11 +154,11 @@ describe('duplicates', () => {
     expect((await workoutsOf(app))[1]).toMatchObject({ avgHeartRate: 118, entries: [{}, {}] });
     expect((await draftOf(app, HEVY)).workoutCount).toBe(0);
 
-    const removal = await removeImport(app, hevy);
+    const removal = await removeImport(app, hevy, atOnce);
     expect(await app.db.readAll()).toEqual(before);
     app.db.undo(removal);
-    await removeImport(app, strava);
-    await removeImport(app, hevy);
+    await removeImport(app, strava, atOnce);
+    await removeImport(app, hevy, atOnce);
     expect(await workoutsOf(app)).toEqual([]);
   });
 
@@ -197,7 +197,7 @@ describe('planned workouts', () => {
       { status: 'planned' },
     ]);
     expect((await draftOf(app, STRAVA)).workoutCount).toBe(0);
-    await removeImport(await app.restart(), id);
+    await removeImport(await app.restart(), id, atOnce);
     expect(await (await app.restart()).db.readAll()).toEqual(before);
   });
 
@@ -213,7 +213,7 @@ test('removal finds moved workouts, and keeps a new exercise that the user has s
   const own = aWorkout('2027-01-07', [anEntry(bridge.id, [{}])]);
   await app.workouts.add([own]);
   await app.workouts.move((await workoutsOf(app))[0]!.id, '2025-05-05');
-  await removeImport(app, id);
+  await removeImport(app, id, atOnce);
   expect(await app.db.readAll()).toMatchObject({ workouts: [own], exercises: [bridge], imports: [] });
 });
 
@@ -299,7 +299,7 @@ test('a cut or mangled file is refused with a cause or imported whole, and its r
           await draft.save(atOnce);
           const { workouts, imports } = userDataSchema.parse(await app.db.readAll());
           expect(workouts).toHaveLength(draft.workoutCount);
-          await removeImport(app, imports[0]!.id);
+          await removeImport(app, imports[0]!.id, atOnce);
         } else {
           expect(draft).toBeInstanceOf(Refusal);
         }

@@ -20,6 +20,7 @@ import { readFiles, readWithAnswers, type Batch } from '@/formats/readFiles';
 import type { PickedFile } from '@/platform/fileTypes';
 import type { Core } from '../Core';
 import type { Change, Commit } from '../data/Database';
+import { loadDaysInSteps } from './loadDays';
 
 /** All that an import would do, with nothing saved yet. */
 export interface Preview extends Batch, Candidates, Placement {
@@ -59,9 +60,9 @@ async function previewOf(
 ): Promise<Preview> {
   const { db, catalog, clock } = core;
   const context = { importId, now: clock.now(), exercises: catalog.exercises, types: catalog.types };
-  const prepared = await prepareCandidates(batch.readings, choices, context, partOf(job, 0, 0.8).step);
-  await Promise.all([db.loadHistory(), db.loadDays(datesAround(prepared.candidates))]);
-  await job.step(0.9);
+  const prepared = await prepareCandidates(batch.readings, choices, context, partOf(job, 0, 0.7).step);
+  await db.loadHistory();
+  await loadDaysInSteps(db, datesAround(prepared.candidates), partOf(job, 0.7, 1));
   const { readings, refused } = batch;
   const totals = totalsIn(readings, zoneNamed(choices.zone));
   return { readings, refused, ...prepared, ...place(core, prepared, choices), answers, choices, totals };

@@ -2,15 +2,17 @@ import { unique } from 'remeda';
 import { refersToExercise } from '@/domain/library/references';
 import { withoutImport } from '@/domain/transfer/removeImport';
 import { workoutsIn } from '@/domain/workout/days';
+import type { Job } from '@/formats/job';
 import type { Core } from '../Core';
 import type { Commit } from '../data/Database';
+import { loadDaysInSteps } from './loadDays';
 
 /** Removes an import's workouts, and the exercises that it made unless something else has come to use them. */
-export async function removeImport({ db, workouts }: Core, id: string): Promise<Commit> {
+export async function removeImport({ db, workouts }: Core, id: string, job: Job): Promise<Commit> {
   await db.loadHistory();
   const lines = db.history?.flat() ?? [];
   const dates = unique(lines.filter((line) => line.importId === id).map((line) => line.date));
-  await db.loadDays(dates);
+  await loadDaysInSteps(db, dates, job);
   const record = db.get('imports').find((each) => each.id === id);
   if (!record) return db.commit({});
 
