@@ -35,7 +35,9 @@ export type CopyBasis = 'planned' | 'done';
 export function freshSet(set: SetRecord, newId: NewId, basis: CopyBasis = 'planned'): SetRecord {
   const { planned, effort: _effort, ...rest } = set;
   const takesPlan = basis === 'planned' || !set.done;
-  return { ...rest, ...(takesPlan && planned), id: newId(), done: false, doneAt: null };
+  // The split of a race's station in reps is how it went, and no field could change it in the copy.
+  const durationSec = set.reps ? null : set.durationSec;
+  return { ...rest, durationSec, ...(takesPlan && planned), id: newId(), done: false, doneAt: null };
 }
 
 export function differsFromPlan(set: SetRecord): boolean {
