@@ -40,18 +40,19 @@ export class SessionStore {
     return { ...workout, entries };
   }
 
-  /** Starts a workout, or reopens a completed one. Blanks are filled from whichever last times are loaded. */
+  /** The workout as it is to be done: loads resolved, and blanks filled from whichever last times are loaded. */
+  readied(workout: Workout): Workout {
+    const entries = this.withLoads(workout).entries.map((entry) =>
+      withBlanksFilled(entry, this.core.workouts.lastTime(entry.exerciseId)),
+    );
+    return { ...workout, entries };
+  }
+
+  /** Starts a workout, or reopens a completed one. */
   start(id: string): Commit {
     const { workouts, clock } = this.core;
-    const readied = (workout: Workout): Workout => {
-      const { entries } = this.withLoads(workout);
-      return {
-        ...workout,
-        entries: entries.map((entry) => withBlanksFilled(entry, workouts.lastTime(entry.exerciseId))),
-      };
-    };
     return workouts.update(id, (workout) =>
-      start(hasBegun(workout) ? workout : readied(workout), clock.now()),
+      start(hasBegun(workout) ? workout : this.readied(workout), clock.now()),
     );
   }
 

@@ -23,7 +23,7 @@ interface PlayerClockProps {
 export function PlayerClock({ player, isWaiting, notes, children }: PlayerClockProps): ReactElement {
   const { colors } = useTheme();
   const now = useNow(REDRAW_MS);
-  const clock = formatClock(shownSeconds(player, now));
+  const seconds = shownSeconds(player, now);
   return (
     <Stack gap="xs">
       <ProgressBar
@@ -39,9 +39,9 @@ export function PlayerClock({ player, isWaiting, notes, children }: PlayerClockP
           tone={player.pausedAt ? 'muted' : isWaiting ? 'success' : 'text'}
           tabular
           maxFontSizeMultiplier={1}
-          style={styles.figure}
+          style={[styles.figure, seconds >= 3600 && styles.longFigure]}
         >
-          {clock}
+          {formatClock(seconds)}
         </Text>
         <Stack grow>
           {notes.map((note) => (
@@ -56,7 +56,9 @@ export function PlayerClock({ player, isWaiting, notes, children }: PlayerClockP
 }
 
 const styles = StyleSheet.create({
-  // Large enough to read from a mat, and "1:00:00" still fits the narrowest phone.
+  // Large enough to read from a mat.
   figure: { fontSize: 68, lineHeight: 72, letterSpacing: -2 },
+  // "1:00:00" leaves room for the splits on the narrowest phone.
+  longFigure: { fontSize: 46, letterSpacing: -1 },
   note: { textAlign: 'right' },
 });

@@ -45,7 +45,7 @@ export const PlayerDock = observer(function PlayerDock({ workout, entryId }: Pla
             <Text variant="heading" numberOfLines={1}>
               {view.title}
             </Text>
-            <Text variant="caption" tone="muted" numberOfLines={1}>
+            <Text variant="caption" tone="muted" numberOfLines={view.mode === 'amrap' ? 3 : 1}>
               {view.detail || ' '}
             </Text>
           </Stack>

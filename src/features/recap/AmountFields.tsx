@@ -12,14 +12,12 @@ import { useStores } from '../useStores';
 interface AmountFieldsProps {
   exercise: Exercise;
   amounts: Amounts;
-  /** "Set 2", where there are several. */
-  setName?: string;
   onChange: (values: Partial<Amounts>) => void;
 }
 
 /** The amounts of one set, side by side. The pace shows as soon as there is one, to catch a slip in either. */
 export const AmountFields = observer(function AmountFields(props: AmountFieldsProps) {
-  const { exercise, amounts, setName, onChange } = props;
+  const { exercise, amounts, onChange } = props;
   const units = useStores().settings.unitsFor(exercise);
   const pace = paceOf(amounts);
   const durationHint = pace ? formatPace(pace, paceStyleOf(exercise), units.system) : undefined;
@@ -31,7 +29,7 @@ export const AmountFields = observer(function AmountFields(props: AmountFieldsPr
         return (
           <Stack key={field} style={styles.field}>
             <NumberField
-              label={setName ? `${setName} ${name}` : capitalize(name)}
+              label={capitalize(name)}
               unit={isDuration || field === 'reps' ? undefined : heading}
               placeholder={isDuration ? '0:00' : undefined}
               hint={isDuration ? durationHint : undefined}
@@ -48,5 +46,5 @@ export const AmountFields = observer(function AmountFields(props: AmountFieldsPr
 });
 
 const styles = StyleSheet.create({
-  field: { flexGrow: 1, flexBasis: 104 },
+  field: { flexGrow: 1, flexBasis: 120 },
 });

@@ -8,13 +8,12 @@ import { themedStyles } from '@/ui/theme';
 import { radius, TOUCH_SIZE } from '@/ui/tokens';
 
 interface DoneBoxProps {
-  /** What the sets are called: "Squat", "Set 2". */
   name: string;
   sets: readonly SetRecord[];
   onChange: (done: boolean) => void;
 }
 
-/** Ticks or unticks some sets together. */
+/** Ticks or unticks all of an exercise's sets. */
 export function DoneBox({ name, sets, onChange }: DoneBoxProps): ReactElement {
   const styles = useStyles();
   const [isAll, isAny] = [sets.every((set) => set.done), sets.some((set) => set.done)];
@@ -39,7 +38,8 @@ export function DoneBox({ name, sets, onChange }: DoneBoxProps): ReactElement {
 
 const useStyles = themedStyles(({ colors }) => ({
   box: {
-    width: TOUCH_SIZE,
+    // In line with the ticks of the sets below it.
+    width: 48,
     height: TOUCH_SIZE,
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,18 +1,31 @@
 import { screen } from '@testing-library/react-native';
 import { times } from 'remeda';
-import { anEntry, aWorkout } from '@/testing/builders';
+import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
 import { renderApp, tap } from '@/testing/renderApp';
 import { openTestApp } from '@/testing/testApp';
 
 async function logging() {
   const app = await openTestApp();
-  const sets = times(3, () => ({ weightKg: 100, reps: 5 }));
-  await app.workouts.add([aWorkout('2027-01-06', [anEntry('squat', sets), anEntry('deadlift', sets)])]);
+  const sets = times(3, () => ({ reps: 5 }));
+  const lastTime = ['squat', 'deadlift'].map((id) => anEntry(id, [{ weightKg: 100, reps: 5 }]));
+  await app.workouts.add([
+    aCompletedWorkout('2026-11-02', lastTime),
+    aWorkout('2027-01-06', [anEntry('squat', sets), anEntry('deadlift', sets)]),
+  ]);
   await renderApp(app);
   await tap('Actions for Workout');
   await tap('Log as done');
   return app;
 }
+
+test('a lift that was planned with no weight shows and logs last time’s', async () => {
+  const app = await logging();
+  expect(screen.getAllByText('3 × 5 · 100 kg')).toHaveLength(2);
+  await tap('Save');
+  expect(app.db.day('2027-01-06')?.[0]?.entries[0]?.sets).toMatchObject(
+    times(3, () => ({ weightKg: 100, done: true })),
+  );
+});
 
 test('an exercise or a set that was not done is unticked, and counts for nothing', async () => {
   const app = await logging();

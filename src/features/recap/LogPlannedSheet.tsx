@@ -1,13 +1,14 @@
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { upsert } from '@/domain/lists';
+import { StyleSheet } from 'react-native';
 import { durationSchema, type Workout } from '@/domain/model';
 import { canClimb, problemWithDate, problemWithTicks } from '@/domain/recap/logDone';
-import { mapSets } from '@/domain/workout/entries';
+import { stepsOf } from '@/domain/session/order';
+import { allSets, mapSets } from '@/domain/workout/entries';
 import { logAsDone } from '@/domain/workout/status';
 import { NumberField } from '@/ui/fields/NumberField';
 import { clockFormat } from '@/ui/fields/numberFormats';
-import { Row } from '@/ui/layout';
+import { Row, Stack } from '@/ui/layout';
 import { Divided } from '@/ui/ListRow';
 import { DateField } from '../dates';
 import { ExtraFields } from '../ExtraFields';
@@ -15,6 +16,7 @@ import { useStores } from '../useStores';
 import { AmountFields } from './AmountFields';
 import { LoggedEntry } from './LoggedEntry';
 import { LogSheet } from './LogSheet';
+import { useLogDraft } from './useLogDraft';
 
 /** A planned workout with every set ticked. Save takes it as it is, and any set can be unticked or put right first. */
 export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { planned: Workout }) {
@@ -23,12 +25,12 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
     ...logAsDone(planned, clock.now()),
     date: planned.date < clock.today ? planned.date : clock.today,
   }));
-  const [draft, setDraft] = useState<Workout>(untouched);
-  const change = (values: Partial<Workout>): void => setDraft((current) => ({ ...current, ...values }));
+  const { get, change, editor } = useLogDraft(untouched);
+  const draft = get();
   const { entries } = draft;
-  const steps = entries.flatMap(({ exerciseId, sets }) => sets.map((set) => ({ exerciseId, set })));
-  const only = steps.length === 1 ? steps[0] : undefined;
-  const isTimedBySet = only !== undefined && catalog.exercise(only.exerciseId).measure !== 'strength';
+  // A run is one set, whose fields are the whole form.
+  const [only] = allSets(planned.entries).length === 1 ? stepsOf(entries) : [];
+  const isTimedBySet = only !== undefined && catalog.exercise(only.entry.exerciseId).measure !== 'strength';
   const dateProblem = problemWithDate(draft.date, clock.today);
   const ticksProblem = problemWithTicks(entries);
 
@@ -39,22 +41,18 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
       isChanged={draft !== untouched}
       problem={dateProblem ?? ticksProblem}
       refusal={ticksProblem}
-      build={() => draft}
+      build={get}
     >
       {only ? (
         <AmountFields
-          exercise={catalog.exercise(only.exerciseId)}
+          exercise={catalog.exercise(only.entry.exerciseId)}
           amounts={only.set}
           onChange={(values) => change({ entries: mapSets(entries, (set) => ({ ...set, ...values })) })}
         />
       ) : (
         <Divided>
           {entries.map((entry) => (
-            <LoggedEntry
-              key={entry.id}
-              entry={entry}
-              onChange={(changed) => change({ entries: upsert(entries, changed) })}
-            />
+            <LoggedEntry key={entry.id} editor={editor} entry={entry} />
           ))}
         </Divided>
       )}
@@ -67,15 +65,16 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
           onChange={(date) => change({ date })}
         />
         {!isTimedBySet && (
-          <NumberField
-            grow
-            label="Total time"
-            placeholder="0:00"
-            schema={durationSchema}
-            format={clockFormat}
-            value={draft.durationSec ?? null}
-            onChange={(value) => change({ durationSec: value ?? undefined })}
-          />
+          <Stack style={styles.time}>
+            <NumberField
+              label="Total time"
+              placeholder="0:00"
+              schema={durationSchema}
+              format={clockFormat}
+              value={draft.durationSec ?? null}
+              onChange={(value) => change({ durationSec: value ?? undefined })}
+            />
+          </Stack>
         )}
       </Row>
       <ExtraFields
@@ -86,3 +85,5 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
     </LogSheet>
   );
 });
+
+const styles = StyleSheet.create({ time: { flexGrow: 1, flexBasis: 110 } });

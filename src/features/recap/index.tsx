@@ -11,13 +11,17 @@ const QuickLogSheet = lazyComponent(async () => (await import('./QuickLogSheet')
 /** The summary of the workout that was just completed, until it is dismissed. */
 export const RecapCard = observer(function RecapCard() {
   const { shown } = useStores().recap;
-  return shown && <Summary {...shown} />;
+  return shown && <Summary key={shown.workout.id} {...shown} />;
 });
 
-/** Opens a planned workout's amounts, to be saved as done. */
+/** Opens a planned workout's amounts, filled in as Start would, to be saved as done. */
 export function useLogAsDone(): (workout: Workout) => Promise<void> {
-  const { session } = useStores();
-  return (workout) => openOverlay(() => <LogPlannedSheet planned={session.withLoads(workout)} />);
+  const { session, workouts } = useStores();
+  return async (workout) => {
+    await workouts.loadLastTimes(workout.entries.map(({ exerciseId }) => exerciseId));
+    const planned = session.readied(workout);
+    await openOverlay(() => <LogPlannedSheet planned={planned} />);
+  };
 }
 
 /** Opens the short form for a workout that was never planned. */

@@ -1,0 +1,49 @@
+import type { Page } from '@playwright/test';
+import { times } from 'remeda';
+import type { Entry } from '../src/domain/model';
+import { anEntry, aWorkout } from '../src/testing/builders';
+import { button, doneBox, field } from './support/flows';
+import { seed } from './support/seed';
+import { expect, expectAccessible, openApp, test, TODAY } from './support/test';
+
+const summary = (page: Page) => page.getByRole('region', { name: 'Workout summary' });
+
+async function launchWith(page: Page, entries: Entry[]) {
+  await seed(page, { workouts: [aWorkout(TODAY, entries, { name: 'Today' })], alertsOffered: true });
+  await openApp(page);
+}
+
+test('a flow that was walked away from logs nothing until it is confirmed @a11y @faults', async ({
+  page,
+}) => {
+  const holds = times(3, () => ({ durationSec: 600 }));
+  await launchWith(page, [anEntry('pigeon-pose', holds)]);
+  await button(page, 'Start').tap();
+  await button(page, 'Start timer').tap();
+  await expect(page.getByRole('timer').last()).toBeVisible();
+  await page.clock.fastForward('03:00:00');
+  await expect(page.getByText('Did you finish?')).toBeVisible();
+  await expect(doneBox(page, 1)).not.toBeChecked();
+  await expectAccessible(page);
+
+  await button(page, 'Log 3 sets').tap();
+  await expect(doneBox(page, 3)).toBeChecked();
+});
+
+test('Log as done corrects and leaves out sets @a11y', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const sets = times(3, () => ({ weightKg: 100, reps: 5 }));
+  await launchWith(page, [anEntry('squat', sets), anEntry('deadlift', sets)]);
+  await button(page, 'Actions for Today').tap();
+  const sheet = page.getByRole('dialog');
+  await sheet.getByRole('button', { name: 'Log as done' }).tap();
+  await page.getByRole('checkbox', { name: 'Deadlift done' }).tap();
+  await sheet.getByRole('button', { name: /^Squat/ }).tap();
+  await field(page, 'Set 2 reps').fill('3');
+  await doneBox(page, 3).tap();
+  await expectAccessible(page);
+
+  await button(page, 'Save').tap();
+  await expect(summary(page)).toContainText('800 kg');
+  await expectAccessible(page);
+});
