@@ -143,6 +143,8 @@ test('the library’s screens and sheets are accessible @a11y', async ({ page })
   await openLibrary(page);
   const steps = [
     button(page, 'Squat'),
+    button(page, /Units, rest and notes/),
+    button(page, 'Close'),
     button(page, 'Duplicate'),
     button(page, 'Close'),
     button(page, 'Back'),
@@ -151,6 +153,25 @@ test('the library’s screens and sheets are accessible @a11y', async ({ page })
     button(page, 'Close'),
     button(page, 'Manage types & categories'),
     button(page, 'New type'),
+  ];
+  for (const control of steps) {
+    await control.click();
+    await expectAccessible(page);
+  }
+});
+
+test('the pickers and their filters are accessible @a11y', async ({ page }) => {
+  await openApp(page);
+  await button(page, 'Add workout on Friday').click();
+  const steps = [
+    button(page, 'Use a template'),
+    button(page, 'Close'),
+    button(page, 'Add exercise'),
+    page.getByRole('checkbox', { name: 'Pick several' }),
+    button(page, 'Filter by type: All types'),
+    radio(page, 'Yoga'),
+    button(page, 'New exercise'),
+    button(page, 'Equipment, muscle and more'),
   ];
   for (const control of steps) {
     await control.click();

@@ -44,12 +44,15 @@ export const MEASURE_LABELS: Record<Measure, string> = {
   time: 'Time alone',
 };
 
+/** "Other" says nothing, and only a lift is worth calling a bodyweight one. */
+export function equipmentLabelOf({ equipment, measure }: Exercise): string | null {
+  const isTelling = equipment && equipment !== 'other' && (equipment !== 'none' || measure === 'strength');
+  return isTelling ? EQUIPMENT_LABELS[equipment] : null;
+}
+
 /** What tells an exercise from its neighbours in a list: "Quads · Barbell", or its sport and category. */
 export function describeExercise(exercise: Exercise, typeName: string, categoryName?: string): string {
-  const { typeId, muscles: [muscle] = [], equipment } = exercise;
+  const { typeId, muscles: [muscle] = [] } = exercise;
   if (typeId !== DEFAULT_TYPE_ID || !muscle) return joinDetails(typeName, categoryName);
-  return joinDetails(
-    MUSCLE_LABELS[muscle],
-    equipment && equipment !== 'other' && EQUIPMENT_LABELS[equipment],
-  );
+  return joinDetails(MUSCLE_LABELS[muscle], equipmentLabelOf(exercise));
 }

@@ -13,5 +13,7 @@ export function copyName(name: string, takenNames: readonly string[]): string {
 }
 
 export function sortByName<T extends { name: string }>(items: readonly T[]): T[] {
-  return sortBy(items, ({ name }) => nameKey(name));
+  // `sortBy` would work each key out again at every comparison.
+  const keyed = items.map((item) => ({ item, key: nameKey(item.name) }));
+  return sortBy(keyed, ({ key }) => key).map(({ item }) => item);
 }

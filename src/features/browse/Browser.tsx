@@ -67,9 +67,14 @@ export function Browser<T extends Browsable>(props: BrowserProps<T>): ReactEleme
     const timer = setTimeout(search, INDEX_AFTER_MS);
     return () => clearTimeout(timer);
   }, [search]);
-  useEffect(() => {
-    list.current?.scrollToOffset({ offset: 0, animated: false });
-  }, [text, filter]);
+
+  /** Scrolls before the rows change, which spares a browser from laying them out twice. */
+  function fromTop<Value>(change: (value: Value) => void): (value: Value) => void {
+    return (value) => {
+      list.current?.scrollToOffset({ offset: 0, animated: false });
+      change(value);
+    };
+  }
 
   const query = text.trim();
   const lines: Line<T>[] = query
@@ -81,10 +86,10 @@ export function Browser<T extends Browsable>(props: BrowserProps<T>): ReactEleme
   return (
     <Stack grow gap="xs">
       <View style={{ paddingHorizontal: inset }}>
-        <SearchField label={`Search ${noun}`} value={text} onChangeText={setText} />
+        <SearchField label={`Search ${noun}`} value={text} onChangeText={fromTop(setText)} />
       </View>
       <ChipRow inset={inset}>
-        <FilterChips items={items} filter={filter} onChange={setFilter} />
+        <FilterChips items={items} filter={filter} onChange={fromTop(setFilter)} />
         {chips}
       </ChipRow>
       <Stack grow style={onCard && styles.card}>
@@ -93,7 +98,7 @@ export function Browser<T extends Browsable>(props: BrowserProps<T>): ReactEleme
           ref={list}
           data={lines}
           keyExtractor={keyOf}
-          initialNumToRender={14}
+          initialNumToRender={11}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode={DISMISS_KEYBOARD}

@@ -39,7 +39,7 @@ export const BrowserRow = observer(function BrowserRow({
       <SportBadge type={catalog.type(item.typeId)} solid={isChecked} />
       <Stack grow>
         <Text>{item.name}</Text>
-        <Text variant="caption" tone="muted" numberOfLines={1}>
+        <Text variant="caption" tone="muted">
           {details}
         </Text>
       </Stack>

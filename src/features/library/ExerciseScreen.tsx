@@ -1,6 +1,7 @@
+import Copy from 'lucide-react-native/icons/copy';
 import { observer } from 'mobx-react-lite';
 import { joinDetails } from '@/domain/text';
-import { Button } from '@/ui/Button';
+import { Button, IconButton } from '@/ui/Button';
 import { Row } from '@/ui/layout';
 import { Banner } from '@/ui/notices';
 import { Screen } from '@/ui/Screen';
@@ -44,16 +45,18 @@ export const ExerciseScreen = observer(function ExerciseScreen({
         isBuiltIn ? 'Built in' : 'Your own',
       )}
       onBack={navigation.goBack}
+      actions={<IconButton label="Duplicate" icon={Copy} onPress={duplicate} />}
     >
       {archived && (
         <Banner title="Deleted from your library" message="It stays in the workouts that have it." />
       )}
       <ExerciseAbout exercise={exercise} />
-      <Row>
-        {isEditable && <Button label="Edit" grow onPress={() => editExercise(exercise)} />}
-        <Button label="Duplicate" grow onPress={duplicate} />
-        {isEditable && <Button look="danger" label="Delete" grow onPress={remove} />}
-      </Row>
+      {isEditable && (
+        <Row>
+          <Button label="Edit" grow onPress={() => editExercise(exercise)} />
+          <Button look="danger" label="Delete" grow onPress={remove} />
+        </Row>
+      )}
       <ExerciseHistory key={id} exerciseId={id} />
     </Screen>
   );

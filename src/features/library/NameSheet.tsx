@@ -1,4 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
+import { selectOnFocus } from '@/ui/fields/selectOnFocus';
 import { TextField } from '@/ui/fields/TextField';
 import { FormSheet } from '../FormSheet';
 
@@ -35,7 +36,7 @@ export function NameSheet({
         <>
           <TextField
             autoFocus
-            selectTextOnFocus
+            {...selectOnFocus}
             label="Name"
             value={name}
             error={wasTried ? problem : null}
