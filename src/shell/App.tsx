@@ -39,7 +39,7 @@ export function App({ opening }: { opening: Promise<Stores> }): ReactElement {
             {opened && 'error' in opened && <OpenFailure error={opened.error} />}
             {opened && 'stores' in opened && (
               <StoresContext value={opened.stores}>
-                <CrashBoundary>
+                <CrashBoundary isOutermost>
                   <Navigation />
                 </CrashBoundary>
               </StoresContext>

@@ -3,7 +3,6 @@ import X from 'lucide-react-native/icons/x';
 import { memo, useRef } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { AmountField } from '@/domain/model';
-import { joinDetails } from '@/domain/text';
 import { describeSet } from '@/domain/workout/describe';
 import { editSets, setAndFollowers, typedAmount } from '@/domain/workout/editSets';
 import { describeSetExtras, type SetRow } from '@/domain/workout/setRows';
@@ -66,10 +65,8 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
 
   const recordMark = record !== undefined && <RecordMark label={record} />;
   const lastTime = last && describeSet(last, units);
-  const extras = joinDetails(
-    !hasLastColumn && lastTime && `Last ${lastTime}`,
-    describeSetExtras(set, exercise, units),
-  );
+  const lastBelow = !hasLastColumn && lastTime;
+  const extras = describeSetExtras(set, exercise, units);
   return (
     <View ref={line} collapsable={false} style={styles.line}>
       <View style={columnStyles.row}>
@@ -145,11 +142,16 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
           />
         )}
       </View>
-      {(extras !== '' || (recordMark && !hasLastColumn)) && (
-        <Row wrap style={styles.extras}>
+      {(extras !== '' || lastBelow || (recordMark && !hasLastColumn)) && (
+        <Row wrap style={styles.below}>
           {!hasLastColumn && recordMark}
+          {lastBelow ? (
+            <Text variant="small" tone="muted">
+              Last {lastBelow}
+            </Text>
+          ) : null}
           {extras !== '' && (
-            <Text variant="small" tone="muted" style={styles.extrasText}>
+            <Text variant="small" tone="muted" style={styles.extras}>
               {extras}
             </Text>
           )}
@@ -174,6 +176,7 @@ const useStyles = themedStyles(({ colors }) => ({
   },
   nextTick: { backgroundColor: colors.text },
   doneTick: { backgroundColor: colors.successSoft },
-  extras: { paddingLeft: 32, rowGap: 0 },
-  extrasText: { flexShrink: 1 },
+  below: { paddingLeft: 32, paddingRight: 58, rowGap: 0 },
+  // Under the fields, so that this set's pace is not read as last time's.
+  extras: { flexGrow: 1, flexShrink: 1, textAlign: 'right' },
 }));

@@ -56,7 +56,11 @@ interface FieldProps {
 export function Field({ label, hint, error, grow, children }: FieldProps): ReactElement {
   return (
     <Stack gap="xs" grow={grow === true} style={grow === 'fitted' && FITTED}>
-      <Text variant="caption" tone="muted">
+      <Text
+        variant="caption"
+        tone="muted"
+        maxFontSizeMultiplier={grow === true ? SHARED_ROW_SCALE : MAX_FONT_SCALE}
+      >
         {label}
       </Text>
       {children}
@@ -69,6 +73,9 @@ export function Field({ label, hint, error, grow, children }: FieldProps): React
     </Stack>
   );
 }
+
+/** A label that wrapped would push its box below its neighbour's. */
+const SHARED_ROW_SCALE = 1.2;
 
 const FITTED = { flexGrow: 1, flexShrink: 1 };
 

@@ -28,6 +28,9 @@ const TONES: Partial<Record<Standing, keyof Colors>> = {
   skipped: 'muted',
 };
 
+/** With less room than this for text, the next step takes a row of its own. */
+const STACKED_BELOW = 300;
+
 const NextStepButton = observer(function NextStepButton({ workout }: { workout: Workout }) {
   const { catalog, clock, week } = useStores();
   const { start } = useWorkoutActions();
@@ -50,7 +53,8 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
   const styles = useStyles();
   const { catalog, clock, settings } = useStores();
   const { open, showMenu } = useWorkoutActions();
-  const { isCramped } = useWeekLayout();
+  const { isCramped, textRoom } = useWeekLayout();
+  const isStacked = textRoom < STACKED_BELOW;
   // It outlasts an edit to the workout, so that only the rows whose words change are redrawn.
   const workoutRef = useMemo(() => ({ id: workout.id, date: workout.date }), [workout.id, workout.date]);
   const { ref, handle, isLifted } = useDraggable(
@@ -65,7 +69,9 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
     <View ref={ref} role="group" aria-label={workout.name} style={[styles.card, isLifted && LIFTED_STYLE]}>
       <Row gap="xxs" style={styles.header}>
         <Tappable style={styles.title} onPress={() => open(workout)} {...handle}>
-          <SportBadge type={catalog.type(workout.typeId)} solid={standing === 'done'} />
+          {!(isCramped && hasNextStep) && (
+            <SportBadge type={catalog.type(workout.typeId)} solid={standing === 'done'} />
+          )}
           <Stack grow>
             <Text variant="strong" numberOfLines={2}>
               {workout.name}
@@ -81,7 +87,7 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
             </Text>
           </Stack>
         </Tappable>
-        {!isCramped && <NextStepButton workout={workout} />}
+        {!isStacked && <NextStepButton workout={workout} />}
         <IconButton
           label={`Actions for ${workout.name}`}
           icon={Ellipsis}
@@ -89,7 +95,7 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
           onPress={() => showMenu(workout)}
         />
       </Row>
-      {isCramped && hasNextStep && (
+      {isStacked && hasNextStep && (
         <View style={styles.stackedStep}>
           <NextStepButton workout={workout} />
         </View>
