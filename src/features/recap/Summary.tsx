@@ -9,7 +9,7 @@ import type { ExerciseSummaries } from '@/domain/summary/exerciseSummaries';
 import { IconButton } from '@/ui/Button';
 import { Icon } from '@/ui/Icon';
 import { Card, Row, Stack } from '@/ui/layout';
-import { useReveal } from '@/ui/ScrollBody';
+import { useReveal } from '@/ui/reveal';
 import { SportBadge } from '@/ui/sport';
 import { Heading, Text } from '@/ui/Text';
 import { space } from '@/ui/tokens';
