@@ -1,4 +1,3 @@
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { observer } from 'mobx-react-lite';
 import { useEffect, type ReactNode } from 'react';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -10,10 +9,10 @@ import { Banner } from '@/ui/notices';
 import { columnStyle } from '@/ui/Screen';
 import { space } from '@/ui/tokens';
 
-const FULL = 'Storage is full. Free some space and try again; your changes are kept until the app closes.';
-const UNAVAILABLE = 'Storage is not available. Your changes are kept until the app closes.';
+const FULL = 'Storage is full. Free some space before you close the app.';
+const UNAVAILABLE = 'Storage is not available. Save a backup in Settings before you close the app.';
 
-/** Tells of a failed save or a damaged record, above whichever screen is open. */
+/** Tells of a failed save or else a damaged record, above whichever screen is open. */
 export const StorageNotices = observer(function StorageNotices({ children }: { children: ReactNode }) {
   const stores = useStores();
   const { db, device } = stores;
@@ -28,21 +27,16 @@ export const StorageNotices = observer(function StorageNotices({ children }: { c
   return (
     <>
       {hasNotice && (
-        <Stack
-          gap="sm"
-          style={[columnStyle, { paddingTop: insets.top + space.sm, paddingHorizontal: space.sm }]}
-        >
-          {saveFailure && (
+        <Stack style={[columnStyle, { paddingTop: insets.top + space.sm, paddingHorizontal: space.sm }]}>
+          {saveFailure ? (
             <Banner
               alert
               look="danger"
-              icon={TriangleAlert}
               title="Not saved"
               message={saveFailure === 'full' ? FULL : UNAVAILABLE}
               action={{ label: 'Try again', onPress: () => db.retrySave() }}
             />
-          )}
-          {setAsideCount > 0 && (
+          ) : (
             <Banner
               alert
               look="warning"

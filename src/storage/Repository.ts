@@ -1,6 +1,7 @@
 import { fromKeys, isPlainObject } from 'remeda';
+import { z } from 'zod';
 import type { IsoMonth } from '@/domain/calendar';
-import { collectionNames, FORMAT_VERSION } from '@/domain/model';
+import { collectionNames, FORMAT_VERSION, workoutSchema } from '@/domain/model';
 import type { Collections, Days, IsoDate, Workout } from '@/domain/model';
 import { compiledWorkoutSchema } from '@/domain/model/compiled';
 import type { WorkoutLine } from '@/domain/summary/lines';
@@ -14,6 +15,9 @@ import type { Pause, PreparedDays } from './preparedDays';
 import { RetryingStore } from './RetryingStore';
 import { summarise, SUMMARY_VERSION, type HistoryIndex, type Months, type Summaries } from './summaries';
 import { upgradeBatch } from './upgrade';
+
+/** More days than any screen asks for, so that launch never pays for compiling the schema. */
+const WORTH_COMPILING = 45;
 
 export interface RepositoryListener {
   /** After each write: why it failed, or null once everything is saved. */
@@ -57,7 +61,7 @@ export class Repository {
 
   async readDays(dates: readonly IsoDate[]): Promise<Days> {
     const texts = await this.store.read(dates.map(dayKey));
-    return fromKeys(dates, (date, position) => this.acceptDay(date, texts[position])) as Days;
+    return fromKeys(dates, (date, position) => this.acceptDay(date, texts[position], dates.length)) as Days;
   }
 
   async readAllDays(pause?: Pause): Promise<Days> {
@@ -66,7 +70,7 @@ export class Repository {
     for (const [position, [key, text]] of texts.entries()) {
       if (pause) await pause(position / texts.length);
       const date = key.slice(DAY_PREFIX.length);
-      days[date] = this.accept(key, text, decodeDay(date, text, compiledWorkoutSchema()));
+      days[date] = this.acceptDay(date, text, texts.length);
     }
     return days;
   }
@@ -111,8 +115,9 @@ export class Repository {
     return this.store.replaceAll(encodeStore(whole, prepared));
   }
 
-  private acceptDay(date: IsoDate, text: string | undefined): Workout[] {
-    return this.accept(dayKey(date), text, decodeDay(date, text));
+  private acceptDay(date: IsoDate, text: string | undefined, daysRead: number): Workout[] {
+    const schema = daysRead > WORTH_COMPILING ? compiledWorkoutSchema() : workoutSchema;
+    return this.accept(dayKey(date), text, decodeDay(date, text, schema));
   }
 
   /** Where a value is damaged, keeps its text whole under another key and stores what could be read. */
@@ -133,10 +138,15 @@ export class Repository {
 
 // Summaries are a cache, so they get a glance and not a validation, which would cost ten times their parsing.
 
+/** Launch loads the live workouts' days, so a bad date there would stop every launch. */
+const indexOutline = z.object({
+  exercises: z.custom(isPlainObject),
+  live: z.array(workoutSchema.pick({ id: true, date: true })),
+  planned: z.custom(Array.isArray),
+});
+
 function isIndex(json: unknown): json is HistoryIndex {
-  return (
-    isPlainObject(json) && isPlainObject(json.exercises) && [json.live, json.planned].every(Array.isArray)
-  );
+  return indexOutline.safeParse(json).success;
 }
 
 function isLines(json: unknown): json is WorkoutLine[] {

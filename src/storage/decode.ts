@@ -1,6 +1,6 @@
 import { isPlainObject, mapValues } from 'remeda';
 import { z } from 'zod';
-import { collectionsSchema, workoutSchema } from '@/domain/model';
+import { collectionsSchema } from '@/domain/model';
 import type { CollectionName, Collections, IsoDate, Workout } from '@/domain/model';
 
 /** What could be read of a stored value, and whether anything had to be left behind. */
@@ -27,7 +27,7 @@ function decodeList<T>(json: unknown, itemSchema: z.ZodType<T>): Decoded<T[]> {
 export function decodeDay(
   date: IsoDate,
   text: string | undefined,
-  schema = workoutSchema,
+  schema: z.ZodType<Workout>,
 ): Decoded<Workout[]> {
   if (text === undefined) return { value: [], isDamaged: false };
   const { value, isDamaged } = decodeList(parseJson(text), schema);

@@ -13,6 +13,7 @@ import { Stepper } from '@/ui/fields/Stepper';
 import { Divided } from '@/ui/ListRow';
 import { Sheet } from '@/ui/overlay/Sheet';
 import { useStores } from '../useStores';
+import { useUndo } from '../useUndo';
 
 const UNITS = [
   { value: 'kg', label: 'kg plates' },
@@ -22,6 +23,7 @@ const UNITS = [
 /** Each unit has its own bar and plates, since an exercise can be in either. Changes are saved as they are made. */
 export const BarbellSheet = observer(function BarbellSheet() {
   const { settings } = useStores();
+  const offerUndo = useUndo();
   const [unit, setUnit] = useState<WeightUnit>(settings.units.weight);
   const { barbells = {} } = settings.current;
   const barbell = barbellFor(settings.current, unit);
@@ -56,7 +58,9 @@ export const BarbellSheet = observer(function BarbellSheet() {
       <Button
         label="Use a standard gym’s"
         disabled={!barbells[unit]}
-        onPress={() => settings.update({ barbells: omit(barbells, [unit]) })}
+        onPress={() =>
+          offerUndo('Bar and plates reset', settings.update({ barbells: omit(barbells, [unit]) }))
+        }
       />
     </Sheet>
   );

@@ -8,6 +8,7 @@ import { Stack } from '@/ui/layout';
 import { ListRow, ListSection } from '@/ui/ListRow';
 import { choose } from '@/ui/overlay/dialogs';
 import { openOverlay } from '@/ui/overlay/overlays';
+import { space } from '@/ui/tokens';
 import { useStores } from '../useStores';
 import { BarbellSheet } from './BarbellSheet';
 
@@ -30,20 +31,15 @@ export const TrainingSection = observer(function TrainingSection() {
 
   return (
     <ListSection title="Training">
-      <ListRow
-        title="Units"
-        subtitle={`${units.weight} and ${units.distance}`}
-        trailing={
-          <Stack style={styles.units}>
-            <Segmented
-              label="Units"
-              options={UNIT_SYSTEMS}
-              value={current.unitSystem}
-              onChange={(unitSystem) => settings.update({ unitSystem })}
-            />
-          </Stack>
-        }
-      />
+      <Stack style={styles.units}>
+        <ListRow title="Units" value={`${units.weight} and ${units.distance}`} />
+        <Segmented
+          label="Units"
+          options={UNIT_SYSTEMS}
+          value={current.unitSystem}
+          onChange={(unitSystem) => settings.update({ unitSystem })}
+        />
+      </Stack>
       <ListRow
         chevron
         title="Week starts on"
@@ -66,4 +62,4 @@ export const TrainingSection = observer(function TrainingSection() {
   );
 });
 
-const styles = StyleSheet.create({ units: { width: '60%', maxWidth: 240, marginVertical: 6 } });
+const styles = StyleSheet.create({ units: { paddingBottom: space.md } });
