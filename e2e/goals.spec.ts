@@ -136,6 +136,32 @@ test('an edit is not lost without a question, and changes the status', async ({ 
   await expect(page.getByText('Achieved 2 Jan').filter({ visible: true })).toBeVisible();
 });
 
+test('the list keeps its place behind another tab', async ({ page }) => {
+  await seed(page, { goals: goalsNamed(20) });
+  await openApp(page);
+  await openTab(page, 'Goals');
+  await card(page, 'Goal 20').scrollIntoViewIfNeeded();
+  await openTab(page, 'Week');
+  await expect(button(page, 'Next week')).toBeVisible();
+  await openTab(page, 'Goals');
+  await expect(card(page, 'Goal 20')).toBeInViewport();
+});
+
+test('@a11y the empty list, and the editor with its errors and pickers', async ({ page }) => {
+  await openApp(page);
+  await openTab(page, 'Goals');
+  await expect(page.getByText('Set your first goal.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Set a goal').click();
+  await radio(page, 'Best time').click();
+  await button(page, 'Save').click();
+  await expect(page.getByText('Enter a target.')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, /^End date/).click();
+  await expect(radio(page, 'No end')).toBeVisible();
+  await expectAccessible(page);
+});
+
 for (const colorScheme of ['light', 'dark'] as const) {
   test(`@a11y the goal screens have no violations in ${colorScheme}`, async ({ page }) => {
     await page.emulateMedia({ colorScheme });

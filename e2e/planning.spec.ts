@@ -17,7 +17,7 @@ async function turnWeeks(page: Page, weeks: number) {
   for (let turned = 0; turned < weeks; turned++) await button(page, 'Next week').tap();
 }
 
-test('@planning a 12-week plan is laid from an empty week in three taps, and removed in one go', async ({
+test('@planning @a11y a 12-week plan is laid from an empty week in three taps, and removed in one go', async ({
   page,
 }) => {
   await openApp(page);
@@ -34,13 +34,15 @@ test('@planning a 12-week plan is laid from an empty week in three taps, and rem
   await expect(button(page, /hint/i)).toBeHidden();
 
   await fromMenu(page, /^Remove/);
+  await expect(button(page, /^Remove \d+ workouts/)).toBeVisible();
+  await expectAccessible(page);
   await button(page, /^Remove \d+ workouts/).tap();
   await expect(page.getByText('No workouts this week')).toBeVisible();
   await button(page, 'Undo').tap();
   await expect(card(page, '2027-03-28', '10 km race')).toBeVisible();
 });
 
-test('@planning after four days ill, the plan picks up where it stopped', async ({ page }) => {
+test('@planning @a11y after four days ill, the plan picks up where it stopped', async ({ page }) => {
   await openApp(page);
   await button(page, 'Start a plan').tap();
   await button(page, /^10 km with strength/).tap();
@@ -62,7 +64,20 @@ test('@planning after four days ill, the plan picks up where it stopped', async 
   await expect(card(page, '2027-04-01', '10 km race')).toBeVisible();
 });
 
-test('@planning @faults a week is repeated with progression, once for a double tap', async ({ page }) => {
+test('@planning @a11y a week is shifted from the menu, and a pinned workout stays', async ({ page }) => {
+  await seed(page, { workouts: [legDay(2), run(6, 16, { name: 'Race', pinned: true })] });
+  await openApp(page);
+  await fromMenu(page, 'Shift workouts');
+  await expect(page.getByText('1 workout stays put')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Shift 1 workout').tap();
+  await expect(card(page, day(3), 'Leg day')).toBeVisible();
+  await expect(card(page, day(6), 'Race')).toBeVisible();
+});
+
+test('@planning @a11y @faults a week is repeated with progression, once for a double tap', async ({
+  page,
+}) => {
   await seed(page, { workouts: [legDay(2), run(6, 16, { name: 'Long run' })] });
   await openApp(page);
   await fromMenu(page, 'Repeat this week');
@@ -79,7 +94,7 @@ test('@planning @faults a week is repeated with progression, once for a double t
   await expect(page.getByText('4 × 5 · 117.5 kg')).toBeVisible();
 });
 
-test('@planning a hint gives its reason, and is tidied away or dismissed', async ({ page }) => {
+test('@planning @a11y a hint gives its reason, and is tidied away or dismissed', async ({ page }) => {
   await seed(page, { workouts: [workout('Swim', day(3)), legDay(5), run(6, 16, { name: 'Long run' })] });
   await openApp(page);
   await button(page, /^Hint/).tap();

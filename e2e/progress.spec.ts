@@ -22,9 +22,10 @@ async function openProgress(page: Page) {
   await page.getByRole('tab', { name: 'Progress' }).click();
 }
 
-test('says what to do while there is no history', async ({ page }) => {
+test('@a11y says what to do while there is no history', async ({ page }) => {
   await openProgress(page);
   await expect(page.getByText('Finish a workout, or import your history')).toBeVisible();
+  await expectAccessible(page);
 });
 
 test('totals a range, and gives a bar to a touch and to the keyboard', async ({ page }) => {
@@ -54,7 +55,7 @@ test('the calendar jumps to a week, and keeps its place', async ({ page }) => {
   await expect(button(page, /^Dec 2026/)).toBeVisible();
 });
 
-test("a record opens its exercise's trend and past sessions", async ({ page }) => {
+test("@a11y a record opens its exercise's trend and past sessions", async ({ page }) => {
   await seed(page, { workouts: WORKOUTS });
   await openProgress(page);
   await button(page, /^Squat Heaviest · 4 Jan 105 kg/).click();
@@ -66,7 +67,7 @@ test("a record opens its exercise's trend and past sessions", async ({ page }) =
   await expectAccessible(page);
 });
 
-test('search finds a note from years ago, and opens its workout', async ({ page }) => {
+test('@a11y search finds a note from years ago, and opens its workout', async ({ page }) => {
   await seed(page, { workouts: WORKOUTS });
   await openProgress(page);
   await button(page, 'Search workouts').click();

@@ -52,7 +52,11 @@ export class GoalStore {
   /** Reads the goals' history while a workout is under way, so that Finish has only one month left to read. */
   async prepare(): Promise<void> {
     await this.load();
-    for (const goal of this.all) standingOn(this.ledgerOf(goal), this.history ?? [], this.core.clock.today);
+    for (const goal of this.all) {
+      standingOn(this.ledgerOf(goal), this.history ?? [], this.core.clock.today);
+      // One goal at a time, so that a tick never waits for all of them.
+      await new Promise((resolve) => setTimeout(resolve));
+    }
   }
 
   /** In the order of the list. Undefined until loaded. */

@@ -15,6 +15,11 @@ test('missed workouts go to the quietest coming days on which they raise no hint
   ]);
 });
 
+test('a missed long run is not put beside another, even where every other day is crowded', () => {
+  const sessions = sessionsFrom([run(0, 18), run(2, 16), legDay(3), legDay(5), legDay(7)]);
+  expect(catchUp(sessions.slice(0, 1), sessions, day(2))).toMatchObject([{ to: day(4) }]);
+});
+
 test('a pinned race keeps its last week, and what would be pushed into it is skipped', () => {
   const planId = 'plan';
   const race = run(20, 10, { planId, pinned: true });

@@ -3,25 +3,24 @@ import { addDays, weekDates } from '../calendar';
 import type { IsoDate, LaidPlan, Workout } from '../model';
 import { hintsIfMoved } from './hints';
 import type { Move } from './moves';
-import { busynessFor, movedTo, type Session } from './sessions';
+import { areTooMuchForOneDay, busynessFor, movedTo, type Session } from './sessions';
 
 /** Older ones are shown only in their own week. */
 export const MISSED_OVER_DAYS = 28;
 
-/** Fits missed workouts into the seven days from today: each where it raises no hint, on the quietest day. */
+/** Fits missed workouts into the seven days from today: each on the quietest day that it neither overloads nor crowds. */
 export function catchUp(missed: readonly Session[], sessions: readonly Session[], today: IsoDate): Move[] {
   const missedIds = new Set(missed.map(({ id }) => id));
   const placed = sessions.filter(({ id }) => !missedIds.has(id));
   return missed.map((session) => {
+    const othersOn = (date: IsoDate): Session[] =>
+      placed.filter((other) => other.date === date && !other.isStated);
     const to =
       firstBy(
         weekDates(today),
+        (date) => othersOn(date).some((other) => areTooMuchForOneDay(session, other)),
         (date) => hintsIfMoved(placed, session, date).filter(({ kind }) => kind === 'crowdedLegs').length,
-        (date) =>
-          busynessFor(
-            session,
-            placed.filter((other) => other.date === date && !other.isStated),
-          ),
+        (date) => busynessFor(session, othersOn(date)),
       ) ?? today;
     placed.push(movedTo(session, to));
     return { id: session.id, name: session.name, date: session.date, to };

@@ -53,6 +53,11 @@ test('it swaps two days sooner than double a leg day', () => {
   ]);
 });
 
+test('it does not clear one hint by making another worse', () => {
+  const week = [legDay(4, { pinned: true }), legDay(5, { pinned: true }), run(5, 16)];
+  expect(tidy(sessionsFrom(week))).toEqual([]);
+});
+
 function sessionsOn(offsets: fc.Arbitrary<number>, minLength: number, maxLength: number) {
   const traits = fc.record({
     offset: offsets,
@@ -83,14 +88,12 @@ const weeks = fc
     }),
   );
 
-const overloadsIn = (sessions: Session[]) =>
-  sessions.flatMap((a) =>
-    sessions
-      .filter(
-        (b) => a.id < b.id && a.date === b.date && ((a.heavyLegs && b.heavyLegs) || (a.demand && b.demand)),
-      )
-      .map((b) => `${a.id} with ${b.id}`),
+function overloadsIn(sessions: Session[]) {
+  const big = sessions.filter(({ heavyLegs, demand }) => heavyLegs || demand);
+  return big.flatMap((a) =>
+    big.filter((b) => a.id < b.id && a.date === b.date).map((b) => `${a.id} with ${b.id}`),
   );
+}
 
 test('it adds no hint, overloads no day, moves only what it may, and matches an exhaustive search of three moves', () => {
   fc.assert(

@@ -50,7 +50,7 @@ function raisedAfter(piece: Piece, elsewhere: readonly Rule[], movesLeft: number
 
 /**
  * The fewest moves, three at most, that clear the most hints. They add none, in this week or a later one, and
- * bring no two leg days, or two hard or long workouts, together on one day.
+ * put no heavy, hard or long workout on the day of another.
  *
  * The answer equals that of trying every three moves, but few are tried. A move that raises a rule must be
  * followed by one that can undo it; any other move must be able to clear a hint that is left; and a branch is dropped

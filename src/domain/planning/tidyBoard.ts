@@ -10,7 +10,7 @@ import {
   longestRunBefore,
   longRunJumpId,
 } from './hints';
-import { areTooMuchForOneDay, busynessFor, type Session } from './sessions';
+import { busynessFor, type Session } from './sessions';
 
 /** A workout on the search's board, where its day is changed in place. */
 export interface Piece {
@@ -72,15 +72,13 @@ function piecesOf(sessions: readonly Session[], { firstDay, today }: TidyOptions
   }));
 }
 
-function overloadRules(pieces: readonly Piece[]): Rule[] {
-  return pieces.flatMap((first, index) =>
-    pieces
-      .slice(index + 1)
-      .filter((second) => areTooMuchForOneDay(first.session, second.session))
-      .map((second) => ({
-        pieces: [first, second].filter(isMovable),
-        holds: () => first.day === second.day,
-      })),
+/** Any two that are apart stay apart, so that a move neither doubles a hard day nor makes a hint worse. */
+function overloadRules(demanding: readonly Piece[]): Rule[] {
+  return demanding.flatMap((first, index) =>
+    demanding.slice(index + 1).map((second) => ({
+      pieces: [first, second].filter(isMovable),
+      holds: () => first.day === second.day,
+    })),
   );
 }
 

@@ -1,5 +1,6 @@
 import type { IsoDate } from '../model';
 import type { MonthLines, WorkoutLine } from '../summary/lines';
+import { foldText } from '../transfer/foldText';
 
 /** Gives the name of an exercise or of a type, by its id. */
 export interface Names {
@@ -10,23 +11,15 @@ export interface Names {
 const EXCERPT_LEAD = 30;
 const EXCERPT_LENGTH = 110;
 
-/** Without case or accents. */
-function fold(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
-}
-
 function wordsOf(query: string): string[] {
-  return fold(query).split(/\s+/).filter(Boolean);
+  return foldText(query).split(/\s+/).filter(Boolean);
 }
 
 /** The note that holds a word of the query, from just before that word. Null when no note does. */
 export function excerptOf({ notes }: WorkoutLine, query: string): string | null {
   const words = wordsOf(query);
   for (const note of notes?.split('\n') ?? []) {
-    const folded = fold(note);
+    const folded = foldText(note);
     const at = words.map((word) => folded.indexOf(word)).find((index) => index >= 0);
     if (at === undefined) continue;
     const start = at > EXCERPT_LEAD ? note.lastIndexOf(' ', at - EXCERPT_LEAD) + 1 : 0;
@@ -66,7 +59,7 @@ export class WorkoutSearch {
     if (!texts) {
       texts = month.map(({ name, typeId, notes, exercises }) => {
         const exerciseNames = exercises.map(({ exerciseId }) => this.names.exercise(exerciseId));
-        return fold([name, this.names.type(typeId), notes, ...exerciseNames].join('\n'));
+        return foldText([name, this.names.type(typeId), notes, ...exerciseNames].join('\n'));
       });
       this.texts.set(month, texts);
     }

@@ -51,7 +51,7 @@ export const GoalFacts = observer(function GoalFacts({ standing }: { standing: S
   const schedule = scheduleOf(standing, clock.today);
   return (
     <ListSection>
-      {schedule && <ListRow title="Schedule" value={describeLead(goal, schedule)} />}
+      {schedule && <ListRow title="So far" value={describeLead(goal, schedule)} />}
       {schedule && <ListRow title="Needed" value={describeNeed(goal, schedule)} />}
       {status === 'active' && forecastRows(standing, clock.today)}
       {goal.repeat && <ListRow title="Streak" value={describeStreak(goal, goals.streakOf(goal))} />}

@@ -36,7 +36,7 @@ const Headline = observer(function Headline({ standing }: { standing: Standing }
   return (
     <Card gap="md">
       <Stack>
-        <Text variant="title" tabular>
+        <Text variant="title" tabular maxFontSizeMultiplier={1.2}>
           {formatProgress(goal, value)}
         </Text>
         <Text variant="caption" tone={status === 'achieved' ? 'success' : 'muted'}>

@@ -29,42 +29,42 @@ export function TargetFields({ draft, error, onChange }: TargetFieldsProps): Rea
   const { units } = METRICS[metric];
   const isTime = unit === 'clock';
   return (
-    <Row top>
+    <>
       {isTime && (
-        <Stack style={{ flex: 1.6 }}>
-          <SelectField
-            label="Distance"
-            options={DISTANCES}
-            value={distanceM}
-            onChange={(value) => onChange({ distanceM: value })}
-          />
-        </Stack>
+        <SelectField
+          label="Distance"
+          options={DISTANCES}
+          value={distanceM}
+          onChange={(value) => onChange({ distanceM: value })}
+        />
       )}
-      <NumberField
-        // A time and a number are not typed alike, so neither keeps the other's text.
-        key={String(isTime)}
-        grow
-        label="Target"
-        unit={unit === 'sessions' ? unit : undefined}
-        placeholder={isTime ? 'h:mm:ss' : undefined}
-        format={isTime ? clockFormat : unit === 'sessions' ? wholeFormat : decimalFormat}
-        schema={goalSchema.shape.target}
-        value={typedTarget}
-        error={error}
-        onChange={(value) => onChange({ typedTarget: value })}
-      />
-      {units.length > 1 && (
-        <Stack style={{ width: Math.max(units.length, 3) * TOUCH_SIZE }}>
-          <Field label="Unit">
-            <Segmented
-              label="Unit"
-              options={units.map((value) => ({ value, label: value }))}
-              value={unit}
-              onChange={(value) => onChange({ unit: value })}
-            />
-          </Field>
-        </Stack>
-      )}
-    </Row>
+      <Row top>
+        <NumberField
+          // A time and a number are not typed alike, so neither keeps the other's text.
+          key={String(isTime)}
+          grow
+          label="Target"
+          unit={unit === 'sessions' ? unit : undefined}
+          placeholder={isTime ? 'h:mm:ss' : undefined}
+          format={isTime ? clockFormat : unit === 'sessions' ? wholeFormat : decimalFormat}
+          schema={goalSchema.shape.target}
+          value={typedTarget}
+          error={error}
+          onChange={(value) => onChange({ typedTarget: value })}
+        />
+        {units.length > 1 && (
+          <Stack style={{ width: Math.max(units.length, 3) * TOUCH_SIZE }}>
+            <Field label="Unit">
+              <Segmented
+                label="Unit"
+                options={units.map((value) => ({ value, label: value }))}
+                value={unit}
+                onChange={(value) => onChange({ unit: value })}
+              />
+            </Field>
+          </Stack>
+        )}
+      </Row>
+    </>
   );
 }
