@@ -6,9 +6,16 @@ import { currentStep, firstPhase } from '@/domain/player/phases';
 import { complete, skip, type Playing } from '@/domain/player/play';
 import { startingStep, type PlayRules } from '@/domain/player/programme';
 import { withRound } from '@/domain/player/rounds';
-import { catchUpOrAsk, countUnseen, isFinalStopwatch, logUnseen } from '@/domain/player/unattended';
+import {
+  catchUpOrAsk,
+  countUnseen,
+  isFinalStopwatch,
+  logUnseen,
+  unwatchedBetween,
+} from '@/domain/player/unattended';
 import type { Step } from '@/domain/session/order';
 import { restSecondsOf } from '@/domain/session/rest';
+import { allSets } from '@/domain/workout/entries';
 import type { Cue } from '@/platform/types';
 import type { Core } from './Core';
 import type { CueSource } from './CueStore';
@@ -22,6 +29,8 @@ type Move = (player: PlayerState, entries: Entry[], now: number, rules: PlayRule
 /** Plays timed work and logs it. Only the current phase is stored, and the rest follows from the sets. */
 export class PlayerStore implements CueSource {
   readonly rules: PlayRules;
+  /** Sets that the clock logged while the app was not in front, since the user last logged one in person. */
+  private unwatchedIds: string[] = [];
   private countIn: ReturnType<typeof setTimeout>[] = [];
 
   constructor(
@@ -93,6 +102,7 @@ export class PlayerStore implements CueSource {
   start(workout: Workout, entryId: string): void {
     const step = this.startingStep(workout, entryId);
     if (!step) return;
+    this.unwatchedIds = [];
     runInAction(() => {
       this.rest.dismissEnded();
       this.core.db.commit({ player: firstPhase(workout.id, step, this.core.device.now()), restTimer: null });
@@ -110,6 +120,7 @@ export class PlayerStore implements CueSource {
   /** Logs the set with the time it took, and moves on. */
   complete(): void {
     this.move(complete);
+    this.unwatchedIds = [];
   }
 
   skip(): void {
@@ -119,6 +130,12 @@ export class PlayerStore implements CueSource {
   /** What is logged stays, and the set being played stays unticked. */
   stop(): void {
     this.move((_player, entries) => ({ player: null, entries }));
+  }
+
+  /** The ticked sets that nobody saw end. Someone who comes back only to stop may not have done them. */
+  unwatchedSetIds(): string[] {
+    const sets = allSets(this.current?.workout.entries ?? []);
+    return sets.flatMap(({ id, done }) => (done && this.unwatchedIds.includes(id) ? id : []));
   }
 
   logUnseen(): void {
@@ -151,6 +168,7 @@ export class PlayerStore implements CueSource {
     const { player, workout } = this.current;
     const now = device.now();
     const due = catchUpOrAsk(player, workout.entries, now, this.rules);
+    this.unwatchedIds.push(...unwatchedBetween(workout.entries, due.entries, now));
     // A tap that finds the player left running was not an answer to the question that this raises.
     const isNewlyAsked = due.player?.askedAt !== player.askedAt;
     const next = due.player && !isNewlyAsked ? move(due.player, due.entries, now, this.rules) : due;

@@ -11,6 +11,8 @@ import { timingOf, type PlayRules } from './programme';
 
 /** Someone who trained to the end is back at the app within this long of the last set. */
 const LATEST_RETURN_MS = 15 * 60_000;
+/** With the app in front, a set is logged within this long of its end. */
+const WATCHED_MS = 3000;
 /** A stopwatch that has run longer than this, and well past its plan, was probably forgotten. */
 const LONGEST_UNPLANNED_SEC = 3 * 3600;
 
@@ -19,10 +21,22 @@ function isForgotten(player: PlayerState, entries: readonly Entry[], now: number
   return elapsedSeconds(player, now) > Math.max(LONGEST_UNPLANNED_SEC, plannedSec * 1.5);
 }
 
-/** When each set that the clock ticked on the way from `before` to `after` ended. */
-function endsBetween(before: readonly Entry[], after: readonly Entry[]): number[] {
+/** The sets that the clock ticked on the way from `before` to `after`, with how long ago each ended. */
+function tickedBetween(
+  before: readonly Entry[],
+  after: readonly Entry[],
+  now: number,
+): { id: string; agoMs: number }[] {
+  if (after === before) return [];
   const wasDone = new Set(allSets(before).flatMap((set) => (set.done ? set.id : [])));
-  return allSets(after).flatMap(({ id, doneAt }) => (doneAt && !wasDone.has(id) ? Date.parse(doneAt) : []));
+  return allSets(after).flatMap(({ id, doneAt }) =>
+    doneAt && !wasDone.has(id) ? { id, agoMs: now - Date.parse(doneAt) } : [],
+  );
+}
+
+/** The ids of the sets that a catch-up logged, and that ended while nobody was watching. */
+export function unwatchedBetween(before: readonly Entry[], after: readonly Entry[], now: number): string[] {
+  return tickedBetween(before, after, now).flatMap(({ id, agoMs }) => (agoMs > WATCHED_MS ? id : []));
 }
 
 /** Catches up, unless that would log work which nobody came back from. Then it logs nothing, and asks. */
@@ -34,13 +48,12 @@ export function catchUpOrAsk(player: PlayerState, entries: Entry[], now: number,
     return { player: isAnswered ? null : player, entries };
   }
   const due = catchUp({ player, entries }, now, rules);
-  if (due.entries === entries) return due;
-  const ends = endsBetween(entries, due.entries);
+  const ticked = tickedBetween(entries, due.entries, now);
+  if (ticked.length === 0) return due;
   const wasLeft = due.player
     ? due.player.seconds === null && isForgotten(due.player, due.entries, now)
-    : ends.every((end) => now - end > LATEST_RETURN_MS);
-  if (!wasLeft || ends.length === 0) return due;
-  return { player: { ...player, askedAt: instantOf(now) }, entries };
+    : ticked.every(({ agoMs }) => agoMs > LATEST_RETURN_MS);
+  return wasLeft ? { player: { ...player, askedAt: instantOf(now) }, entries } : due;
 }
 
 /** Logs what a player that was left running went through, at the times it did. */
@@ -51,7 +64,7 @@ export function logUnseen(player: PlayerState, entries: Entry[], now: number, ru
 
 /** How many sets `logUnseen` would tick. */
 export function countUnseen(player: PlayerState, entries: Entry[], now: number, rules: PlayRules): number {
-  return endsBetween(entries, logUnseen(player, entries, now, rules).entries).length;
+  return tickedBetween(entries, logUnseen(player, entries, now, rules).entries, now).length;
 }
 
 /** Whether Finish means "stop the watch": it is timing the one set that is left, and was not forgotten. */

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { times } from 'remeda';
 import { anEntry, aWorkout } from '@/testing/builders';
 import { renderApp, settle, tap } from '@/testing/renderApp';
 import { openTestApp } from '@/testing/testApp';
@@ -16,4 +17,24 @@ test('a hold counts down and logs itself, and Finish leads to a summary that tak
   await tap('Finish');
   await tap('Effort 6', 'radio');
   expect(app.db.day('2027-01-06')).toMatchObject([{ status: 'completed', effort: 6 }]);
+});
+
+test('stopping after a time away offers to untick the sets that nobody saw end', async () => {
+  const app = await openTestApp();
+  const holds = times(5, () => ({ durationSec: 10 }));
+  await app.workouts.add([aWorkout('2027-01-06', [anEntry('plank', holds, { restSec: 0 })])]);
+  await renderApp(app);
+  await tap('Start');
+  await tap('Start timer');
+  await settle(16_000);
+  act(() => app.services.device.setForeground(false));
+  await settle(24_000);
+  act(() => app.services.device.setForeground(true));
+  await settle();
+
+  await tap('Stop');
+  expect(screen.getByText('2 sets went by while you were away')).toBeOnTheScreen();
+  await tap('Untick');
+  const sets = app.db.day('2027-01-06')?.[0]?.entries[0]?.sets;
+  expect(sets?.map((set) => set.done)).toEqual([true, false, false, false, false]);
 });

@@ -10,6 +10,7 @@ import { useStores } from '../useStores';
 import { PlayerClock } from './PlayerClock';
 import { PlayerControls } from './PlayerControls';
 import { UnseenQuestion } from './UnseenQuestion';
+import { useStop } from './useStop';
 
 interface PlayerDockProps {
   workout: Workout;
@@ -20,6 +21,7 @@ interface PlayerDockProps {
 /** The player while it runs in this workout, and before that the button that starts it on timed work. */
 export const PlayerDock = observer(function PlayerDock({ workout, entryId }: PlayerDockProps) {
   const { player, settings } = useStores();
+  const stop = useStop(workout.id);
   const state = player.current?.workout.id === workout.id ? player.current.player : null;
   if (state?.askedAt) return <UnseenQuestion />;
   const view = state && describePlayer(state, workout.entries, player.rules, settings.current.unitSystem);
@@ -49,7 +51,7 @@ export const PlayerDock = observer(function PlayerDock({ workout, entryId }: Pla
               {view.detail || ' '}
             </Text>
           </Stack>
-          <IconButton label="Stop" icon={X} tone="muted" onPress={() => player.stop()} />
+          <IconButton label="Stop" icon={X} tone="muted" onPress={stop} />
         </Row>
       </PlayerClock>
       <PlayerControls view={view} isPaused={state.pausedAt !== null} />
