@@ -30,7 +30,7 @@ test('a flow that was walked away from logs nothing until it is confirmed @a11y 
   await expect(doneBox(page, 3)).toBeChecked();
 });
 
-test('Log as done corrects and leaves out sets @a11y', async ({ page }) => {
+test('Log as done corrects and leaves out sets, and its summary comes into sight @a11y', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   const sets = times(3, () => ({ weightKg: 100, reps: 5 }));
   await launchWith(page, [anEntry('squat', sets), anEntry('deadlift', sets)]);
@@ -45,5 +45,25 @@ test('Log as done corrects and leaves out sets @a11y', async ({ page }) => {
 
   await button(page, 'Save').tap();
   await expect(summary(page)).toContainText('800 kg');
+  await expect(page.getByRole('radio', { name: 'Effort 10' })).toBeInViewport();
   await expectAccessible(page);
+});
+
+test('Friday’s workout that is trained today can be moved to today from its summary', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  const friday = aWorkout('2027-01-08', [anEntry('squat', [{ weightKg: 100, reps: 5 }])], { name: 'Legs' });
+  await seed(page, { workouts: [friday], alertsOffered: true });
+  await openApp(page);
+  await button(page, /^Legs, /)
+    .first()
+    .tap();
+  await button(page, 'Start').last().tap();
+  await doneBox(page, 1).tap();
+  await button(page, 'Finish').tap();
+  await expect(summary(page)).toContainText('Planned for Friday 8 Jan');
+  await expect(button(page, 'Move to today')).toBeInViewport();
+
+  await button(page, 'Move to today').tap();
+  await expect(page.getByLabel('Wednesday 6 January 2027', { exact: true })).toContainText('Legs');
+  await expect(summary(page)).not.toContainText('Planned for');
 });

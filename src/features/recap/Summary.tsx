@@ -16,6 +16,7 @@ import { space } from '@/ui/tokens';
 import { EffortScale } from '../EffortScale';
 import { GoalMoveRow } from '../goals';
 import { useStores } from '../useStores';
+import { MoveToToday } from './MoveToToday';
 
 interface SummaryProps {
   workout: Workout;
@@ -54,6 +55,7 @@ export const Summary = observer(function Summary({ workout, bestsBefore }: Summa
             ))}
           </Row>
         )}
+        <MoveToToday workout={workout} />
         <EffortScale value={workout.effort} onChange={(effort) => recap.rate(workout.id, effort)} />
       </View>
       {recordsSetIn(workout, bestsBefore, catalog.exercise, unitSystem).map(({ exercise, label, value }) => (
