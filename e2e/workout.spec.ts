@@ -276,6 +276,13 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await checkSheet('Set 2 options');
     await checkSheet('Squat options', 'Rest time');
     await checkSheet('Squat options', 'EMOM or AMRAP');
+    await checkSheet('Squat options');
     await checkSheet('Finish');
+    await button(page, 'Back').click();
+    await expect(button(page, /^Resume Leg day/)).toBeVisible();
+    await expectAccessible(page);
+    await checkSheet(/Go to date$/);
+    await checkSheet('More for this week');
+    await checkSheet('Actions for Leg day', 'Delete');
   });
 }

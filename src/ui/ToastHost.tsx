@@ -11,6 +11,8 @@ import { radius, space, TOUCH_SIZE } from './tokens';
 
 /** Clears the tab bar, and a pushed screen's main button. */
 const ABOVE_BARS = 84;
+/** A toast that slid in would cross those bars, and catch a tap meant for them. */
+const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
 function ToastView({ title, message, action }: ToastMessage): ReactElement {
   const styles = useStyles();
@@ -53,7 +55,14 @@ export function ToastHost(): ReactElement {
   // The library's own keyboard avoidance is for iOS alone.
   const offset = Math.max(bottom + ABOVE_BARS, useKeyboardHeight() + space.sm);
   return (
-    <Toast type="message" config={config} position="bottom" avoidKeyboard={false} bottomOffset={offset} />
+    <Toast
+      type="message"
+      config={config}
+      position="bottom"
+      avoidKeyboard={false}
+      animationConfig={AT_ONCE}
+      bottomOffset={offset}
+    />
   );
 }
 

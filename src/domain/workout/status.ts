@@ -1,6 +1,6 @@
 import { sortBy, sumBy } from 'remeda';
 import { secondsBetween } from '../calendar';
-import { LIMITS, type Instant, type Workout } from '../model';
+import { LIMITS, type Entry, type Instant, type Workout } from '../model';
 import { allSets, mapSets } from './entries';
 import { withPlanKept } from './sets';
 
@@ -32,6 +32,15 @@ export function start(workout: Workout, now: Instant): Workout {
 /** Ticks the sets that are left. They get no time, as nobody knows when they were done. */
 export function tickRemaining(workout: Workout): Workout {
   return { ...workout, entries: mapSets(workout.entries, (set) => ({ ...set, done: true })) };
+}
+
+/** What is added to a completed workout was done and forgotten, so it is ticked. Sets that replace others are not. */
+export function withAdditionsTicked({ status, entries: before }: Workout, entries: Entry[]): Entry[] {
+  if (status !== 'completed') return entries;
+  const knownIds = new Set(allSets(before).map(({ id }) => id));
+  const keptCount = allSets(entries).filter(({ id }) => knownIds.has(id)).length;
+  if (keptCount < knownIds.size || keptCount === allSets(entries).length) return entries;
+  return mapSets(entries, (set) => (knownIds.has(set.id) ? set : { ...set, done: true }));
 }
 
 /** The time from Start to `now` less the long silences, and never less than the done sets themselves took. */

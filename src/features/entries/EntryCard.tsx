@@ -7,6 +7,7 @@ import { Fragment, useState, type ComponentType, type ReactElement, type ReactNo
 import { StyleSheet } from 'react-native';
 import { formatClock } from '@/domain/duration';
 import { notesSchema, type Entry, type Group } from '@/domain/model';
+import { describeLogged } from '@/domain/recap/logDone';
 import { recordsBySet } from '@/domain/session/liveRecords';
 import { describePlates } from '@/domain/session/loads';
 import { restSecondsOf } from '@/domain/session/rest';
@@ -34,6 +35,8 @@ interface EntryCardProps {
   /** In a live workout, records are marked, and the open card points at the set to do now. */
   isLive?: boolean;
   nextSetId?: string;
+  /** A completed workout's card describes only what was ticked. */
+  isCompleted?: boolean;
   /** Wraps the part of the card that it can be dragged by. */
   Handle?: ComponentType<{ children: ReactNode }>;
 }
@@ -51,12 +54,16 @@ function GroupLabel({ group }: { group: Group }): ReactElement {
 
 /** One exercise of a workout: a line while closed, and its sets while open. */
 export const EntryCard = observer(function EntryCard(props: EntryCardProps) {
-  const { editor, entry, isOpen, onOpen, isLive, nextSetId, Handle = Fragment } = props;
+  const { editor, entry, isOpen, onOpen, isLive, nextSetId, isCompleted, Handle = Fragment } = props;
   const { db, catalog, settings } = useStores();
   const [isAddingNote, setIsAddingNote] = useState(false);
   const showMenu = useEntryMenu(editor, onOpen);
   const exercise = catalog.exercise(entry.exerciseId);
-  const summary = describeEntry(entry, exercise, settings.current.unitSystem);
+  const summary = (isCompleted ? describeLogged : describeEntry)(
+    entry,
+    exercise,
+    settings.current.unitSystem,
+  );
   const doneCount = entry.sets.filter((set) => set.done).length;
   // Untracked, so that a tick in one card does not redraw the others.
   const records = isLive

@@ -18,11 +18,17 @@ const SCREENFUL = 2;
 interface SortableEntriesProps {
   editor: EntriesEditor;
   entries: Entry[];
+  isCompleted?: boolean;
   scrollRef: AnimatedRef<ScrollView>;
 }
 
 /** An editor's exercises, one open at a time, which a long press lifts and reorders. */
-export function SortableEntries({ editor, entries, scrollRef }: SortableEntriesProps): ReactElement {
+export function SortableEntries({
+  editor,
+  entries,
+  isCompleted,
+  scrollRef,
+}: SortableEntriesProps): ReactElement {
   const { newId } = useStores();
   const offerUndo = useUndo();
   const [pickedId, setPickedId] = useState<string>();
@@ -35,11 +41,12 @@ export function SortableEntries({ editor, entries, scrollRef }: SortableEntriesP
         editor={editor}
         entry={item}
         isOpen={item.id === openId}
+        isCompleted={isCompleted}
         onOpen={setPickedId}
         Handle={Sortable.Handle}
       />
     ),
-    [editor, openId],
+    [editor, openId, isCompleted],
   );
 
   function drop({ key, fromIndex, toIndex }: { key: string; fromIndex: number; toIndex: number }): void {

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { aCompletedWorkout, anEntry } from '@/testing/builders';
 import { renderApp, tap, type } from '@/testing/renderApp';
 
 test('a workout is planned with intervals, moved, and deleted after a question', async () => {
@@ -25,4 +26,24 @@ test('a workout is planned with intervals, moved, and deleted after a question',
   await tap('Delete');
   await tap('Delete');
   expect(screen.getByText('No workouts this week. Tap + on a day.')).toBeOnTheScreen();
+});
+
+test('a completed workout describes its ticked sets alone, and a set added to it counts', async () => {
+  const app = await renderApp();
+  const squats = anEntry('squat', Array(3).fill({ weightKg: 100, reps: 5 }));
+  const workout = aCompletedWorkout('2027-01-06', [squats], { name: 'Legs' });
+  workout.entries[0].sets[1].done = false;
+  await act(() => app.workouts.add([workout]));
+  expect(screen.getByText('2 × 5 · 100 kg')).toBeOnTheScreen();
+
+  await tap(/^Legs, /);
+  expect(screen.getByText(/^2 × 5 · 100 kg/)).toBeOnTheScreen();
+  await tap('Add set');
+  expect(screen.getByText(/^3 × 5 · 100 kg/)).toBeOnTheScreen();
+  expect(app.workouts.get(workout.id).entries[0].sets.map((set) => set.done)).toEqual([
+    true,
+    false,
+    true,
+    true,
+  ]);
 });

@@ -115,7 +115,12 @@ export const WorkoutScreen = observer(function WorkoutScreen({ navigation, route
           </Row>
         </Card>
         {workout.status === 'completed' && <ResultFields workout={workout} />}
-        <SortableEntries editor={editor} entries={workout.entries} scrollRef={scrollRef} />
+        <SortableEntries
+          editor={editor}
+          entries={workout.entries}
+          isCompleted={workout.status === 'completed'}
+          scrollRef={scrollRef}
+        />
         {!hasEntries && workout.status === 'planned' && (
           <Button large label="Use a template" icon={BookOpen} onPress={fillFromTemplate} />
         )}

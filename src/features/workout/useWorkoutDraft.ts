@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useRef, useState } from 'react';
 import type { IsoDate, Workout } from '@/domain/model';
-import { hasBegun } from '@/domain/workout/status';
+import { hasBegun, withAdditionsTicked } from '@/domain/workout/status';
 import { newWorkout, withEntries } from '@/domain/workout/workouts';
 import type { Commit } from '@/state/data/Database';
 import { showError } from '@/ui/toast';
@@ -44,7 +44,9 @@ export function useWorkoutDraft(params: { date: IsoDate; id?: string }): Workout
       return workouts.put({ ...changed, name });
     }
     const change: EntriesEditor['change'] = (update) =>
-      saveChange((workout) => withEntries(workout, update(workout.entries), catalog.exercise));
+      saveChange((workout) =>
+        withEntries(workout, withAdditionsTicked(workout, update(workout.entries)), catalog.exercise),
+      );
     return { save: saveChange, editor: { ...storedEditor, change } };
   }, [workouts, catalog, week, blank, storedEditor]);
 
