@@ -29,8 +29,7 @@ function addInFinishOrder(done: Contribution[], contribution: Contribution): voi
   for (let before; (before = done[place - 1]?.line); place -= 1) {
     if (before.date !== date || (before.finishedAt ?? '') <= (finishedAt ?? '')) break;
   }
-  if (place === done.length) done.push(contribution);
-  else done.splice(place, 0, contribution);
+  done.splice(place, 0, contribution);
 }
 
 function endsBefore(stretch: Stretch, date: IsoDate): boolean {
@@ -92,13 +91,18 @@ export class Ledger {
     const merge = mergerOf(goal);
     const tallies: Tally[] = [];
     let tally: Tally | undefined;
+    let lastDone: IsoDate | undefined;
+    const isAllWithin = [stretch[0], stretch.at(-1)].every((line) => line && isWithin(goal, line.date));
     stretch.forEach((line) => {
-      const amount = line.status !== 'skipped' && isWithin(goal, line.date) ? amountOf(line) : null;
+      const counts = line.status !== 'skipped' && (isAllWithin || isWithin(goal, line.date));
+      const amount = counts ? amountOf(line) : null;
       if (amount === null) return;
       const index = goal.repeat ? periodIndexOf(goal, line.date, weekStart) : 0;
       if (tally?.index !== index) tallies.push((tally = { index, value: null, done: [], open: [] }));
       if (line.status === 'completed') {
-        addInFinishOrder(tally.done, { line, amount });
+        if (line.date === lastDone) addInFinishOrder(tally.done, { line, amount });
+        else tally.done.push({ line, amount });
+        lastDone = line.date;
         tally.value = tally.value === null ? amount : merge(tally.value, amount);
       } else {
         tally.open.push({ line, amount });
