@@ -1,4 +1,5 @@
 import { execSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
 
 import { APP_ID } from '@/platform/purchases/listing';
 
@@ -10,6 +11,10 @@ const ask = (command) =>
 // What a native build would be given, after every config plugin has run.
 const config = ask('expo config --type introspect');
 const { ios, android } = config._internal.modResults;
+
+const linkedOn = (platform) =>
+  ask(`expo-modules-autolinking react-native-config --platform ${platform}`).dependencies;
+const linked = { android: linkedOn('android'), ios: linkedOn('ios') };
 
 describe('Android', () => {
   const permissions = android.manifest.manifest['uses-permission'].map((permission) => permission.$);
@@ -32,6 +37,26 @@ describe('Android', () => {
       'RECEIVE',
       'SYSTEM_ALERT_WINDOW',
       'WRITE_EXTERNAL_STORAGE',
+    ]);
+  });
+
+  it("gets only notifications, and cues that outlast a restart, from the libraries' own manifests", () => {
+    const folders = [
+      ...ask('expo-modules-autolinking resolve --platform android').modules.flatMap(
+        ({ projects }) => projects,
+      ),
+      ...Object.values(linked.android).map(({ platforms }) => platforms.android),
+    ];
+    const asked = folders
+      .map(({ sourceDir }) => `${sourceDir}/src/main/AndroidManifest.xml`)
+      .filter(existsSync)
+      .flatMap((file) => [
+        ...readFileSync(file, 'utf8').matchAll(/<uses-permission[^>]*name="[\w.]*\.(\w+)"/g),
+      ])
+      .map(([, name]) => name);
+    expect(asked.filter((name) => !named(permissions).includes(name)).sort()).toEqual([
+      'POST_NOTIFICATIONS',
+      'RECEIVE_BOOT_COMPLETED',
     ]);
   });
 
@@ -62,10 +87,8 @@ describe('iOS', () => {
 });
 
 it('links react-native-permissions on Android only', () => {
-  const linkedOn = (platform) =>
-    Object.keys(ask(`expo-modules-autolinking react-native-config --platform ${platform}`).dependencies);
-  expect(linkedOn('android')).toContain('react-native-permissions');
-  expect(linkedOn('ios')).not.toContain('react-native-permissions');
+  expect(Object.keys(linked.android)).toContain('react-native-permissions');
+  expect(Object.keys(linked.ios)).not.toContain('react-native-permissions');
 });
 
 it('has no update service and no hosted purchase verification', () => {

@@ -5,6 +5,7 @@ import { useStores } from '@/features/useStores';
 import { Button } from '@/ui/Button';
 import { EmptyState } from '@/ui/notices';
 import { OverlayHost } from '@/ui/overlay/OverlayHost';
+import { dismissAllOverlays } from '@/ui/overlay/overlays';
 import { Screen } from '@/ui/Screen';
 
 interface CrashBoundaryProps {
@@ -48,24 +49,34 @@ function CrashScreen({
   );
 }
 
+interface CrashState {
+  error: Error | null;
+  hostsSheets: boolean;
+}
+
+const RUNNING: CrashState = { error: null, hostsSheets: false };
+
 /** Keeps a screen that throws from taking the app with it. No route is stored, so a launch never returns to it. */
-export class CrashBoundary extends Component<CrashBoundaryProps, { error: Error | null }> {
-  override state = { error: null as Error | null };
+export class CrashBoundary extends Component<CrashBoundaryProps, CrashState> {
+  override state = RUNNING;
 
   static getDerivedStateFromError(error: unknown): { error: Error } {
     return { error: error instanceof Error ? error : new Error(String(error)) };
   }
 
+  override componentDidCatch(): void {
+    if (!this.props.isOutermost) return;
+    // It may be a sheet that threw, so they go before any is drawn again.
+    dismissAllOverlays();
+    this.setState({ hostsSheets: true });
+  }
+
   override render(): ReactNode {
-    const { error } = this.state;
+    const { error, hostsSheets } = this.state;
     if (!error) return this.props.children;
     const screen = (
-      <CrashScreen
-        error={error}
-        onLeave={this.props.onLeave}
-        onRetry={() => this.setState({ error: null })}
-      />
+      <CrashScreen error={error} onLeave={this.props.onLeave} onRetry={() => this.setState(RUNNING)} />
     );
-    return this.props.isOutermost ? <OverlayHost>{screen}</OverlayHost> : screen;
+    return hostsSheets ? <OverlayHost>{screen}</OverlayHost> : screen;
   }
 }

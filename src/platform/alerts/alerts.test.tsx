@@ -173,3 +173,15 @@ test('a signal always vibrates, and sounds over music only when asked', async ()
     expect.objectContaining({ interruptionMode: 'mixWithOthers' }),
   );
 });
+
+test('a tone that the system refuses does not silence the next', async () => {
+  const player = { seekTo: jest.fn(), play: jest.fn() };
+  jest.mocked(createAudioPlayer).mockReturnValue(player as never);
+  jest.mocked(setAudioModeAsync).mockRejectedValueOnce(new Error('The audio session is in use'));
+  const alerts = createAlerts();
+  for (const played of [0, 1]) {
+    alerts.signal('end', { sound: true });
+    await pass();
+    expect(player.play).toHaveBeenCalledTimes(played);
+  }
+});
