@@ -302,7 +302,7 @@ const TRANSFER_ACTIONS = {
         'Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps',
         ...IMPORTED_DATES.map((date) => `${date} 18:00:00,Legs,1h,Squat (Barbell),1,${amount + 1},${REPS}`),
       ].join('\n');
-      return (await ImportDraft.open(app, [aFile(text)], atOnce)).save();
+      return (await ImportDraft.open(app, [aFile(text)], atOnce)).save(atOnce);
     },
     expect(model, { amount }) {
       model.hasImport = true;
@@ -322,7 +322,7 @@ const TRANSFER_ACTIONS = {
   },
   restore: {
     run: async (app, { backup }) =>
-      void (await restoreBackup(app, await readBackup(aFile(backup.text), atOnce))),
+      void (await restoreBackup(app, await readBackup(aFile(backup.text), atOnce), atOnce)),
     expect: (model, { backup }) => Object.assign(model, clone(backup.model)),
   },
   deleteAll: {
