@@ -314,7 +314,7 @@ const TRANSFER_ACTIONS = {
   },
   removeImport: {
     when: ({ hasImport }) => hasImport,
-    run: (app) => removeImport(app, app.db.get('imports')[0]!.id),
+    run: (app) => removeImport(app, app.db.get('imports')[0]!.id, atOnce),
     expect(model) {
       model.hasImport = false;
       drop(model, ({ origin }) => origin === 'import');
