@@ -49,6 +49,8 @@ export interface Alerts {
   requestExactAlarms(): Promise<void>;
   /** Replaces the whole list of pending cues. It rejects if one could not be scheduled. */
   replaceCues(cues: readonly Cue[]): Promise<void>;
+  /** Whether the system has yet to deliver this cue. It answers ahead of any later `replaceCues`. */
+  isUndelivered(id: string): Promise<boolean>;
   /** Vibrates, and plays a sound if asked, while the app is in front. */
   signal(signal: Signal, options: { sound: boolean }): void;
 }

@@ -110,6 +110,18 @@ describe('@faults a rest gives exactly one cue when it ends', () => {
     expect([cuesGiven(), app.rest.timer]).toEqual([{ notifications: 1, inApp: 0 }, null]);
   });
 
+  test('in the background, with the user back before a late notification', async () => {
+    system.lateByMs = 60_000;
+    await tick();
+    setAppState('background');
+    await seconds(100);
+    setAppState('active');
+    await seconds(1);
+    setAppState('background');
+    await seconds(120);
+    expect(cuesGiven()).toEqual({ notifications: 0, inApp: 1 });
+  });
+
   test('after a kill', async () => {
     await tick();
     kill();

@@ -8,7 +8,7 @@ import {
   reaction,
   runInAction,
 } from 'mobx';
-import { sortBy } from 'remeda';
+import { doNothing, sortBy } from 'remeda';
 import type { AlertPermission, Alerts, Cue, Device } from '@/platform/types';
 import type { Lifetime } from './Lifetime';
 
@@ -139,8 +139,15 @@ export class CueStore {
     const now = this.device.now();
     const latest = this.pending.findLast((cue) => cue.at <= now);
     if (!latest) return;
-    const isNews = wasWatching || (!this.systemDelivers && now - latest.at < STILL_NEWS_MS);
+    const isRecent = now - latest.at < STILL_NEWS_MS;
+    const isNews = wasWatching || (isRecent && !this.systemDelivers);
     if (isNews) this.alerts.signal('end', { sound: latest.sound });
+    else if (isRecent) this.signalIfUndelivered(latest).catch(doNothing());
     for (const source of this.sources) source.settle(now, isNews);
+  }
+
+  /** Without exact alarms, the user can be back before the notification, which settling then cancels. */
+  private async signalIfUndelivered({ id, sound }: Cue): Promise<void> {
+    if (await this.alerts.isUndelivered(id)) this.alerts.signal('end', { sound });
   }
 }

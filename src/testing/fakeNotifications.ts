@@ -25,6 +25,8 @@ function newSystem() {
   return {
     permission: GRANTED,
     schedulingFails: false,
+    /** As on Android without exact alarms. */
+    lateByMs: 0,
     calls: [] as string[],
     channels: new Map<string, NotificationChannelInput>(),
     handler: undefined as NotificationHandler | undefined,
@@ -84,7 +86,7 @@ export async function scheduleNotificationAsync(request: Request) {
   drop(request.identifier);
   system.pending.set(request.identifier, {
     ...request,
-    timer: setTimeout(() => void deliver(request), wait),
+    timer: setTimeout(() => void deliver(request), wait + system.lateByMs),
   });
   return request.identifier;
 }

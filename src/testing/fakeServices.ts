@@ -63,6 +63,10 @@ export class FakeAlerts implements Alerts {
     this.pending = cues;
   }
 
+  async isUndelivered(): Promise<boolean> {
+    return false;
+  }
+
   signal(signal: Signal): void {
     this.signals.push(signal);
   }

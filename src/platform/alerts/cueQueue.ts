@@ -11,7 +11,7 @@ export class CueQueue {
   private wanted: readonly Cue[] | undefined;
   /** What the system holds, by id. Null stands for a cue that cannot be trusted as it is. */
   private held: Map<string, Cue | null> | undefined;
-  private tail: Promise<void> = Promise.resolve();
+  private tail: Promise<unknown> = Promise.resolve();
 
   replace(cues: readonly Cue[]): Promise<void> {
     this.wanted = cues;
@@ -26,7 +26,12 @@ export class CueQueue {
     });
   }
 
-  private enqueue(job: () => Promise<void>): Promise<void> {
+  /** Both systems take a notification off their list as they deliver it. */
+  isUndelivered(id: string): Promise<boolean> {
+    return this.enqueue(async () => (await scheduledIds()).includes(id));
+  }
+
+  private enqueue<T>(job: () => Promise<T>): Promise<T> {
     const done = this.tail.then(job);
     this.tail = done.catch(doNothing());
     return done;

@@ -43,6 +43,7 @@ export function createAlerts(): Alerts {
     },
     requestExactAlarms,
     replaceCues: (cues) => queue.replace(cues),
+    isUndelivered: (id) => queue.isUndelivered(id),
     signal: createPhoneSignals(),
   };
 }

@@ -47,6 +47,8 @@ export function createAlerts(): Alerts {
       // Opening the audio device is slow, so the tap is painted first.
       if (pending.some((cue) => cue.sound)) requestAnimationFrame(() => setTimeout(prepareSound));
     },
+    // A hidden page's timer can be late.
+    isUndelivered: async (id) => pending.some((cue) => cue.id === id),
     signal(signal, { sound }) {
       vibrateInBrowser(VIBRATION[signal].slice(1));
       if (sound && !hasSounded) playSound(signal);
