@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
-import { useEffect, type ReactElement } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import { onBrowserBack } from '@/platform/browserHistory';
 import type { SceneProps } from './scenes';
@@ -13,7 +13,7 @@ export const STACK_OPTIONS: NativeStackNavigationOptions = {
 
 /** A screen. While it is covered, it is out of sight and of the Tab key's reach, yet ready to show at once. */
 export function Scene({ onBack, children }: SceneProps): ReactElement {
-  useEffect(() => {
+  useLayoutEffect(() => {
     if (!onBack) return undefined;
     return onBrowserBack(() => {
       onBack();

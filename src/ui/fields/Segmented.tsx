@@ -1,9 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Tappable } from '../Tappable';
-import { Text } from '../Text';
+import { MAX_FONT_SCALE, Text } from '../Text';
 import { themedStyles } from '../theme';
 import { radius, space, TOUCH_SIZE } from '../tokens';
+
+/** Any larger, and three or four labels on a small phone break inside a word. */
+const CROWDED_FONT_SCALE = 1.15;
 
 interface SegmentedProps<T> {
   label: string;
@@ -16,6 +19,7 @@ interface SegmentedProps<T> {
 
 export function Segmented<T>({ label, options, value, onChange, tabs }: SegmentedProps<T>): ReactElement {
   const styles = useStyles();
+  const isCrowded = options.length > 2;
   return (
     <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -26,10 +30,15 @@ export function Segmented<T>({ label, options, value, onChange, tabs }: Segmente
             {...(tabs
               ? { role: 'tab', 'aria-selected': isChosen }
               : { role: 'radio', 'aria-checked': isChosen })}
-            style={[styles.segment, options.length > 2 && styles.fitted, isChosen && styles.chosen]}
+            style={[styles.segment, isCrowded && styles.fitted, isChosen && styles.chosen]}
             onPress={() => onChange(option.value)}
           >
-            <Text variant="label" tone={isChosen ? 'text' : 'muted'} center>
+            <Text
+              variant="label"
+              tone={isChosen ? 'text' : 'muted'}
+              center
+              maxFontSizeMultiplier={isCrowded ? CROWDED_FONT_SCALE : MAX_FONT_SCALE}
+            >
               {option.label}
             </Text>
           </Tappable>

@@ -3,6 +3,7 @@ import {
   useContext,
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
   useRef,
   useState,
   type ReactElement,
@@ -17,7 +18,7 @@ import { Row, Stack } from '../layout';
 import { Heading, Text } from '../Text';
 import { themedStyles } from '../theme';
 import { radius, space } from '../tokens';
-import { useSheetFocus } from './focus';
+import { SCROLLER_PROPS, useSheetFocus } from './focus';
 import { OverlayContext } from './overlays';
 
 interface SheetProps {
@@ -65,7 +66,7 @@ export function Sheet(props: SheetProps): ReactElement {
     if (overlay.isTop) dismiss();
     return overlay.isTop;
   });
-  useEffect(() => onBackButton(() => goBack()), []);
+  useLayoutEffect(() => onBackButton(() => goBack()), []);
 
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.stage, { paddingTop: insets.top + space.xl }]}>
@@ -102,7 +103,11 @@ export function Sheet(props: SheetProps): ReactElement {
           {full ? (
             <Stack grow>{children}</Stack>
           ) : (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              {...SCROLLER_PROPS}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           )}

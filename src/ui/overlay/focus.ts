@@ -6,6 +6,9 @@ export function coveredProps(isCovered: boolean): ViewProps {
   return { 'aria-hidden': isCovered };
 }
 
+/** A screen reader scrolls a sheet's body without any help. */
+export const SCROLLER_PROPS: ViewProps = {};
+
 /** Moves attention to a sheet as it opens. */
 export function useSheetFocus(sheet: RefObject<View | null>, hasOwnFocus: boolean): void {
   useLayoutEffect(() => {

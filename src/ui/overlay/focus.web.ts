@@ -6,6 +6,9 @@ export function coveredProps(isCovered: boolean): ViewProps {
   return (isCovered ? { 'aria-hidden': true, inert: true } : {}) as ViewProps;
 }
 
+/** Lets the keyboard scroll a sheet whose body holds no control. */
+export const SCROLLER_PROPS: ViewProps = { tabIndex: 0 };
+
 /** Moves focus into a sheet as it opens, and back to its button as it closes. */
 export function useSheetFocus(sheet: RefObject<View | null>, hasOwnFocus: boolean): void {
   const [opener] = useState(document.activeElement);
