@@ -1,4 +1,4 @@
-import { createContext, useContext, useEffect, useEffectEvent, useId } from 'react';
+import { createContext, useContext, useEffectEvent, useId, useLayoutEffect } from 'react';
 
 export type ProblemReporter = (field: string) => (problem: string | null) => void;
 
@@ -16,7 +16,8 @@ export function useReportedProblem(
     onProblem?.(message);
     reporter?.(id)(message);
   });
-  useEffect(() => {
+  // At once, so that the screen is guarded before anything can leave it.
+  useLayoutEffect(() => {
     if (!problem) return undefined;
     report(problem);
     return () => report(null);
