@@ -1,6 +1,6 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, Platform, View } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { once } from 'remeda';
 import { applyFilter, isFiltering, NO_FILTER } from '@/domain/library/browse';
 import type { Browsable, Filter, Section } from '@/domain/library/browse';
@@ -8,6 +8,7 @@ import type { Preferred, Search } from '@/domain/library/search';
 import { Button } from '@/ui/Button';
 import { ChipRow } from '@/ui/fields/Chip';
 import { SearchField } from '@/ui/fields/TextField';
+import { KEYBOARD_DISMISS_MODE } from '@/ui/keyboard';
 import { Stack } from '@/ui/layout';
 import { EmptyState } from '@/ui/notices';
 import { SHEET_PADDING } from '@/ui/overlay/Sheet';
@@ -18,9 +19,6 @@ import { FilterChips } from './FilterChips';
 
 /** Long enough for the list to be drawn first, and shorter than it takes to reach the keyboard. */
 const INDEX_AFTER_MS = 200;
-
-/** In a browser any scroll counts as a drag, the return to the top at each keystroke included. */
-const DISMISS_KEYBOARD = Platform.OS === 'web' ? 'none' : 'on-drag';
 
 interface BrowserProps<T> {
   /** In the plural, as in "Search exercises". */
@@ -101,7 +99,7 @@ export function Browser<T extends Browsable>(props: BrowserProps<T>): ReactEleme
           initialNumToRender={11}
           windowSize={3}
           keyboardShouldPersistTaps="handled"
-          keyboardDismissMode={DISMISS_KEYBOARD}
+          keyboardDismissMode={KEYBOARD_DISMISS_MODE}
           contentContainerStyle={onCard ? styles.cardContent : styles.sheetContent}
           renderItem={({ item: line }) =>
             typeof line !== 'string' ? (

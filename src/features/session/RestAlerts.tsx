@@ -12,7 +12,7 @@ import { useStores } from '../useStores';
 const ROUTES_WITH_BANNER = ['Tabs', 'Session'];
 
 export function hasRestBanner({ rest, player, cues }: Stores): boolean {
-  return !cues.systemDelivers && (rest.timer !== null || rest.ended !== null || player.isActive);
+  return !cues.systemDelivers && (rest.timer !== null || rest.ended !== null || player.cues.length > 0);
 }
 
 /** Stands in for the notification: it says so during the rest, and becomes the alert at its end. */

@@ -19,12 +19,18 @@ export function useMove(): (move: Move) => Promise<void> {
   }
 
   async function moveExercise(from: EntryRef, to: EntryDestination): Promise<void> {
-    const entry = workouts.get(from.workout.id)?.entries.find(({ id }) => id === from.entryId);
+    const source = workouts.get(from.workout.id);
+    const entry = source?.entries.find(({ id }) => id === from.entryId);
     const commit = await week.moveExercise(from, to);
     if (!entry || !commit) return;
     const target = 'date' in to ? formatDate(to.date, 'weekdayAndDay') : workouts.get(to.workout.id)?.name;
     const where = 'workout' in to && to.workout.id === from.workout.id ? '' : ` to ${target}`;
-    offerUndo(`Moved ${catalog.exercise(entry.exerciseId).name}${where}`, commit, () =>
+    const isUncounted =
+      'workout' in to &&
+      source?.status === 'completed' &&
+      workouts.get(to.workout.id)?.status === 'in_progress';
+    const caveat = isUncounted ? '. Its sets count again once that is finished.' : '';
+    offerUndo(`Moved ${catalog.exercise(entry.exerciseId).name}${where}${caveat}`, commit, () =>
       week.select(from.workout.date),
     );
   }
