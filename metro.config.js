@@ -13,6 +13,10 @@ config.resolver.resolveRequest = (context, name, platform) => {
   if (platform === 'web' && name === './buildUrlForBundle') {
     return { type: 'sourceFile', filePath: require.resolve('./scripts/web/chunkUrl.js') };
   }
+  // The same icons as plain SVG, which a browser draws without react-native-svg in between.
+  if (platform === 'web' && name.startsWith('lucide-react-native/')) {
+    return context.resolveRequest(context, name.replace('-native', ''), platform);
+  }
   return context.resolveRequest(context, name, platform);
 };
 

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, type Glyph } from './Icon';
 import { paint } from './paint';
-import { Tappable, type TappableProps } from './Tappable';
+import { redrawnByLooks, Tappable, type TappableProps } from './Tappable';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, space, TOUCH_SIZE, type Colors } from './tokens';
@@ -23,7 +23,7 @@ interface ButtonProps extends Omit<TappableProps, 'children'> {
   grow?: boolean;
 }
 
-export function Button({
+export const Button = redrawnByLooks(function Button({
   label,
   look = 'secondary',
   icon,
@@ -51,7 +51,7 @@ export function Button({
       </Text>
     </Tappable>
   );
-}
+});
 
 interface IconButtonProps extends Omit<TappableProps, 'children'> {
   /** The accessible name. */
@@ -60,13 +60,19 @@ interface IconButtonProps extends Omit<TappableProps, 'children'> {
   tone?: keyof Colors;
 }
 
-export function IconButton({ label, icon, tone, style, ...props }: IconButtonProps): ReactElement {
+export const IconButton = redrawnByLooks(function IconButton({
+  label,
+  icon,
+  tone,
+  style,
+  ...props
+}: IconButtonProps): ReactElement {
   return (
     <Tappable aria-label={label} style={[styles.iconButton, style]} {...props}>
       <Icon glyph={icon} size={22} tone={tone} />
     </Tappable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   button: {

@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import { memo, useRef, type ReactElement } from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -7,6 +7,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { showError } from './toast';
 
 /** What a tap does. Until a promise that it returns has settled, further taps are ignored. */
@@ -62,6 +63,16 @@ export function Tappable({
       {...props}
     />
   );
+}
+
+/** A control that is drawn again when its looks change, and not for each new `onPress` that its parent makes. */
+export function redrawnByLooks<Props extends { onPress: Action }>(
+  Control: (props: Props) => ReactElement,
+): (props: Props) => ReactElement {
+  const Memoized = memo(Control) as (props: Props) => ReactElement;
+  return function Steady(props) {
+    return <Memoized {...props} onPress={useLatestCallback(props.onPress)} />;
+  };
 }
 
 const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });

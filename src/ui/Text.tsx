@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { mapValues } from 'remeda';
 import { FONT_FAMILY } from './font';
@@ -19,7 +19,7 @@ export interface TextProps extends NativeTextProps {
   center?: boolean;
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'text',
   color,
@@ -42,7 +42,7 @@ export function Text({
       {...props}
     />
   );
-}
+});
 
 /** A section's title. */
 export function Heading({ variant = 'strong', ...props }: TextProps): ReactElement {

@@ -16,7 +16,7 @@ import Trees from 'lucide-react-native/icons/trees';
 import Ball from 'lucide-react-native/icons/volleyball';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import Zap from 'lucide-react-native/icons/zap';
-import type { ReactElement } from 'react';
+import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SportIcon, WorkoutType } from '@/domain/model';
 import { Icon, type Glyph } from './Icon';
@@ -51,7 +51,7 @@ interface SportBadgeProps {
 }
 
 /** A sport's icon on its colour. */
-export function SportBadge({ type, size = 40, solid }: SportBadgeProps): ReactElement {
+export const SportBadge = memo(function SportBadge({ type, size = 40, solid }: SportBadgeProps) {
   const { colors, sports } = useTheme();
   const sport = sports[type.color];
   const shape = { width: size, height: size, borderRadius: size * 0.28 };
@@ -60,6 +60,6 @@ export function SportBadge({ type, size = 40, solid }: SportBadgeProps): ReactEl
       <Icon glyph={SPORT_GLYPHS[type.icon]} size={size / 2} color={solid ? colors.inverse : sport.solid} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ badge: { alignItems: 'center', justifyContent: 'center' } });

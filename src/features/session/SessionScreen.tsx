@@ -8,7 +8,7 @@ import { focusOf } from '@/domain/session/focus';
 import { describeProgress } from '@/domain/workout/describe';
 import { allSets } from '@/domain/workout/entries';
 import { useKeepAwake } from '@/platform/keepAwake';
-import { BelowTheFold } from '@/ui/belowTheFold';
+import { BelowTheFold, useShownCount } from '@/ui/belowTheFold';
 import { Button } from '@/ui/Button';
 import { useProblems } from '@/ui/fields/NumberField';
 import { ProblemsContext } from '@/ui/fields/problems';
@@ -27,6 +27,9 @@ import { Elapsed } from './clocks';
 import { RestBanner, hasRestBanner } from './RestAlerts';
 import { RestBar } from './RestBar';
 import { useFinish } from './useFinish';
+
+/** The open card, and as many after it as reach the foot of a phone. */
+const SCREENFUL = 3;
 
 const SessionDock = observer(function SessionDock({
   workout,
@@ -84,6 +87,7 @@ export const SessionScreen = observer(function SessionScreen({ navigation, route
   const editor = useWorkoutEditor(id, true);
   const problems = useProblems();
   const finish = useFinish(id);
+  const shownCount = useShownCount(SCREENFUL);
   useKeepAwake(isLive);
   useProblemGuard(isLive ? problems.first : null);
   useLeaveWhen(!isLive);
@@ -102,6 +106,10 @@ export const SessionScreen = observer(function SessionScreen({ navigation, route
   const pickedId = picked && picked.doneCount >= countDone() ? picked.entryId : undefined;
   const played = player.current?.workout.id === id ? player.current.step : undefined;
   const focus = focusOf(workout.entries, pickedId, played);
+  const focusIndex = Math.max(
+    0,
+    workout.entries.findIndex((entry) => entry.id === focus.entryId),
+  );
   const refuse = (): void => showToast({ title: 'One field is not saved', message: problems.first ?? '' });
   return (
     <Screen
@@ -126,7 +134,7 @@ export const SessionScreen = observer(function SessionScreen({ navigation, route
       <ProblemsContext value={problems.of}>
         <AlertsOffer />
         <Stack gap="sm">
-          {workout.entries.map((entry) => (
+          {workout.entries.slice(0, focusIndex + shownCount).map((entry) => (
             <EntryCard
               key={entry.id}
               isLive
