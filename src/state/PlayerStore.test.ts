@@ -29,7 +29,7 @@ test('in front, each phase is counted in and ends with one signal', async () => 
   await wait(85);
   expect(app.services.alerts.signals).toEqual(times(4, () => ['tick', 'tick', 'tick', 'end']).flat());
   expect(log(app)).toEqual([30, 30]);
-  expect(app.player.isActive).toBe(false);
+  expect(app.player.current).toBeNull();
   expect(pendingIn(app)).toEqual([]);
 });
 
@@ -162,7 +162,7 @@ test('starting the player ends a running rest', async () => {
 
 test('a plain lift is left to the tick', async () => {
   const app = await playing(anEntry('squat', [{ reps: 5 }]));
-  expect(app.player.isActive).toBe(false);
+  expect(app.player.current).toBeNull();
 });
 
 test.each<[string, (app: TestApp) => unknown]>([

@@ -74,10 +74,6 @@ export class PlayerStore implements CueSource {
     return step ? { player, workout, step } : null;
   }
 
-  get isActive(): boolean {
-    return this.current !== null && !this.current.player.askedAt;
-  }
-
   /** How many sets went by while the player was left running, and wait for `logUnseen` or `stop`. */
   get unseenCount(): number {
     if (!this.current?.player.askedAt) return 0;
