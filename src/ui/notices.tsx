@@ -79,7 +79,9 @@ export function Banner({
         <Text variant="label">{title}</Text>
         {message ? <Text variant="caption">{message}</Text> : null}
       </Stack>
-      {action && <Button {...action} style={[styles.bannerAction, paint('backgroundColor', colors.surface)]} />}
+      {action && (
+        <Button {...action} style={[styles.bannerAction, paint('backgroundColor', colors.surface)]} />
+      )}
       {onDismiss && <IconButton label="Dismiss" icon={X} tone="muted" onPress={onDismiss} />}
     </Row>
   );

@@ -64,7 +64,11 @@ const Title = observer(function Title() {
         <Text variant="small" tone="muted">
           {caption}
         </Text>
-        <Text variant="title" numberOfLines={1} style={{ fontSize: Math.min(fittingSize, typography.title.fontSize) }}>
+        <Text
+          variant="title"
+          numberOfLines={1}
+          style={{ fontSize: Math.min(fittingSize, typography.title.fontSize) }}
+        >
           {title}
         </Text>
       </Tappable>

@@ -100,7 +100,15 @@ export const CardFace = observer(function CardFace({ workout }: { workout: Worko
   const mark = MARKS[standing] ?? (workout.pinned && Pin);
 
   return (
-    <View style={[styles.card, isWide && styles.wideCard, standing === 'missed' && styles.dashed, paint('backgroundColor', ground), paint('borderColor', edge)]}>
+    <View
+      style={[
+        styles.card,
+        isWide && styles.wideCard,
+        standing === 'missed' && styles.dashed,
+        paint('backgroundColor', ground),
+        paint('borderColor', edge),
+      ]}
+    >
       <View style={styles.icons}>
         <Icon glyph={SPORT_GLYPHS[type.icon]} size={isWide ? 18 : 15} color={ink} />
         {mark && <Icon glyph={mark} size={isWide ? 16 : 13} color={ink} strokeWidth={2.6} />}

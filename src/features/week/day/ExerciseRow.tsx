@@ -24,14 +24,16 @@ interface ExerciseRowProps {
 }
 
 /** A long press anywhere on it lifts the exercise, and a tap on its grip offers the same moves as a list. */
-export const ExerciseRow = observer(function ExerciseRow({ workout, entryId, name, summary }: ExerciseRowProps) {
+export const ExerciseRow = observer(function ExerciseRow({
+  workout,
+  entryId,
+  name,
+  summary,
+}: ExerciseRowProps) {
   const styles = useStyles();
   const move = useMove();
   const navigator = useNavigator();
-  const item = useMemo(
-    () => ({ kind: 'exercise', workout, entryId }) as const,
-    [workout, entryId],
-  );
+  const item = useMemo(() => ({ kind: 'exercise', workout, entryId }) as const, [workout, entryId]);
   const { ref, handle, isLifted } = useDraggable(item);
 
   async function moveTo(): Promise<void> {
