@@ -2,10 +2,20 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { App } from '@/shell/App';
 import { openTestApp, type TestApp } from './testApp';
 
+type Drawn = ReturnType<typeof screen.toJSON>;
+
+/** A phone refuses text outside a Text, which a browser and the test renderer both let pass. */
+function looseTextIn(drawn: Drawn | string): string[] {
+  if (typeof drawn === 'string') return [drawn];
+  if (Array.isArray(drawn)) return drawn.flatMap(looseTextIn);
+  return drawn?.type === 'Text' ? [] : (drawn?.children ?? []).flatMap(looseTextIn);
+}
+
 /** Lets promises, lazy screens and timers run for a while. */
 export async function settle(ms = 200): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(ms));
   await act(() => jest.advanceTimersByTimeAsync(0));
+  expect({ looseText: looseTextIn(screen.toJSON()) }).toEqual({ looseText: [] });
 }
 
 /** Draws the whole app, as a phone would, on the real stores. */

@@ -147,7 +147,6 @@ export const SessionScreen = observer(function SessionScreen({ navigation, route
           ))}
         </Stack>
         <BelowTheFold>
-          {' '}
           <AddExerciseButton editor={editor} onAdded={open} />
           <WorkoutExtras id={id} notes={workout.notes} />
         </BelowTheFold>

@@ -125,7 +125,6 @@ export const WorkoutScreen = observer(function WorkoutScreen({ navigation, route
           <Button large label="Use a template" icon={BookOpen} onPress={fillFromTemplate} />
         )}
         <BelowTheFold>
-          {' '}
           <Card gap="md">
             <SavedTextField
               multiline
