@@ -1,6 +1,7 @@
 import { once, uniqueBy } from 'remeda';
 import type { Answers, Start } from '@/domain/transfer/imported';
 import { dateOnClock } from '@/domain/transfer/zone';
+import { withAsciiDigits } from './digits';
 import { monthFinderFor, wordsIn } from './months';
 
 const DAY_MS = 86_400_000;
@@ -47,7 +48,7 @@ function timeOf(hour: number, minute: number, second: number): number {
 }
 
 function partsOf(cell: string): Parts {
-  const text = cell.slice(0, LONGEST_DATE).normalize('NFKC').trim();
+  const text = withAsciiDigits(cell.slice(0, LONGEST_DATE)).trim();
   const time = TIME.exec(text) ?? DOTTED_TIME.exec(text);
   const after = time ? text.slice(time.index + time[0].length) : '';
   const offset = OFFSET.exec(after);

@@ -35,7 +35,8 @@ async function readText(fileName: string, text: string, answers: Answers, job: J
   if (text.trim() === '') throw new Refusal('This file is empty.');
   await job.step(0);
   const root = xmlRootName(text);
-  if (root === 'gpx') return recording(fileName, 'GPX', await readGpx(text, job));
+  if (root === 'gpx')
+    return { fileName, source: 'GPX', questions: {}, ...(await readGpx(fileName, text, job)) };
   if (root === 'trainingcenterdatabase') return recording(fileName, 'TCX', await readTcx(text, job));
   if (/^\s*\{/.test(text) && text.includes('"hybrid-planner"')) {
     throw new Refusal('This is a backup. Open it with “Restore a backup”.');

@@ -1,7 +1,8 @@
 import { clamp, sumBy, unique } from 'remeda';
 import { z } from 'zod';
-import { weightSchema, type ExerciseLookup } from '../model';
+import { weightSchema, type ExerciseLookup, type UnitSystem } from '../model';
 import type { ExerciseLine, WorkoutLine } from '../summary/lines';
+import { roundTo, toStored } from '../units';
 import { lengthOfLine, usualOf } from './demands';
 import type { Longest, PlanStep, TrainingPlan } from './planFormat';
 
@@ -61,13 +62,17 @@ export const answerSchemas = {
   lift: weightSchema.positive('Enter more than 0, or leave it blank.'),
 };
 
+/** A plan's own figures are round in metres. These are the nearest that are round in miles and yards. */
+const IMPERIAL_STEPS = { running: toStored(0.5, 'mi'), cycling: 1, swimming: toStored(25, 'yd') };
+
 /** The athlete's own figure where the log has one that a plan can start from, and else the plan's. */
-export function startingPoint(plan: TrainingPlan, logged: Partial<Longest>): Longest {
+export function startingPoint(plan: TrainingPlan, logged: Partial<Longest>, system: UnitSystem): Longest {
   const longest = { ...plan.writtenFor };
   for (const sport of sportsOf(plan)) {
     const { minValue, maxValue } = answerSchemas[sport];
     const own = logged[sport];
     if (own) longest[sport] = clamp(own, { min: minValue ?? 0, max: maxValue ?? own });
+    else if (system === 'imperial') longest[sport] = roundTo(longest[sport] ?? 0, IMPERIAL_STEPS[sport]);
   }
   return longest;
 }

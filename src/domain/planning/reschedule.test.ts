@@ -20,6 +20,11 @@ test('a missed long run is not put beside another, even where every other day is
   expect(catchUp(sessions.slice(0, 1), sessions, day(2))).toMatchObject([{ to: day(4) }]);
 });
 
+test('a missed leg day is not put on the day before the next one', () => {
+  const sessions = sessionsFrom([legDay(0), legDay(3)]);
+  expect(catchUp(sessions.slice(0, 1), sessions, day(2))).toMatchObject([{ to: day(5) }]);
+});
+
 test('a pinned race keeps its last week, and what would be pushed into it is skipped', () => {
   const planId = 'plan';
   const race = run(20, 10, { planId, pinned: true });

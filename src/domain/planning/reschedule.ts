@@ -1,5 +1,5 @@
 import { firstBy } from 'remeda';
-import { addDays, weekDates } from '../calendar';
+import { addDays, dayNumber, weekDates } from '../calendar';
 import type { IsoDate, LaidPlan, Workout } from '../model';
 import { hintsIfMoved } from './hints';
 import type { Move } from './moves';
@@ -7,6 +7,16 @@ import { areTooMuchForOneDay, busynessFor, movedTo, type Session } from './sessi
 
 /** Older ones are shown only in their own week. */
 export const MISSED_OVER_DAYS = 28;
+
+/** Whether the same hard workout is also on the day before or after. */
+function isBesideTwin(session: Session, date: IsoDate, others: readonly Session[]): boolean {
+  return others.some(
+    (other) =>
+      other.name === session.name &&
+      Math.abs(other.day - dayNumber(date)) === 1 &&
+      areTooMuchForOneDay(session, other),
+  );
+}
 
 /** Fits missed workouts into the seven days from today: each on the quietest day that it neither overloads nor crowds. */
 export function catchUp(missed: readonly Session[], sessions: readonly Session[], today: IsoDate): Move[] {
@@ -20,6 +30,7 @@ export function catchUp(missed: readonly Session[], sessions: readonly Session[]
         weekDates(today),
         (date) => othersOn(date).some((other) => areTooMuchForOneDay(session, other)),
         (date) => hintsIfMoved(placed, session, date).filter(({ kind }) => kind === 'crowdedLegs').length,
+        (date) => isBesideTwin(session, date, placed),
         (date) => busynessFor(session, othersOn(date)),
       ) ?? today;
     placed.push(movedTo(session, to));

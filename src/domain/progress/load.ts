@@ -60,13 +60,16 @@ export function habitsOf(lines: readonly WorkoutLine[]): Habits {
   };
 }
 
+export function easySecPerKm(typeId: string): number {
+  return EASY_SEC_PER_KM[typeId] ?? EASY_RUN_SEC_PER_KM;
+}
+
 function exerciseSeconds(line: ExerciseLine, { exerciseOf, defaultRestSec, habits }: LoadContext): number {
   if (line.durationSec > 0) return line.durationSec;
   const exercise = exerciseOf(line.exerciseId);
   const restSec = line.restSec ?? exercise.defaultRestSec ?? defaultRestSec;
   if (line.distanceM === 0) return line.sets * (SET_SEC + restSec);
-  const secPerKm =
-    habits.secPerKmByExercise[line.exerciseId] ?? EASY_SEC_PER_KM[exercise.typeId] ?? EASY_RUN_SEC_PER_KM;
+  const secPerKm = habits.secPerKmByExercise[line.exerciseId] ?? easySecPerKm(exercise.typeId);
   return (line.distanceM / 1000) * secPerKm + (line.sets - 1) * restSec;
 }
 

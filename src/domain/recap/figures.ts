@@ -52,8 +52,10 @@ export function figuresOf(workout: Workout, exerciseOf: ExerciseLookup, appSyste
   const distance = distanceUnitOf(workout, exerciseOf, appSystem);
   const formatTime = done.volumeKg > 0 && (workout.durationSec ?? 0) >= 60 ? formatHours : formatClock;
   const formatVolume = (kg: number): string => formatQuantity(weight === 'kg' ? roundTo(kg, 1) : kg, weight);
+  // The planks of a lifting day are not its length.
+  const setsSec = sets.every((set) => set.durationSec) ? done.durationSec : 0;
   return [
-    ...figure('Time', workout.durationSec ?? done.durationSec, 0, formatTime),
+    ...figure('Time', workout.durationSec ?? setsSec, 0, formatTime),
     ...figure('Volume', done.volumeKg, planned.volumeKg, formatVolume),
     ...figure('Distance', done.distanceM, planned.distanceM, (metres) => formatQuantity(metres, distance)),
     ...paceFigure(workout, sets, exerciseOf, appSystem),

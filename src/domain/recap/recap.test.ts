@@ -37,6 +37,11 @@ describe('the figures of a finished workout', () => {
     });
   });
 
+  test('do not take the planks of an untimed lifting day for its length', () => {
+    const workout = completed([squats(100), entryNamed('Plank', [{ durationSec: 90, done: true }])]);
+    expect(figuresOf(workout, exerciseNamed, 'metric').map(({ label }) => label)).toEqual(['Volume', 'Sets']);
+  });
+
   test('give no pace across sports', () => {
     const set = { distanceM: 1000, durationSec: 250, done: true };
     const race = completed([entryNamed('Run', [set]), entryNamed('Row', [set])]);

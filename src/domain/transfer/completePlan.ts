@@ -1,5 +1,6 @@
-import { firstBy } from 'remeda';
+import { firstBy, sumBy } from 'remeda';
 import type { Entry, ExerciseLookup, Workout } from '../model';
+import { easySecPerKm } from '../progress/load';
 import { totalsOf } from '../summary/lines';
 import { allSets } from '../workout/entries';
 import { withPlanKept } from '../workout/sets';
@@ -8,17 +9,21 @@ import { clipNotes } from './clip';
 /** An activity of less than this share of the plan, such as the ride to work, is not the planned one. */
 const LEAST_SHARE = 0.5;
 
+const hasReps = ({ sets }: Entry): boolean => sets.some((set) => set.reps);
+
 function shareDone(plan: Workout, done: Workout): number {
+  // The planks of a lifting day say nothing of its length.
+  if (done.entries.some(hasReps)) return 1;
   const planned = totalsOf(allSets(plan.entries));
   const actual = totalsOf(allSets(done.entries));
   if (planned.distanceM && actual.distanceM) return actual.distanceM / planned.distanceM;
   const seconds = done.durationSec ?? actual.durationSec;
-  return planned.durationSec && seconds ? Math.max(seconds / planned.durationSec, LEAST_SHARE) : 1;
+  return planned.durationSec && seconds ? seconds / planned.durationSec : 1;
 }
 
 /** A gym log is the planned workout only if they have an exercise in common. */
 function isOtherLifting(plan: Workout, done: Workout): boolean {
-  const lifts = done.entries.filter(({ sets }) => sets.some((set) => set.reps));
+  const lifts = done.entries.filter(hasReps);
   const isPlanned = ({ exerciseId }: Entry): boolean =>
     plan.entries.some((entry) => entry.exerciseId === exerciseId);
   return lifts.length > 0 && plan.entries.length > 0 && !lifts.some(isPlanned);
@@ -60,28 +65,45 @@ function logAgainst(planned: Entry, logged: Entry): Entry {
   };
 }
 
-/** The planned workout, completed with what was done. Its name, its notes and its plan all stay. */
-export function completePlan(plan: Workout, done: Workout, exerciseOf: ExerciseLookup): Workout {
+/**
+ * The part of a plan that a lone activity stands for. A watch says "Run" where the plan has a warm-up and a
+ * "Tempo Run", so it is the longest part in that sport. A whole class is not one of its poses or planks.
+ */
+function mainPartFor(activity: Entry, plan: Workout, exerciseOf: ExerciseLookup): Entry | undefined {
+  const { measure, typeId } = exerciseOf(activity.exerciseId);
+  const parts = plan.entries.filter(({ exerciseId }) => {
+    const exercise = exerciseOf(exerciseId);
+    if (exercise.id === activity.exerciseId) return true;
+    const isAlike = exercise.measure === measure && exercise.typeId === typeId;
+    return isAlike && (measure === 'endurance' || (measure === 'time' && plan.entries.length === 1));
+  });
+  const secondsOf = ({ sets }: Entry): number =>
+    sumBy(sets, (set) => set.durationSec ?? ((set.distanceM ?? 0) / 1000) * easySecPerKm(typeId));
+  return firstBy(parts, [secondsOf, 'desc']);
+}
+
+function entriesAfter(plan: Workout, done: Workout, exerciseOf: ExerciseLookup): Entry[] {
+  const [lone, ...others] = done.entries;
+  const main = lone && others.length === 0 && mainPartFor(lone, plan, exerciseOf);
+  if (main) return plan.entries.map((entry) => (entry === main ? logAgainst(main, lone) : asNotDone(entry)));
   const open = new Set(plan.entries);
-  // A watch says "Run" where the plan says "Easy Run".
-  const isSameSport = (a: Entry, b: Entry): boolean => {
-    const [first, second] = [exerciseOf(a.exerciseId), exerciseOf(b.exerciseId)];
-    return first.measure !== 'strength' && first.measure === second.measure && first.typeId === second.typeId;
-  };
   const entries = done.entries.map((logged) => {
-    const planned =
-      [...open].find(({ exerciseId }) => exerciseId === logged.exerciseId) ??
-      (done.entries.length === 1 ? [...open].find((entry) => isSameSport(entry, logged)) : undefined);
+    const planned = [...open].find(({ exerciseId }) => exerciseId === logged.exerciseId);
     if (!planned) return logged;
     open.delete(planned);
     return logAgainst(planned, logged);
   });
+  return [...entries, ...[...open].map(asNotDone)];
+}
+
+/** The planned workout, completed with what was done. Its name, its notes and its plan all stay. */
+export function completePlan(plan: Workout, done: Workout, exerciseOf: ExerciseLookup): Workout {
   const { id, name, categoryId, templateId } = plan;
   return {
     ...plan,
     ...done,
     ...{ id, name, categoryId, templateId },
     notes: joinNotes(plan.notes, done.notes),
-    entries: [...entries, ...[...open].map(asNotDone)],
+    entries: entriesAfter(plan, done, exerciseOf),
   };
 }

@@ -6,8 +6,8 @@ test.each(
   Object.entries({
     run: 'Run,Lauf,Course à pied,Hardloopsessie,Corrida,Löpning,Забег,ランニング',
     'treadmill-run': 'Treadmill Running,Laufbandtraining',
-    'trail-run': 'Trail Run',
-    ride: 'Biking,Radfahrt,Sortie à vélo,Fietsrit,Jazda na rowerze,骑行',
+    'trail-run': 'Trail Run,Corrida em trilha',
+    ride: 'Biking,Radfahrt,Sortie à vélo,Randonnée à vélo,Fietsrit,Jazda na rowerze,骑行',
     'indoor-ride': 'Virtual Ride,Virtuelle Radfahrt',
     'mountain-bike-ride': 'Mountain Biking',
     'gravel-ride': 'Gravel Ride',
@@ -16,10 +16,12 @@ test.each(
     'open-water-swim': 'Open Water Swimming,Freiwasserschwimmen',
     walk: 'Walk,Wandeling,Caminata',
     hike: 'Hiking,Wanderung,Randonnée',
-    'indoor-row': 'Indoor Rowing',
+    'indoor-row': 'Indoor Rowing,Remo en sala',
     'outdoor-row': 'Rowing,Aviron',
-    'cross-country-ski': 'Nordic Ski,Langlaufen',
-    'alpine-ski': 'Alpine Ski',
+    'cross-country-ski':
+      'Nordic Ski,Langlaufen,Skate Skiing,Narciarstwo biegowe,Běh na lyžích,Беговые лыжи,Skidlöpning',
+    'alpine-ski': 'Alpine Ski,Skilauf',
+    'ice-skate': 'Skøyteløp',
     'strength-training': 'Weight Training,Musculation,Krafttraining',
     'other-activity': 'Workout,Cardio',
   }),
@@ -29,7 +31,7 @@ test.each(
     expect([name, sportNamed(name)?.exerciseId]).toEqual([name, exerciseId]);
 });
 
-test.each(['Motorcycling', 'Kitesurfen', 'Multisport', 'Breathwork'])(
+test.each(['Motorcycling', 'Kitesurfen', 'Multisport', 'Breathwork', 'Rollskilauf', 'Бег на коньках'])(
   '%s is not taken for another sport',
   (name) => {
     expect(sportNamed(name)).toBeUndefined();

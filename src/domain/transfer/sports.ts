@@ -8,7 +8,7 @@ const RIDE =
 const SWIM =
   'swim|schwimm|zwem|natation|nata[cz]|nuot|piscin|simn|simma|svøm|uint|pływ|plav|uszas|yuzme|плав|заплыв|スイム|泳|수영|renang';
 const INDOOR =
-  'indoor|virtu|interi|salle|innen|inomhus|inden|sisa|stacjon|spinning|屋内|室[内內]|실내|тренаж|помещ';
+  'indoor|virtu|interi|salle|innen|inomhus|inden|sala\\b|sisa|stacjon|spinning|屋内|室[内內]|실내|тренаж|помещ';
 const OPEN_WATER =
   'open water|freiwasser|eau libre|abiertas|abertas|libere|oppet|открыт|オープン|[公开開][开放開]水|야외';
 
@@ -22,19 +22,21 @@ const bothOf = (first: string, second: string): RegExp => new RegExp(`^(?=.*(${f
 const SPORTS: [exerciseId: string | null, words: RegExp][] = [
   [
     null,
-    /motor|moto\b|horse|multi|triat|swimrun|wheelchair|rollstuhl|water ?ski|roller ?ski|kite|windsurf|ballon/,
+    /motor|moto\b|horse|multi|triat|swimrun|wheelchair|rollstuhl|water ?ski|roll(er)? ?ski|kite|windsurf|ballon|mobil(e|ing)/,
   ],
   ['transition', /transi[tcz]|wechsel/],
-  ['ice-skate', /ice.?skat|eislauf|schlittschuh|schaats/],
+  ['ice-skate', /ice.?skat|eislauf|schlittschuh|schaats|skøyte|skridsko/],
   ['inline-skate', /inline/],
   ['snowshoe', /snow.?shoe|schneeschuh|raquettes|sneeuwschoen/],
-  ['snowboard', /^snowboard/],
+  ['snowboard', /^(backcountry )?snowboard/],
   ['ski-touring', /backcountry|ski.?tour|ski de rand|scialp|toerski/],
   [
     'cross-country-ski',
-    /cross.?country.*ski|nordic.?ski|langlauf|(ski|esqui|sci) d[ei] fond|ski nordique|langd|langrenn/,
+    /cross.?country.*ski|(nordic|skate).?ski|langlauf|(ski|esqui|sci) d[ei] fond|ski nordique|langd|langrenn|skidlop|narciar.*bieg|be[hz].*lyz|бег.*лыж|лыжн.*гонк/,
   ],
-  ['alpine-ski', /\bski(ing|fahren|en)?\b(?! ?erg)|alpine.?ski|esqui|sci alpino/],
+  ['alpine-ski', /\bski(ing|fahren|en|lauf)?\b(?! ?erg)|alpine.?ski|esqui|sci alpino/],
+  // Many languages "run" on skis and skates, so any other word for them is asked about.
+  [null, /ski(?! ?erg|pp)|skat|lyz|narc|лыж|лиж|коньк|brusl/],
   ['stand-up-paddle', /stand.?up|\bsup\b/],
   ['kayak', /[kc]a[yji]a[kq]|paddling/],
   ['canoe', /cano[eat]|kan[ou]/],
@@ -44,6 +46,8 @@ const SPORTS: [exerciseId: string | null, words: RegExp][] = [
   ['outdoor-row', /rowing|rudern|roeien|aviron|\bremo\b|canottaggio|\brodd|roning|soutu|wiosl|гребл/],
   ['open-water-swim', anyOf(OPEN_WATER)],
   ['swim', anyOf(SWIM)],
+  ['trail-run', /corrida.*trilha|carrera.*montana/],
+  ['ride', /randonn.*velo|radwander/],
   [
     'hike',
     /hik(e|ing)|wander|randonn|senderismo|escursion|trilha$|vandr|fottur|vaellus|wedrow|поход|хайк|ハイキ|徒步|健行|하이킹/,

@@ -23,6 +23,19 @@ function has(field: 'distanceM' | 'durationSec', { planned, done }: Work): boole
   return planned[field] > 0 || done[field] > 0;
 }
 
+/** The plan chooses the unit, so that it holds all week. Work that was done with no time has only its distance. */
+function isCountedInDistance(work: readonly Work[]): boolean {
+  const isPlanned = work.some(({ planned }) => planned.distanceM > 0 || planned.durationSec > 0);
+  const amounts = work.map(({ planned, done }) =>
+    isPlanned && (done.distanceM === 0 || done.durationSec > 0) ? planned : done,
+  );
+  const inDistance = amounts.filter(({ distanceM }) => distanceM > 0).length;
+  const inTimeAlone = amounts.filter(
+    ({ distanceM, durationSec }) => distanceM === 0 && durationSec > 0,
+  ).length;
+  return inDistance > 0 && inDistance >= inTimeAlone;
+}
+
 function distanceTotal(typeId: string, work: readonly Work[], system: UnitSystem): SportTotal {
   const [first, ...others] = unique(work.map(({ exercise }) => unitsFor(exercise, system).distance));
   const isOnTrack = work.some(({ exercise }) => exercise.distanceScale === 'track');
@@ -51,10 +64,7 @@ function sportTotal(
   const hasLifts = work.some(({ exercise }) => exercise.measure === 'strength' || exercise.loading);
   const byDistance = work.filter((each) => has('distanceM', each));
   const byTime = work.filter((each) => has('durationSec', each));
-  const byTimeAlone = byTime.filter((each) => !byDistance.includes(each));
-  if (!hasLifts && byDistance.length > 0 && byDistance.length >= byTimeAlone.length) {
-    return distanceTotal(typeId, byDistance, system);
-  }
+  if (!hasLifts && isCountedInDistance(work)) return distanceTotal(typeId, byDistance, system);
   // A stretch at the end of a lifting day does not make a sport of its own.
   if (workouts.length === 0) return null;
   if (!hasLifts && byTime.length > 0) return timeTotal(typeId, byTime);

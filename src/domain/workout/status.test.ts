@@ -49,3 +49,8 @@ test('a copy takes the plan, what was logged where nothing was planned, or on re
   expect(copied('planned')).toMatchObject({ weightKg: 100, reps: 5, done: false });
   expect(copied('done')).toMatchObject({ weightKg: 105, reps: 5, done: false });
 });
+
+test('sets that are all ticked after a long silence are not done in two minutes', () => {
+  const sets = Array.from({ length: 18 }, () => ({ done: true, doneAt: at('09:50'), reps: 5 }));
+  expect(finish(startedWith(sets), at('09:51')).durationSec).toBe(36 * 60);
+});

@@ -59,7 +59,12 @@ export function activeSeconds(workout: Workout, now: Instant): number {
     previous = at;
   }
   const setsSec = sumBy(doneSets, (set) => set.durationSec ?? 0);
-  return Math.min(Math.round(Math.max(clockSec, setsSec)), LIMITS.durationSec);
+  // Sets that were all ticked at the end were done in the silence before it.
+  const likelySec = Math.min(
+    doneSets.length * USUAL_PAUSE_SEC,
+    secondsBetween(workout.startedAt ?? now, now),
+  );
+  return Math.min(Math.round(Math.max(clockSec, setsSec, likelySec)), LIMITS.durationSec);
 }
 
 export function finish(workout: Workout, now: Instant): Workout {

@@ -70,7 +70,10 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
   const { today } = clock;
   const apply = useApply();
   const [logged] = useState(() => planning.athlete);
-  const [offered] = useState(() => ({ ...logged, longest: startingPoint(plan, logged.longest) }));
+  const [offered] = useState(() => ({
+    ...logged,
+    longest: startingPoint(plan, logged.longest, settings.units.system),
+  }));
   const [choices, setChoices] = useState<PlanChoices>({
     weekdays: usualWeekdays(plan),
     anchor: { kind: 'start', date: startDate },

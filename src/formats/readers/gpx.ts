@@ -1,5 +1,5 @@
 import { sumBy } from 'remeda';
-import type { ImportedSet, ImportedWorkout } from '@/domain/transfer/imported';
+import type { ImportedSet, ImportedWorkout, Reading } from '@/domain/transfer/imported';
 import { parseIsoMoment, secondsFrom, startOf, type Moment } from '../dates';
 import type { Job } from '../job';
 import { Refusal } from '../limits';
@@ -7,6 +7,8 @@ import { elementsAt, numberIn, parseRecording, textAt, type XmlElement } from '.
 import { activityEntry, climbOver, lap, meanHeartRate } from './activity';
 
 const EARTH_RADIUS_M = 6_371_000;
+/** Tracks further apart than a night are workouts of their own, and not legs of one. */
+const LONGEST_BREAK_SEC = 8 * 3600;
 const RADIANS = Math.PI / 180;
 
 /** Strava's older files number their sports. */
@@ -24,6 +26,18 @@ interface Point {
   altitude?: number;
   bpm?: number;
 }
+
+interface Track {
+  name: string;
+  notes: string;
+  sport: string;
+  segments: Point[][];
+  start: Moment;
+  end: Moment;
+}
+
+/** The tracks of one workout. */
+type Legs = [Track, ...Track[]];
 
 function pointOf(element: XmlElement): Point {
   return {
@@ -47,7 +61,8 @@ function metresBetween(from: Point, to: Point): number {
 /** The recording was paused between segments, so neither the way nor the time between them counts. */
 function wholeTrack(segments: readonly Point[][]): ImportedSet {
   const distanceM = sumBy(segments, (points) => {
-    const placed = points.filter(({ lat, lon }) => !Number.isNaN(lat + lon));
+    // A receiver that has lost its fix writes 0, 0.
+    const placed = points.filter(({ lat, lon }) => !Number.isNaN(lat + lon) && (lat !== 0 || lon !== 0));
     return sumBy(placed, (point, index) => metresBetween(placed[index - 1] ?? point, point));
   });
   const durationSec = sumBy(segments, (points) => {
@@ -58,31 +73,59 @@ function wholeTrack(segments: readonly Point[][]): ImportedSet {
   return lap(distanceM, durationSec);
 }
 
-export async function readGpx(text: string, job: Job): Promise<ImportedWorkout[]> {
-  const { root: gpx, pointsIn } = await parseRecording(text, { root: 'gpx', point: 'trkpt' }, pointOf, job);
-  const tracks = elementsAt(gpx, 'trk')
-    .map((track) => ({
-      name: textAt(track, 'name'),
-      notes: textAt(track, 'desc'),
-      sport: textAt(track, 'type'),
-      segments: elementsAt(track, 'trkseg').map(pointsIn),
-    }))
-    .filter(({ segments }) => segments.some((points) => points.length > 0));
-  const points = tracks.flatMap(({ segments }) => segments.flat());
-  const start = points.find(({ time }) => time)?.time;
-  if (!start) throw new Refusal('This GPX file has no times: it is a planned route, not a workout.');
-  const entries = tracks.map(({ sport, segments }) =>
+/** Null for a track with no times, which is a route to follow. */
+function trackOf(element: XmlElement, segments: Point[][]): Track | null {
+  const points = segments.flat();
+  const [start, end] = [points.find(({ time }) => time)?.time, points.findLast(({ time }) => time)?.time];
+  if (!start || !end) return null;
+  const [name, notes, sport] = [textAt(element, 'name'), textAt(element, 'desc'), textAt(element, 'type')];
+  return { name, notes, sport, segments, start, end };
+}
+
+function outingsOf(tracks: readonly Track[]): Legs[] {
+  const outings: Legs[] = [];
+  for (const [index, track] of tracks.entries()) {
+    const previous = tracks[index - 1];
+    const goesOn = previous && Math.abs(secondsFrom(previous.end, track.start)) <= LONGEST_BREAK_SEC;
+    if (goesOn) outings.at(-1)?.push(track);
+    else outings.push([track]);
+  }
+  return outings;
+}
+
+function workoutOf(legs: Legs, fileTitle: string): ImportedWorkout {
+  const [{ name, notes, start }] = legs;
+  const points = legs.flatMap(({ segments }) => segments.flat());
+  const entries = legs.map(({ sport, segments }) =>
     activityEntry(NUMBERED_SPORTS.get(sport) ?? sport, [wholeTrack(segments)]),
   );
-  return [
-    {
-      name: tracks[0]?.name || textAt(gpx, 'metadata', 'name'),
-      start: startOf(start, 'utc'),
-      durationSec: sumBy(entries, ({ sets }) => sets[0]?.durationSec ?? 0),
-      notes: tracks[0]?.notes ?? '',
-      avgHeartRate: meanHeartRate(points),
-      climbM: climbOver(points.map(({ altitude }) => altitude)),
-      entries,
-    },
-  ];
+  return {
+    name: name || fileTitle,
+    start: startOf(start, 'utc'),
+    durationSec: sumBy(entries, ({ sets }) => sets[0]?.durationSec ?? 0),
+    notes,
+    avgHeartRate: meanHeartRate(points),
+    climbM: climbOver(points.map(({ altitude }) => altitude)),
+    entries,
+  };
+}
+
+export async function readGpx(
+  fileName: string,
+  text: string,
+  job: Job,
+): Promise<Pick<Reading, 'workouts' | 'leftOut'>> {
+  const { root: gpx, pointsIn } = await parseRecording(text, { root: 'gpx', point: 'trkpt' }, pointOf, job);
+  const tracks = elementsAt(gpx, 'trk').map((track) =>
+    trackOf(track, elementsAt(track, 'trkseg').map(pointsIn)),
+  );
+  const outings = outingsOf(tracks.filter((track) => track !== null));
+  if (outings.length === 0)
+    throw new Refusal('This GPX file has no times: it is a planned route, not a workout.');
+  return {
+    workouts: outings.map((legs) => workoutOf(legs, textAt(gpx, 'metadata', 'name'))),
+    leftOut: tracks.flatMap((track, index) =>
+      track ? [] : { fileName, cause: `Track ${index + 1} has no times: it is a planned route.` },
+    ),
+  };
 }

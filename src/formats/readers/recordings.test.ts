@@ -101,6 +101,25 @@ describe('GPX', () => {
     expect(totals.distanceM).toBeCloseTo(2223.9, 1);
   });
 
+  const TRACK = /<trk>[^]*<\/trk>/.exec(GPX)![0];
+  const withTrack = (track: string) => read(GPX.replace('</gpx>', `${track}</gpx>`));
+
+  test('tracks of different days are different workouts', async () => {
+    const { totals } = await withTrack(TRACK.replace(/<time>\d{4}/g, '<time>2019'));
+    expect([totals.workouts, totals.firstDate?.slice(0, 4)]).toEqual([2, '2019']);
+  });
+
+  test('a route beside the recording is left out, and says so', async () => {
+    const { totals, leftOut } = await withTrack(TRACK.replace(/<time>.*?<\/time>/g, ''));
+    expect(totals.distanceM).toBeCloseTo(2223.9, 1);
+    expect(leftOut).toMatchObject([{ cause: 'Track 2 has no times: it is a planned route.' }]);
+  });
+
+  test('a lost fix is no journey to the equator', async () => {
+    const { totals } = await read(GPX.replace('</trkseg>', '<trkpt lat="0" lon="0"/></trkseg>'));
+    expect(totals.distanceM).toBeCloseTo(2223.9, 1);
+  });
+
   test.each([
     [GPX.replace(/<time>.*?<\/time>/g, ''), /planned route/],
     [GPX.slice(0, -40), /cut short/],

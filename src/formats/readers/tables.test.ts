@@ -18,6 +18,16 @@ describe('Strong', () => {
     expect(Object.keys(questions)).toEqual(['weight', 'distance']);
   });
 
+  test('reads lines that a spreadsheet saved as one cell each', async () => {
+    const lines = Papa.parse<string[]>(STRONG.trim()).data.map((cells) => [Papa.unparse([cells])]);
+    expect((await read(Papa.unparse(lines))).workouts).toEqual((await read(STRONG)).workouts);
+  });
+
+  test.each([0x660, 0x6f0])('reads figures in Arabic and Persian digits (%d)', async (zero) => {
+    const eastern = STRONG.replace(/\d/g, (digit) => String.fromCharCode(zero + Number(digit)));
+    expect((await read(eastern)).workouts).toEqual((await read(STRONG)).workouts);
+  });
+
   test('takes the units that the user gives', async () => {
     const { totals } = await read(STRONG, { weight: 'lb', distance: 'mi' });
     expect(totals.volumeKg).toBeCloseTo(540.909);

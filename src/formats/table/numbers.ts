@@ -1,3 +1,5 @@
+import { withAsciiDigits } from '../digits';
+
 export type DecimalMark = '.' | ',';
 
 const PLAIN = /^-?\d+(\.(\d\d?|\d{4,}))?$/;
@@ -18,8 +20,7 @@ export function parseNumber(cell: string, decimalMark?: () => DecimalMark): numb
   if (cell === '') return null;
   if (cell.length > LONGEST_NUMBER) return NaN;
   if (PLAIN.test(cell)) return Number(cell);
-  const text = cell
-    .normalize('NFKC')
+  const text = withAsciiDigits(cell)
     .replace(/[\s'’]/g, '')
     .replace('−', '-');
   if (NO_VALUE.test(text)) return null;
@@ -33,9 +34,9 @@ export function parseNumber(cell: string, decimalMark?: () => DecimalMark): numb
 
 const CLOCK = /^(?:(\d+):)?(\d+):(\d\d?(?:[.,]\d+)?)(?: ?([AP])M)?$/i;
 const UNIT_SECONDS: [RegExp, number][] = [
-  [/^(h|st|[uto]|godz|sa|ч|год|時|时|小|시)/, 3600],
-  [/^(m|dk|dak|м|хв|分|분)/, 60],
-  [/^(s|с|秒|초)/, 1],
+  [/^(h|st|س|[uto]|godz|sa|ч|год|時|时|小|시)/, 3600],
+  [/^(m|dk|د|dak|м|хв|分|분)/, 60],
+  [/^(s|с|ث|秒|초)/, 1],
   [/^(d|j|д|日|天|일)/, 86_400],
 ];
 
@@ -48,11 +49,12 @@ function parseClockTime([, hours = '0', minutes, seconds = '', half]: RegExpExec
 /** "1:34:56", "3:21,9" or "2h 38m" in any language, in seconds. Anything else, a bare number too, is NaN. */
 export function parseSpelledDuration(cell: string): number {
   if (cell.length > LONGEST_NUMBER) return NaN;
-  const clock = CLOCK.exec(cell);
+  const text = withAsciiDigits(cell);
+  const clock = CLOCK.exec(text);
   if (clock) return parseClockTime(clock);
-  if (!/^(\d+ ?[^\d\s.,:-]+\.? ?)+$/.test(cell)) return NaN;
+  if (!/^(\d+ ?[^\d\s.,:-]+\.? ?)+$/.test(text)) return NaN;
   let total = 0;
-  for (const [, count, unit = ''] of cell.toLowerCase().matchAll(/(\d+) ?(\D+)/g)) {
+  for (const [, count, unit = ''] of text.toLowerCase().matchAll(/(\d+) ?(\D+)/g)) {
     total += Number(count) * (UNIT_SECONDS.find(([spelling]) => spelling.test(unit))?.[1] ?? NaN);
   }
   return total;

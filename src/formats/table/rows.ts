@@ -16,12 +16,20 @@ function parseWindow(window: string, delimiter: string, isLast: boolean): Papa.P
   return new Papa.Parser({ delimiter, newline: '\n' }).parse(window, 0, !isLast);
 }
 
+/** A spreadsheet that expects another separator holds each line in one cell, and saves it in quotes. */
+function unwrapped(cells: string[], delimiter: string): string[] {
+  const [only] = cells;
+  if (cells.length > 1 || !only?.includes(delimiter)) return cells;
+  const { data, errors } = parseWindow(only, delimiter, true);
+  return data[0] && data.length === 1 && errors.length === 0 ? data[0] : cells;
+}
+
 /** Adds the rows that hold anything, and returns the line after them. */
-function addRows(rows: Row[], data: readonly string[][], firstLine: number): number {
+function addRows(rows: Row[], data: readonly string[][], firstLine: number, delimiter: string): number {
   let line = firstLine;
   for (const cells of data) {
     const content = cells.join('');
-    if (content.trim() !== '') rows.push({ line, cells });
+    if (content.trim() !== '') rows.push({ line, cells: unwrapped(cells, delimiter) });
     line += content.includes('\n') ? content.split('\n').length : 1;
   }
   return line;
@@ -31,7 +39,7 @@ function addRows(rows: Row[], data: readonly string[][], firstLine: number): num
 export function firstRows(text: string, delimiter: string, count: number): Row[] {
   const rows: Row[] = [];
   const window = text.slice(0, WINDOW_LENGTH);
-  addRows(rows, parseWindow(window, delimiter, window.length === text.length).data, 1);
+  addRows(rows, parseWindow(window, delimiter, window.length === text.length).data, 1, delimiter);
   return rows.slice(0, count).map(({ line, cells }) => ({ line, cells: cells.map((cell) => cell.trim()) }));
 }
 
@@ -43,7 +51,7 @@ export async function allRows(text: string, delimiter: string, job: Job): Promis
     await job.step(from / text.length);
     const isLast = from + length >= text.length;
     const { data, errors, meta } = parseWindow(text.slice(from, from + length), delimiter, isLast);
-    line = addRows(rows, data, line);
+    line = addRows(rows, data, line, delimiter);
     if (isLast) {
       const last = rows.at(-1);
       if (last) last.isUnclosed = errors.some(({ code }) => code === 'MissingQuotes');

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { gzipSync, strToU8, zipSync } from 'fflate';
 import { userDataSchema } from '@/domain/model';
+import { sportTotals } from '@/domain/week/sportTotals';
 import { Cancelled } from '@/formats/job';
 import { Refusal } from '@/formats/limits';
 import { StorageError } from '@/platform/types';
@@ -199,6 +200,46 @@ describe('planned workouts', () => {
     expect((await draftOf(app, STRAVA)).workoutCount).toBe(0);
     await removeImport(await app.restart(), id, atOnce);
     expect(await (await app.restart()).db.readAll()).toEqual(before);
+  });
+
+  const fromWatch = (sport: string, km: string, time: string) =>
+    `Activity Type,Date,Favorite,Title,Distance,Calories,Time\n${sport},2026-12-19 09:00:00,false,A,${km},0,${time}`;
+  const plan = (typeId: string, ...entries: ReturnType<typeof anEntry>[]) =>
+    app.workouts.add([aWorkout('2026-12-19', entries, { typeId })]);
+  const ticks = () =>
+    app.db.day('2026-12-19')![0]!.entries.map((entry) => [entry.exerciseId, entry.sets[0]!.done]);
+
+  test('a watch’s run is logged on the main part of the plan, and not on its warm-up', async () => {
+    await plan(
+      'running',
+      anEntry('easy-run', [{ distanceM: 1000 }]),
+      anEntry('tempo-run', [{ durationSec: 1200 }]),
+    );
+    await importFiles(app, fromWatch('Running', '5.00', '00:26:00'));
+    expect(ticks()).toEqual([
+      ['easy-run', false],
+      ['run', true],
+    ]);
+  });
+
+  test('a watch’s gym visit replaces none of the planned exercises', async () => {
+    await plan('strength', anEntry('squat', [{ reps: 5 }]), anEntry('side-plank', [{ durationSec: 30 }]));
+    await importFiles(app, fromWatch('Strength Training', '0.00', '00:50:00'));
+    expect(ticks()).toEqual([
+      ['strength-training', true],
+      ['squat', false],
+      ['side-plank', false],
+    ]);
+  });
+
+  test('a ride to the bakery neither completes a ride planned by time nor changes the week’s unit', async () => {
+    await plan('cycling', anEntry('long-ride', [{ durationSec: 2700 }]));
+    await importFiles(app, fromWatch('Cycling', '1.50', '00:05:00'));
+    const day = app.db.day('2026-12-19')!;
+    expect(day.map(({ status }) => status)).toEqual(['planned', 'completed']);
+    expect(sportTotals(day, (id) => app.catalog.exercise(id), 'metric')).toMatchObject([
+      { unit: 'min', planned: 45, done: 5 },
+    ]);
   });
 
   test('a short jog does not complete a long run', async () => {
