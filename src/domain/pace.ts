@@ -1,4 +1,4 @@
-import { formatClock } from './duration';
+import { formatClock, formatDuration } from './duration';
 import type { Amounts, Exercise, PaceStyle, UnitSystem } from './model';
 import { roundTo, systemUnits, toStored } from './units';
 
@@ -9,16 +9,48 @@ const SPORT_PACE_STYLES: Record<string, PaceStyle> = {
   rowing: 'per500',
 };
 
+/** Easy paces, for a distance with no time from someone whose own pace is not known. */
+const EASY_SEC_PER_KM: Record<string, number> = {
+  cycling: 150,
+  snow: 240,
+  rowing: 280,
+  walking: 720,
+  swimming: 1500,
+};
+const EASY_RUN_SEC_PER_KM = 360;
+
+/** 126 km/h. */
+const FASTEST_M_PER_SEC = 35;
+
+type Effort = Pick<Amounts, 'distanceM' | 'durationSec'>;
+
 export function paceStyleOf(exercise: Pick<Exercise, 'typeId' | 'paceStyle'>): PaceStyle {
   return exercise.paceStyle ?? SPORT_PACE_STYLES[exercise.typeId] ?? 'perKm';
 }
 
 /** Seconds per kilometre, or null without both a distance and a time. */
-export function paceOf({
-  distanceM,
-  durationSec,
-}: Pick<Amounts, 'distanceM' | 'durationSec'>): number | null {
+export function paceOf({ distanceM, durationSec }: Effort): number | null {
   return distanceM && durationSec ? (durationSec / distanceM) * 1000 : null;
+}
+
+export function easySecPerKm(typeId: string): number {
+  return EASY_SEC_PER_KM[typeId] ?? EASY_RUN_SEC_PER_KM;
+}
+
+/** A set's own time, or else its distance at the sport's easy pace. */
+export function likelySeconds({ distanceM, durationSec }: Effort, typeId: string): number {
+  return durationSec ?? ((distanceM ?? 0) / 1000) * easySecPerKm(typeId);
+}
+
+export function isTooFast({ distanceM, durationSec }: Effort): boolean {
+  return Boolean(distanceM && durationSec && distanceM / durationSec > FASTEST_M_PER_SEC);
+}
+
+/** The usual cause is minutes typed as seconds, or hours as minutes. */
+export function problemWithPace(effort: Effort): string | null {
+  if (!isTooFast(effort)) return null;
+  const meantSec = (effort.durationSec ?? 0) * 60;
+  return `That is too fast for the distance. For ${formatDuration(meantSec)}, type ${formatClock(meantSec)}.`;
 }
 
 /** The stretch that a pace is quoted over, and how its unit is written. */

@@ -32,7 +32,9 @@ export function systemUnits(system: UnitSystem): Units {
 export function unitsFor(exercise: Exercise, appSystem: UnitSystem): Units {
   const units = systemUnits(exercise.unitOverride === 'inherit' ? appSystem : exercise.unitOverride);
   if (!exercise.distanceScale) return units;
-  const inYards = exercise.distanceScale === 'short' && units.system === 'imperial';
+  // A rowing or ski machine counts metres in every country.
+  const isErg = exercise.typeId === 'rowing' || exercise.paceStyle === 'per500';
+  const inYards = exercise.distanceScale === 'short' && units.system === 'imperial' && !isErg;
   return { ...units, distance: inYards ? 'yd' : 'm' };
 }
 

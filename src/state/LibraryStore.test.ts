@@ -1,4 +1,5 @@
 import type { Goal } from '@/domain/model';
+import { describeEntry } from '@/domain/workout/describe';
 import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
 import { openTestApp, type TestApp } from '@/testing/testApp';
 
@@ -189,4 +190,17 @@ describe.each([
     app.db.undo(commit);
     expect(await app.db.readAll()).toEqual(before);
   });
+});
+
+test('in imperial, built-in swims are round in yards, and ergs and races keep their metres', async () => {
+  const { db, settings, catalog, library } = await openTestApp();
+  db.commit({ settings: { ...settings.current, unitSystem: 'imperial' } });
+  const inWords = (name: string) =>
+    library.templates
+      .find((template) => template.name === name)!
+      .entries.map((entry) => describeEntry(entry, catalog.exercise(entry.exerciseId), 'imperial'))
+      .join();
+  expect(inWords('Swim Threshold 10 × 100')).toContain('10 × 100 yd');
+  expect(inWords('2,000 m Row Test')).toContain('2000 m');
+  expect(inWords('Fitness Race')).toContain('1000 m');
 });

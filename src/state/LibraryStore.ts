@@ -1,7 +1,7 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import { mapValues, pick, sortBy, unique } from 'remeda';
 import { DEFAULT_TYPE_ID } from '@/domain/library/builtIn';
-import { builtInTemplates } from '@/domain/library/builtInTemplates';
+import { builtInTemplates, withRoundYards } from '@/domain/library/builtInTemplates';
 import { withoutBlanks } from '@/domain/library/exerciseDraft';
 import { copyName } from '@/domain/library/names';
 import {
@@ -43,7 +43,9 @@ export class LibraryStore {
 
   /** The user's own first. */
   get templates(): readonly WorkoutTemplate[] {
-    return [...this.core.db.get('templates'), ...builtInTemplates()];
+    const { db, catalog, settings } = this.core;
+    const isInYards = (id: string): boolean => settings.unitsFor(catalog.exercise(id)).distance === 'yd';
+    return [...db.get('templates'), ...builtInTemplates().map((each) => withRoundYards(each, isInYards))];
   }
 
   get recentExerciseIds(): readonly string[] {

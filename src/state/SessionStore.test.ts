@@ -97,3 +97,10 @@ test('a newly added exercise starts from what was done last time, however long a
   expect(squat?.sets).toMatchObject([{ weightKg: 80, reps: 8, done: false }]);
   expect(run?.sets).toMatchObject([{ distanceM: null }]);
 });
+
+test('a run that is added after a race starts from one of its legs, not from all eight', async () => {
+  const { workouts } = await openTestApp();
+  const legs = Array.from({ length: 8 }, () => anEntry('run', [{ distanceM: 1000 }]));
+  await workouts.add([aCompletedWorkout('2027-01-04', legs)]);
+  expect(await workouts.newEntries(['run'])).toMatchObject([{ sets: [{ distanceM: 1000 }] }]);
+});

@@ -1,6 +1,7 @@
-import { fromKeys } from 'remeda';
+import { firstBy, fromKeys } from 'remeda';
 import type { NewId } from '@/domain/lists';
 import type { Days, Entry, IsoDate, SetRecord, Workout } from '@/domain/model';
+import { doneSets } from '@/domain/summary/lines';
 import { moveWorkout, putWorkouts, removeWorkouts } from '@/domain/workout/days';
 import { newEntry } from '@/domain/workout/entries';
 import { returnToPlanned, skip } from '@/domain/workout/status';
@@ -86,17 +87,26 @@ export class WorkoutStore {
 
   /** The done sets of the last completed workout with this exercise, once `loadLastTimes` has it. */
   lastTime(exerciseId: string): SetRecord[] {
-    const date = this.db.exerciseSummaries[exerciseId]?.lastDate;
-    const doneIn = ({ entries, status }: Workout): SetRecord[] =>
-      entries
-        .flatMap((entry) => (status === 'completed' && entry.exerciseId === exerciseId ? entry.sets : []))
-        .filter((set) => set.done);
-    return (date ? this.db.day(date) : undefined)?.map(doneIn).findLast((sets) => sets.length > 0) ?? [];
+    return this.lastTimeByEntry(exerciseId).flat();
   }
 
   /** An entry for each exercise, starting from last time's sets. */
   async newEntries(exerciseIds: readonly string[]): Promise<Entry[]> {
     await this.loadLastTimes(exerciseIds);
-    return exerciseIds.map((id) => newEntry(id, this.newId, this.lastTime(id)));
+    // The eight runs of a race are eight entries, and one of them is enough to start from.
+    const fullest = (id: string): SetRecord[] | undefined =>
+      firstBy(this.lastTimeByEntry(id), (sets) => -sets.length);
+    return exerciseIds.map((id) => newEntry(id, this.newId, fullest(id)));
+  }
+
+  private lastTimeByEntry(exerciseId: string): SetRecord[][] {
+    const date = this.db.exerciseSummaries[exerciseId]?.lastDate;
+    const doneIn = (workout: Workout): SetRecord[][] =>
+      workout.entries
+        .map((entry) => (entry.exerciseId === exerciseId ? doneSets(entry, workout) : []))
+        .filter((sets) => sets.length > 0);
+    return (
+      (date ? this.db.day(date) : undefined)?.map(doneIn).findLast((entries) => entries.length > 0) ?? []
+    );
   }
 }

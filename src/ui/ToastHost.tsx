@@ -6,7 +6,7 @@ import { Row, Stack } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
-import { hideToast, type ToastMessage } from './toast';
+import { hideToast, toastLift, type ToastMessage } from './toast';
 import { radius, space, TOUCH_SIZE } from './tokens';
 
 /** Clears the tab bar, and a pushed screen's main button. */
@@ -17,7 +17,7 @@ const AT_ONCE = { type: 'timing', duration: 0 } as const;
 function ToastView({ title, message, action }: ToastMessage): ReactElement {
   const styles = useStyles();
   return (
-    <Row role="status" style={styles.toast}>
+    <Row role="status" style={[styles.toast, { marginBottom: toastLift() }]}>
       <Stack grow style={styles.text}>
         <Text variant="label" tone="inverse">
           {title}

@@ -1,3 +1,4 @@
+import { useEffect } from 'react';
 import Toast from 'react-native-toast-message';
 
 export interface ToastMessage {
@@ -12,6 +13,19 @@ const SHOWN_MS = 3500;
 const SHOWN_WITH_ACTION_MS = 7000;
 
 let shown: ToastMessage | undefined;
+let extraBarHeight = 0;
+
+/** Keeps toasts clear of a bar that stands above the tabs. */
+export function useToastsAbove(barHeight: number): void {
+  useEffect(() => {
+    extraBarHeight = barHeight;
+    return () => void (extraBarHeight = 0);
+  }, [barHeight]);
+}
+
+export function toastLift(): number {
+  return extraBarHeight;
+}
 
 function forgetShown(): void {
   shown?.onHide?.();

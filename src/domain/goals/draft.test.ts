@@ -24,11 +24,25 @@ it.each<[Partial<GoalDraft>, object]>([
   [{ metric: 'sessions_count', unit: 'sessions', typedTarget: 2.5 }, { target: 'Enter whole sessions.' }],
   [{ metric: 'max_weight', unit: 'lb', typedTarget: 2300 }, { target: 'Enter at most 1,000 kg (2,204 lb).' }],
   [
-    { metric: 'best_time', unit: 'clock', typeId: null },
+    { metric: 'best_time', unit: 'clock', typedTarget: 1500, typeId: null },
     { scope: expect.stringContaining('Choose the sport') },
   ],
   [{ endDate: '2026-12-31' }, { endDate: 'End on or after the start date.' }],
 ])('checks %j', (values, problems) => {
   const goals = [aGoal(), aGoal({ id: 'other', title: 'Other' })];
   expect(problemsWithGoal(goalOf({ ...draftOf(aGoal()), ...values }), goals)).toEqual(problems);
+});
+
+it('does not take a half marathon in 1:45 for 105 seconds', () => {
+  const goal = aGoal({
+    metric: 'best_time',
+    unit: 'clock',
+    typeId: 'running',
+    distanceM: 21_097.5,
+    target: 105,
+  });
+  expect(problemsWithGoal(goal, []).target).toBe(
+    'That is too fast for the distance. For 1 h 45 min, type 1:45:00.',
+  );
+  expect(problemsWithGoal({ ...goal, target: 6300 }, [])).toEqual({});
 });

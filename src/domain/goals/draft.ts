@@ -8,6 +8,7 @@ import {
   type GoalUnit,
   type IsoDate,
 } from '../model';
+import { problemWithPace } from '../pace';
 import { problemWithName } from '../text';
 import { METRICS, toGoalStored, typedTarget } from './metrics';
 
@@ -65,10 +66,11 @@ export function goalOf({ typedTarget: typed, repeat, distanceM, ...rest }: GoalD
   };
 }
 
-function problemWithTarget({ metric, target }: Goal): string | null {
+function problemWithTarget({ metric, target, distanceM = 0 }: Goal): string | null {
   const problem = problemWith(goalSchema.shape.target, target);
   if (problem) return problem;
   if (metric === 'sessions_count' && !Number.isInteger(target)) return 'Enter whole sessions.';
+  if (metric === 'best_time') return problemWithPace({ distanceM, durationSec: target });
   return metric === 'max_weight' ? problemWith(weightSchema, target) : null;
 }
 

@@ -1,5 +1,7 @@
 import { once } from 'remeda';
 import type { WorkoutTemplate } from '../model';
+import { toStored } from '../units';
+import { mapSets } from '../workout/entries';
 import { BUILT_IN } from './builtIn';
 import conditioning from './data/templates/conditioning.json';
 import endurance from './data/templates/endurance.json';
@@ -15,3 +17,17 @@ export const builtInTemplates = once((): WorkoutTemplate[] =>
     return { ...template, ...BUILT_IN, entries };
   }),
 );
+
+/** Templates are written in metres. In a yard pool 10 × 100 is still 10 × 100, but a race keeps its true lengths. */
+export function withRoundYards(
+  template: WorkoutTemplate,
+  isInYards: (exerciseId: string) => boolean,
+): WorkoutTemplate {
+  if (template.categoryId === 'race') return template;
+  const entries = template.entries.flatMap((entry) =>
+    isInYards(entry.exerciseId)
+      ? mapSets([entry], (set) => ({ ...set, distanceM: set.distanceM && toStored(set.distanceM, 'yd') }))
+      : entry,
+  );
+  return { ...template, entries };
+}

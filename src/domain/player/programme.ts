@@ -1,5 +1,6 @@
 import type { Entry, ExerciseLookup } from '../model';
 import { blocksOf, stepsOf, type Step } from '../session/order';
+import { isPaced } from '../workout/groups';
 
 const EMOM_DEFAULT_SEC = 60;
 
@@ -65,8 +66,6 @@ export function stepAfter(entries: readonly Entry[], { entry, set }: Step): Step
 
 /** An EMOM's rest is what is left of each interval, and an AMRAP has none, so theirs comes at the end. */
 export function restBetween(step: Step, next: Step, { restOf }: PlayRules): number {
-  const kind = step.entry.group?.kind;
-  const isPaced = kind === 'emom' || kind === 'amrap';
-  const rests = isPaced ? !inSameGroup(step.entry, next.entry) : step.endsRound;
+  const rests = isPaced(step.entry.group) ? !inSameGroup(step.entry, next.entry) : step.endsRound;
   return rests ? restOf(step.entry) : 0;
 }

@@ -1,19 +1,11 @@
 import { mapValues } from 'remeda';
 import type { ExerciseLookup } from '../model';
+import { easySecPerKm } from '../pace';
 import type { ExerciseLine, WorkoutLine } from '../summary/lines';
 
 const DEFAULT_EFFORT = 5;
 /** The time under load of a set that is counted in reps. */
 const SET_SEC = 40;
-/** Easy paces, for a distance with no time from someone whose own pace is not known yet. */
-const EASY_SEC_PER_KM: Record<string, number> = {
-  cycling: 150,
-  snow: 240,
-  rowing: 280,
-  walking: 720,
-  swimming: 1500,
-};
-const EASY_RUN_SEC_PER_KM = 360;
 
 /** How this athlete usually trains. It fills in what a workout does not say. */
 export interface Habits {
@@ -58,10 +50,6 @@ export function habitsOf(lines: readonly WorkoutLine[]): Habits {
     effortByType: mapValues(efforts, ({ sum, per }) => sum / per),
     secPerKmByExercise: mapValues(paces, ({ sum, per }) => sum / per),
   };
-}
-
-export function easySecPerKm(typeId: string): number {
-  return EASY_SEC_PER_KM[typeId] ?? EASY_RUN_SEC_PER_KM;
 }
 
 function exerciseSeconds(line: ExerciseLine, { exerciseOf, defaultRestSec, habits }: LoadContext): number {

@@ -1,6 +1,7 @@
 import { formatClock, formatHours } from '../duration';
 import type { ExerciseLookup, SetRecord, UnitSystem, Workout } from '../model';
 import { formatPace, paceOf, paceStyleOf } from '../pace';
+import { roundsDone } from '../player/rounds';
 import { doneSets, plannedSets, totalsOf } from '../summary/lines';
 import { formatQuantity, roundTo, systemUnits, unitsFor, type DistanceUnit } from '../units';
 
@@ -43,6 +44,14 @@ function paceFigure(
   return [{ label: style === 'speed' ? 'Speed' : 'Pace', value }];
 }
 
+/** An AMRAP is scored in rounds, and its sets have no planned number. */
+function countFigures({ entries }: Workout, doneCount: number, plannedCount: number): Figure[] {
+  const amrapIds = new Set(entries.flatMap(({ group }) => (group?.kind === 'amrap' ? group.id : [])));
+  const rounds = [...amrapIds].map((id) => roundsDone(entries, id));
+  if (rounds.length > 0) return [{ label: 'Rounds', value: rounds.join(' + ') }];
+  return Math.max(doneCount, plannedCount) > 1 ? figure('Sets', doneCount, plannedCount, String) : [];
+}
+
 /** A completed workout in a few figures, each beside its plan. Unticked sets count for nothing. */
 export function figuresOf(workout: Workout, exerciseOf: ExerciseLookup, appSystem: UnitSystem): Figure[] {
   const sets = workout.entries.flatMap((entry) => doneSets(entry, workout));
@@ -59,6 +68,6 @@ export function figuresOf(workout: Workout, exerciseOf: ExerciseLookup, appSyste
     ...figure('Volume', done.volumeKg, planned.volumeKg, formatVolume),
     ...figure('Distance', done.distanceM, planned.distanceM, (metres) => formatQuantity(metres, distance)),
     ...paceFigure(workout, sets, exerciseOf, appSystem),
-    ...(Math.max(done.sets, planned.sets) > 1 ? figure('Sets', done.sets, planned.sets, String) : []),
+    ...countFigures(workout, done.sets, planned.sets),
   ];
 }

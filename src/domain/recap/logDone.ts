@@ -1,5 +1,6 @@
 import type { NewId } from '../lists';
 import type { Amounts, Entry, Exercise, Instant, IsoDate, UnitSystem, Workout } from '../model';
+import { problemWithPace } from '../pace';
 import { describeEntry } from '../workout/describe';
 import { allSets, newEntry } from '../workout/entries';
 import { fieldsOf, newSet } from '../workout/sets';
@@ -24,9 +25,10 @@ export function unplannedWorkout(
   });
 }
 
-/** The message for a form that would log nothing; null when it is fine. */
+/** The message for a form that would log nothing, or the impossible; null when it is fine. */
 export function problemWithAmounts(exercise: Exercise, amounts: Amounts): string | null {
-  if (fieldsOf(exercise).some((field) => field !== 'weightKg' && amounts[field])) return null;
+  if (fieldsOf(exercise).some((field) => field !== 'weightKg' && amounts[field]))
+    return problemWithPace(amounts);
   return {
     strength: 'Enter the reps.',
     endurance: 'Enter a distance or a duration.',
@@ -34,9 +36,11 @@ export function problemWithAmounts(exercise: Exercise, amounts: Amounts): string
   }[exercise.measure];
 }
 
-export function problemWithTicks(entries: readonly Entry[]): string | null {
+export function problemWithSets(entries: readonly Entry[]): string | null {
   const sets = allSets(entries);
-  return sets.length === 0 || sets.some((set) => set.done) ? null : 'Tick at least one set.';
+  const done = sets.filter((set) => set.done);
+  if (sets.length > 0 && done.length === 0) return 'Tick at least one set.';
+  return done.map(problemWithPace).find(Boolean) ?? null;
 }
 
 export function problemWithDate(date: IsoDate, today: IsoDate): string | null {

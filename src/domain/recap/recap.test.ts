@@ -42,6 +42,17 @@ describe('the figures of a finished workout', () => {
     expect(figuresOf(workout, exerciseNamed, 'metric').map(({ label }) => label)).toEqual(['Volume', 'Sets']);
   });
 
+  test('score an AMRAP in rounds', () => {
+    const group = { id: 'g', kind: 'amrap' as const };
+    const entry = (rounds: number) => ({
+      ...entryNamed('Squat', Array(rounds).fill({ reps: 5, done: true })),
+      group,
+    });
+    expect(figuresOf(completed([entry(4), entry(3)]), exerciseNamed, 'metric')).toEqual([
+      { label: 'Rounds', value: '3' },
+    ]);
+  });
+
   test('give no pace across sports', () => {
     const set = { distanceM: 1000, durationSec: 250, done: true };
     const race = completed([entryNamed('Run', [set]), entryNamed('Row', [set])]);
@@ -82,4 +93,11 @@ describe('an unplanned workout', () => {
     expect(problemWithDate('2027-01-07', '2027-01-06')).toBe('Choose today or an earlier day.');
     expect(problemWithDate('2027-01-06', '2027-01-06')).toBeNull();
   });
+});
+
+test('5 km in 24 seconds is refused by the form, and is no record', () => {
+  const slip = { ...NO_AMOUNTS, distanceM: 5000, durationSec: 24 };
+  expect(problemWithAmounts(exerciseNamed('Run'), slip)).toMatch(/For 24 min, type 24:00/);
+  const [run] = lineOf(completed([entryNamed('Run', [{ ...slip, done: true }])])).exercises;
+  expect(run!.bests).not.toHaveProperty('fastest:5000');
 });

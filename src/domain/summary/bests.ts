@@ -1,4 +1,5 @@
 import type { Amounts, Exercise, SetRecord } from '../model';
+import { isTooFast } from '../pace';
 import { isWorkingSet } from '../workout/sets';
 
 /** The distances at which a fastest time is kept, in metres. */
@@ -72,7 +73,7 @@ export function bestsOf(sets: readonly SetRecord[]): Bests {
     if (durationSec) offer('longestSec', durationSec);
     if (distanceM) offer('farthestM', distanceM);
     const standard = standardNear(distanceM);
-    if (standard && durationSec) offer(standard.kind, durationSec * standard.scale);
+    if (standard && durationSec && !isTooFast(set)) offer(standard.kind, durationSec * standard.scale);
   }
   return bests;
 }

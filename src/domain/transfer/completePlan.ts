@@ -1,6 +1,6 @@
 import { firstBy, sumBy } from 'remeda';
 import type { Entry, ExerciseLookup, Workout } from '../model';
-import { easySecPerKm } from '../progress/load';
+import { likelySeconds } from '../pace';
 import { totalsOf } from '../summary/lines';
 import { allSets } from '../workout/entries';
 import { withPlanKept } from '../workout/sets';
@@ -77,8 +77,7 @@ function mainPartFor(activity: Entry, plan: Workout, exerciseOf: ExerciseLookup)
     const isAlike = exercise.measure === measure && exercise.typeId === typeId;
     return isAlike && (measure === 'endurance' || (measure === 'time' && plan.entries.length === 1));
   });
-  const secondsOf = ({ sets }: Entry): number =>
-    sumBy(sets, (set) => set.durationSec ?? ((set.distanceM ?? 0) / 1000) * easySecPerKm(typeId));
+  const secondsOf = ({ sets }: Entry): number => sumBy(sets, (set) => likelySeconds(set, typeId));
   return firstBy(parts, [secondsOf, 'desc']);
 }
 

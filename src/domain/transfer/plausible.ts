@@ -1,6 +1,7 @@
 import { sumBy } from 'remeda';
 import { formatClock } from '../duration';
 import { LIMITS, type AmountField, type Amounts } from '../model';
+import { isTooFast } from '../pace';
 import { formatQuantity } from '../units';
 import type { ImportedSet, ImportedWorkout } from './imported';
 
@@ -9,7 +10,6 @@ const LONGEST_GYM_VISIT_SEC = 6 * HOUR_SEC;
 const LONGEST_ACTIVITY_SEC = 16 * HOUR_SEC;
 /** Slower than any walk, breaks included. */
 const SLOWEST_M_PER_SEC = 0.4;
-const FASTEST_M_PER_SEC = 35;
 const UNLIKELY = { weightKg: 600, reps: 500 };
 
 const FIELDS = ['reps', 'weightKg', 'distanceM', 'durationSec'] as const;
@@ -33,10 +33,11 @@ function ranOn(durationSec: number, distanceM: number, longestSec: number): bool
   return durationSec > Math.max(longestSec, distanceM / SLOWEST_M_PER_SEC);
 }
 
-function unlikelyField({ reps, weightKg, distanceM, durationSec }: Amounts): AmountField | undefined {
+function unlikelyField(amounts: Amounts): AmountField | undefined {
+  const { reps, weightKg } = amounts;
   if (weightKg && weightKg > UNLIKELY.weightKg) return 'weightKg';
   if (reps && reps > UNLIKELY.reps) return 'reps';
-  return distanceM && durationSec && distanceM / durationSec > FASTEST_M_PER_SEC ? 'distanceM' : undefined;
+  return isTooFast(amounts) ? 'distanceM' : undefined;
 }
 
 /** A set's amounts, within what the app can store. A set is never dropped for one bad value. */

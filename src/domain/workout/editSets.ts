@@ -1,4 +1,4 @@
-import { omitBy, times } from 'remeda';
+import { omit, omitBy, times } from 'remeda';
 import type { NewId } from '../lists';
 import type { AmountField, Entry, Exercise, SetRecord } from '../model';
 import { newEntry } from './entries';
@@ -68,8 +68,9 @@ export function swapExercise(entry: Entry, { from, to, lastTime }: Swap, newId: 
   const done = entry.sets.filter((set) => set.done);
   const left = entry.sets.filter((set) => !set.done);
   const isAlike = left.length > 0 && fieldsOf(from).join() === fieldsOf(to).join();
-  const reweighed = left.map(({ planned: _planned, shareOfMax: _share, ...set }) => ({
+  const reweighed = left.map(({ shareOfMax: _share, ...set }) => ({
     ...set,
+    ...(set.planned && { planned: omit(set.planned, ['weightKg']) }),
     weightKg: lastTime.findLast((last) => isWorkingSet(last) === isWorkingSet(set))?.weightKg ?? null,
   }));
   const sets = isAlike ? reweighed : newEntry(to.id, newId, lastTime).sets;

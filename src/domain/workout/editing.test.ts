@@ -83,14 +83,14 @@ test.each([
 test('a swap leaves done sets with their exercise, and gives the rest the new one’s weight', () => {
   const entry = anEntry('squat', [
     { weightKg: 100, reps: 5, done: true },
-    { weightKg: 100, reps: 5 },
+    { weightKg: 100, reps: 5, planned: { weightKg: 100, reps: 5 } },
   ]);
   const lastTime = anEntry('deadlift', [{ weightKg: 140, reps: 3 }]).sets;
   expect(
     swapExercise(entry, { from: exercise('squat'), to: exercise('deadlift'), lastTime }, randomUUID),
   ).toMatchObject([
     { exerciseId: 'squat', sets: [{ weightKg: 100, done: true }] },
-    { exerciseId: 'deadlift', sets: [{ weightKg: 140, reps: 5, done: false }] },
+    { exerciseId: 'deadlift', sets: [{ weightKg: 140, reps: 5, done: false, planned: { reps: 5 } }] },
   ]);
 });
 

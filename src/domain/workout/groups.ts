@@ -15,6 +15,11 @@ export function describeGroup({ kind, seconds }: Group): string {
   return `${GROUP_NAMES[kind]} · ${kind === 'emom' ? 'every ' : ''}${formatDuration(seconds)}`;
 }
 
+/** An EMOM or AMRAP goes by the clock, and has no rests of its own. */
+export function isPaced(group: Group | undefined): boolean {
+  return group?.kind === 'emom' || group?.kind === 'amrap';
+}
+
 function withoutGroup({ group: _group, ...entry }: Entry): Entry {
   return entry;
 }
@@ -101,7 +106,7 @@ export function joinWithNext(entries: readonly Entry[], entryId: string, newId: 
   const next = entryAfterGroup(entries, entryId);
   const members = entries.filter((entry) => isWith(entry, first) || isWith(entry, next));
   if (!first || !next) return [...entries];
-  const timed = [first.group, next.group].find((group) => group?.kind === 'emom' || group?.kind === 'amrap');
+  const timed = [first.group, next.group].find(isPaced);
   const group: Group = timed ?? { id: newId(), kind: members.length > 2 ? 'circuit' : 'superset' };
   return entries.map((entry) => (members.includes(entry) ? { ...entry, group } : entry));
 }

@@ -1,8 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import { anEntry, aWorkout } from '@/testing/builders';
+import { builtInExercises } from '../library/builtIn';
 import type { SetRecord } from '../model';
 import { mapSets } from './entries';
 import { finish, start } from './status';
+import { clockSeconds, withDuration } from './timing';
 import { plannedCopy } from './workouts';
 
 const at = (time: string) => `2027-01-06T${time}:00.000Z`;
@@ -31,6 +33,45 @@ test('an hour’s class counts as an hour, whether it is ticked at its end or no
   expect(finish(startedWith([{ done: true, doneAt: at('10:00') }]), at('10:01')).durationSec).toBe(61 * 60);
   expect(finish(startedWith([{}]), at('10:00')).durationSec).toBe(60 * 60);
   expect(finish(startedWith([{}]), at('15:00')).durationSec).toBe(2 * 60);
+});
+
+describe('a ride that is the whole workout', () => {
+  const ridden = (tickedAt: string) =>
+    finish(
+      start(
+        aWorkout('2027-01-06', [anEntry('ride', [{ distanceM: 80_000, done: true, doneAt: at(tickedAt) }])], {
+          typeId: 'cycling',
+        }),
+        at('09:00'),
+      ),
+      at(tickedAt),
+    );
+
+  test('takes its three hours from the clock, and so has a pace', () => {
+    expect(ridden('12:00')).toMatchObject({
+      durationSec: 10_800,
+      entries: [{ sets: [{ durationSec: 10_800 }] }],
+    });
+  });
+
+  test.each(['09:45', '23:00'])('is given no time that it cannot have taken (%s)', (tickedAt) => {
+    expect(ridden(tickedAt).entries[0]!.sets[0]!.durationSec).toBeNull();
+  });
+
+  test('follows a correction of the workout’s duration', () => {
+    const exerciseOf = (id: string) => builtInExercises().find((each) => each.id === id)!;
+    expect(withDuration(ridden('12:00'), 9000, exerciseOf).entries[0]!.sets[0]!.durationSec).toBe(9000);
+    expect(
+      withDuration(startedWith([{ reps: 5 }]), 9000, exerciseOf).entries[0]!.sets[0]!.durationSec,
+    ).toBeNull();
+  });
+});
+
+test('the live clock runs on through a long ride, and does not jump to a time that is typed in', () => {
+  expect(clockSeconds(startedWith([{ durationSec: 4 * 3600 }]), at('12:00'))).toBe(3 * 3600);
+  expect(
+    clockSeconds(startedWith([{ durationSec: 1530, done: true, doneAt: at('09:02') }]), at('09:07')),
+  ).toBe(420);
 });
 
 test('reopening and finishing again keeps the first times', () => {

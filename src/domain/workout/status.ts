@@ -1,14 +1,7 @@
-import { sortBy, sumBy } from 'remeda';
-import { secondsBetween } from '../calendar';
-import { LIMITS, type Entry, type Instant, type Workout } from '../model';
+import type { Entry, Instant, Workout } from '../model';
 import { allSets, mapSets } from './entries';
 import { withPlanKept } from './sets';
-
-/** A longer silence than this, beyond a set's own time, means that the workout was left running. */
-const LONGEST_PAUSE_SEC = 30 * 60;
-/** A run or a class has no taps along the way, and nor has a workout that is only ticked at its end. */
-const LONGEST_EFFORT_SEC = 2 * 3600;
-const USUAL_PAUSE_SEC = 2 * 60;
+import { timed } from './timing';
 
 export function hasBegun({ status }: Pick<Workout, 'status'>): boolean {
   return status === 'in_progress' || status === 'completed';
@@ -43,33 +36,9 @@ export function withAdditionsTicked({ status, entries: before }: Workout, entrie
   return mapSets(entries, (set) => (knownIds.has(set.id) ? set : { ...set, done: true }));
 }
 
-/** The time from Start to `now` less the long silences, and never less than the done sets themselves took. */
-export function activeSeconds(workout: Workout, now: Instant): number {
-  const doneSets = allSets(workout.entries).filter((set) => set.done);
-  const ticks = doneSets.flatMap(({ doneAt, durationSec, reps }) =>
-    doneAt ? [{ at: doneAt, workSec: durationSec ?? 0, isUnbroken: reps === null }] : [],
-  );
-  const end = { at: now, workSec: 0, isUnbroken: ticks.length === 0 };
-  let previous = workout.startedAt ?? now;
-  let clockSec = 0;
-  for (const { at, workSec, isUnbroken } of [...sortBy(ticks, (tick) => tick.at), end]) {
-    const gap = Math.max(0, secondsBetween(previous, at));
-    const longest = Math.max(workSec + LONGEST_PAUSE_SEC, isUnbroken ? LONGEST_EFFORT_SEC : 0);
-    clockSec += gap > longest ? workSec + USUAL_PAUSE_SEC : gap;
-    previous = at;
-  }
-  const setsSec = sumBy(doneSets, (set) => set.durationSec ?? 0);
-  // Sets that were all ticked at the end were done in the silence before it.
-  const likelySec = Math.min(
-    doneSets.length * USUAL_PAUSE_SEC,
-    secondsBetween(workout.startedAt ?? now, now),
-  );
-  return Math.min(Math.round(Math.max(clockSec, setsSec, likelySec)), LIMITS.durationSec);
-}
-
 export function finish(workout: Workout, now: Instant): Workout {
   if (workout.finishedAt) return { ...workout, status: 'completed' };
-  return { ...workout, status: 'completed', finishedAt: now, durationSec: activeSeconds(workout, now) };
+  return { ...timed(workout, now), status: 'completed', finishedAt: now };
 }
 
 /** Completes a workout just as it was planned, with no timer. */

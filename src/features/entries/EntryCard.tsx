@@ -13,7 +13,7 @@ import { describePlates } from '@/domain/session/loads';
 import { restSecondsOf } from '@/domain/session/rest';
 import { joinDetails } from '@/domain/text';
 import { describeEntry } from '@/domain/workout/describe';
-import { describeGroup } from '@/domain/workout/groups';
+import { describeGroup, isPaced } from '@/domain/workout/groups';
 import { IconButton } from '@/ui/Button';
 import { SavedTextField } from '@/ui/fields/SavedTextField';
 import { Icon } from '@/ui/Icon';
@@ -99,7 +99,7 @@ export const EntryCard = observer(function EntryCard(props: EntryCardProps) {
     );
   }
 
-  const restSec = restSecondsOf(entry, exercise, settings.current);
+  const restSec = isPaced(entry.group) ? 0 : restSecondsOf(entry, exercise, settings.current);
   const nextWeightKg = entry.sets.find((set) => set.id === nextSetId)?.weightKg ?? null;
   const details = describePlates(nextWeightKg, exercise, settings.current) ?? summary;
   return (

@@ -23,7 +23,7 @@ const OTHER_LOADINGS: Choices<'loading'> = [
 
 const DISTANCE_SCALES: Choices<'distanceScale'> = [
   { value: null, label: 'Kilometres or miles' },
-  { value: 'short', label: 'Metres or yards', detail: 'For a pool, a rower or a carry' },
+  { value: 'short', label: 'Metres or yards', detail: 'For a pool or a carry' },
   { value: 'track', label: 'Always metres', detail: 'For a running track' },
 ];
 

@@ -2,7 +2,7 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { durationSchema, type Workout } from '@/domain/model';
-import { canClimb, problemWithDate, problemWithTicks } from '@/domain/recap/logDone';
+import { canClimb, problemWithDate, problemWithSets } from '@/domain/recap/logDone';
 import { stepsOf } from '@/domain/session/order';
 import { allSets, mapSets } from '@/domain/workout/entries';
 import { logAsDone } from '@/domain/workout/status';
@@ -32,15 +32,15 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
   const [only] = allSets(planned.entries).length === 1 ? stepsOf(entries) : [];
   const isTimedBySet = only !== undefined && catalog.exercise(only.entry.exerciseId).measure !== 'strength';
   const dateProblem = problemWithDate(draft.date, clock.today);
-  const ticksProblem = problemWithTicks(entries);
+  const setsProblem = problemWithSets(entries);
 
   return (
     <LogSheet
       title="Log as done"
       subtitle={planned.name}
       isChanged={draft !== untouched}
-      problem={dateProblem ?? ticksProblem}
-      refusal={ticksProblem}
+      problem={dateProblem ?? setsProblem}
+      refusal={setsProblem}
       build={get}
     >
       {only ? (

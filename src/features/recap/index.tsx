@@ -8,10 +8,11 @@ const Summary = lazyComponent(async () => (await import('./Summary')).Summary);
 const LogPlannedSheet = lazyComponent(async () => (await import('./LogPlannedSheet')).LogPlannedSheet);
 const QuickLogSheet = lazyComponent(async () => (await import('./QuickLogSheet')).QuickLogSheet);
 
-/** The summary of the workout that was just completed, until it is dismissed. */
+/** The summary of the workout that was just completed, on its own day, until it is dismissed. */
 export const RecapCard = observer(function RecapCard() {
-  const { shown } = useStores().recap;
-  return shown && <Summary key={shown.workout.id} {...shown} />;
+  const { recap, week } = useStores();
+  const { shown } = recap;
+  return shown?.workout.date === week.selectedDate && <Summary key={shown.workout.id} {...shown} />;
 });
 
 /** Opens a planned workout's amounts, filled in as Start would, to be saved as done. */

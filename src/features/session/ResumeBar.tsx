@@ -11,11 +11,14 @@ import { SportBadge } from '@/ui/sport';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
+import { useToastsAbove } from '@/ui/toast';
 import { space } from '@/ui/tokens';
 import { useNavigator } from '../routes';
 import { useStores } from '../useStores';
 import { useRestLeft } from './clocks';
 import { RestBanner } from './RestAlerts';
+
+const BAR_HEIGHT = 52;
 
 function RestLeft({ timer }: { timer: RestTimer }): ReactElement {
   return (
@@ -32,6 +35,7 @@ export const ResumeBar = observer(function ResumeBar() {
   const styles = useStyles();
   // Under the live screen it would only redraw at every tick.
   const workout = useIsFocused() ? session.current : undefined;
+  useToastsAbove(workout ? BAR_HEIGHT : 0);
   if (!workout) return null;
   return (
     <Stack gap="xs" style={[columnStyle, styles.frame]}>
@@ -60,7 +64,7 @@ export const ResumeBar = observer(function ResumeBar() {
 const useStyles = themedStyles(({ colors }) => ({
   frame: { paddingHorizontal: space.sm, paddingTop: space.sm },
   bar: {
-    minHeight: 52,
+    minHeight: BAR_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

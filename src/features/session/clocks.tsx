@@ -1,17 +1,17 @@
 import type { ReactElement } from 'react';
 import { formatClock } from '@/domain/duration';
 import type { RestTimer, Workout } from '@/domain/model';
-import { activeSeconds } from '@/domain/workout/status';
+import { clockSeconds } from '@/domain/workout/timing';
 import { instantOf } from '@/domain/calendar';
 import { useNow } from '@/ui/useNow';
 
 /** Often enough that no second is seen to be skipped. */
 const REDRAW_MS = 250;
 
-/** The workout's time so far, as Finish would record it. It goes inside a `Text`. */
+/** The workout's time so far. It goes inside a `Text`. */
 export function Elapsed({ workout }: { workout: Workout }): ReactElement {
   const now = useNow(1000);
-  return <>{formatClock(workout.durationSec ?? activeSeconds(workout, instantOf(now)))}</>;
+  return <>{formatClock(workout.durationSec ?? clockSeconds(workout, instantOf(now)))}</>;
 }
 
 /** What is left of a rest: on the clock, and as a share of the whole. */

@@ -1,6 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import { durationSchema, type Workout } from '@/domain/model';
 import { canClimb } from '@/domain/recap/logDone';
+import { loneEffort, withDuration } from '@/domain/workout/timing';
 import { NumberField } from '@/ui/fields/NumberField';
 import { clockFormat } from '@/ui/fields/numberFormats';
 import { Card } from '@/ui/layout';
@@ -17,10 +18,12 @@ export const ResultFields = observer(function ResultFields({ workout }: { workou
       <NumberField
         label="Duration"
         placeholder="0:00"
-        value={workout.durationSec ?? null}
+        value={workout.durationSec ?? loneEffort(workout, catalog.exercise)?.durationSec ?? null}
         schema={durationSchema}
         format={clockFormat}
-        onChange={(seconds) => change({ durationSec: seconds ?? undefined })}
+        onChange={(seconds) =>
+          workouts.update(workout.id, (current) => withDuration(current, seconds, catalog.exercise))
+        }
       />
       <ExtraFields
         extras={workout}
