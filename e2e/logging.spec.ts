@@ -191,3 +191,27 @@ test('@logging a key pressed the moment a field takes the focus is kept', async 
   await page.keyboard.press('1');
   await expect(field(page, 'Set 1 distance')).toHaveValue('21');
 });
+
+test('@logging a run is logged straight after launch, once its time is one that can be run', async ({
+  page,
+}) => {
+  await openApp(page);
+  await button(page, 'More for this week').tap();
+  await button(page, /^Log a workout/).tap();
+  await field(page, 'Distance').fill('1');
+  await field(page, 'Duration').pressSequentially('45');
+  await button(page, 'Save').tap();
+  await expect(page.getByText('That is too fast for the distance.')).toBeVisible();
+  await field(page, 'Duration').fill('430');
+  await button(page, 'Save').tap();
+  await expect(page.getByText('Run logged')).toBeVisible();
+});
+
+test('@logging a live set with minutes typed as seconds is not ticked', async ({ page }) => {
+  await launchWith(page, [anEntry('run', [{ distanceM: 10_000 }])]);
+  await button(page, 'Start').tap();
+  await field(page, 'Set 1 duration').pressSequentially('45');
+  await doneBox(page, 1).tap();
+  await expect(page.getByText('For 45 min, type 45:00.')).toBeVisible();
+  await expect(doneBox(page, 1)).not.toBeChecked();
+});

@@ -19,8 +19,9 @@ const EASY_SEC_PER_KM: Record<string, number> = {
 };
 const EASY_RUN_SEC_PER_KM = 360;
 
-/** 126 km/h. */
-const FASTEST_M_PER_SEC = 35;
+/** In metres a second, and beyond any record. The limit for any other sport is 126 km/h. */
+const TOP_SPEEDS: Record<string, number> = { running: 13, walking: 13, rowing: 9, swimming: 4 };
+const TOP_SPEED = 35;
 
 type Effort = Pick<Amounts, 'distanceM' | 'durationSec'>;
 
@@ -42,13 +43,13 @@ export function likelySeconds({ distanceM, durationSec }: Effort, typeId: string
   return durationSec ?? ((distanceM ?? 0) / 1000) * easySecPerKm(typeId);
 }
 
-export function isTooFast({ distanceM, durationSec }: Effort): boolean {
-  return Boolean(distanceM && durationSec && distanceM / durationSec > FASTEST_M_PER_SEC);
+export function isTooFast({ distanceM, durationSec }: Effort, typeId = ''): boolean {
+  return Boolean(distanceM && durationSec && distanceM / durationSec > (TOP_SPEEDS[typeId] ?? TOP_SPEED));
 }
 
 /** The usual cause is minutes typed as seconds, or hours as minutes. */
-export function problemWithPace(effort: Effort): string | null {
-  if (!isTooFast(effort)) return null;
+export function problemWithPace(effort: Effort, typeId: string | undefined): string | null {
+  if (!isTooFast(effort, typeId)) return null;
   const meantSec = (effort.durationSec ?? 0) * 60;
   return `That is too fast for the distance. For ${formatDuration(meantSec)}, type ${formatClock(meantSec)}.`;
 }

@@ -1,4 +1,4 @@
-import { useNavigation, type NavigatorScreenParams } from '@react-navigation/native';
+import { useNavigation, type NavigationState, type NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackNavigationProp, NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { IsoDate } from '@/domain/model';
 
@@ -21,6 +21,11 @@ export type Routes = {
 
 export type ScreenProps<Name extends keyof Routes> = NativeStackScreenProps<Routes, Name>;
 
-export function useNavigator(): NativeStackNavigationProp<Routes> {
+/** Outside a screen, as in a sheet, there is no state until the first navigation. */
+type Navigator = Omit<NativeStackNavigationProp<Routes>, 'getState'> & {
+  getState: () => NavigationState<Routes> | undefined;
+};
+
+export function useNavigator(): Navigator {
   return useNavigation();
 }

@@ -10,7 +10,7 @@ export function useShowInWeek(): (date: IsoDate) => void {
     week.select(date);
     // Naming the tab draws both navigators a second time, so it is named only when another is open.
     const stack = navigator.getParent() ?? navigator;
-    const isOnWeek = !stack.getState().routes[0]?.state?.index;
+    const isOnWeek = !stack.getState()?.routes[0]?.state?.index;
     navigator.navigate('Tabs', isOnWeek ? undefined : { screen: 'Week' }, { pop: true });
   };
 }

@@ -93,8 +93,10 @@ export class SessionStore {
 
   /** Null if the workout is not in progress, as on a second tap. */
   finish(id: string, { tickRest = false } = {}): Commit | null {
-    const { workouts, clock } = this.core;
+    const { workouts, catalog, clock } = this.core;
     if (workouts.get(id)?.status !== 'in_progress') return null;
-    return workouts.update(id, (workout) => finish(tickRest ? tickRemaining(workout) : workout, clock.now()));
+    return workouts.update(id, (workout) =>
+      finish(tickRest ? tickRemaining(workout) : workout, clock.now(), catalog.exercise),
+    );
   }
 }

@@ -1,12 +1,16 @@
+import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
+import { joinDetails } from '@/domain/text';
 import { useKeyboardHeight } from './keyboard';
 import { Row, Stack } from './layout';
 import { Tappable } from './Tappable';
 import { Text } from './Text';
 import { themedStyles } from './theme';
-import { hideToast, toastLift, type ToastMessage } from './toast';
+import { hideToast, type ToastMessage } from './toast';
+import { toastLift } from './toastLift';
+import { useAnnounced } from './useAnnounced';
 import { radius, space, TOUCH_SIZE } from './tokens';
 
 /** Clears the tab bar, and a pushed screen's main button. */
@@ -16,8 +20,9 @@ const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
 function ToastView({ title, message, action }: ToastMessage): ReactElement {
   const styles = useStyles();
+  useAnnounced(joinDetails(title, message));
   return (
-    <Row role="status" style={[styles.toast, { marginBottom: toastLift() }]}>
+    <Row role="status" style={styles.toast}>
       <Stack grow style={styles.text}>
         <Text variant="label" tone="inverse">
           {title}
@@ -30,6 +35,8 @@ function ToastView({ title, message, action }: ToastMessage): ReactElement {
       </Stack>
       {action && (
         <Tappable
+          // The toast's swipe would take the touch from a thumb that moves two points.
+          cancelable={false}
           style={styles.action}
           onPress={() => {
             hideToast();
@@ -50,10 +57,10 @@ const config: ToastConfig = {
     isVisible ? <ToastView {...props} /> : null,
 };
 
-export function ToastHost(): ReactElement {
+export const ToastHost = observer(function ToastHost() {
   const { bottom } = useSafeAreaInsets();
   // The library's own keyboard avoidance is for iOS alone.
-  const offset = Math.max(bottom + ABOVE_BARS, useKeyboardHeight() + space.sm);
+  const offset = Math.max(bottom + ABOVE_BARS + toastLift.get(), useKeyboardHeight() + space.sm);
   return (
     <Toast
       type="message"
@@ -64,7 +71,7 @@ export function ToastHost(): ReactElement {
       bottomOffset={offset}
     />
   );
-}
+});
 
 const useStyles = themedStyles(({ colors }) => ({
   toast: {

@@ -9,6 +9,7 @@ import type { Action } from './Tappable';
 import { Text } from './Text';
 import { useTheme } from './theme';
 import { radius, space, TOUCH_SIZE } from './tokens';
+import { useAnnounced } from './useAnnounced';
 
 interface EmptyStateProps {
   icon?: Glyph;
@@ -72,6 +73,7 @@ export function Banner({
 }: BannerProps): ReactElement {
   const { colors } = useTheme();
   const { ground, ink } = BANNER_LOOKS[look];
+  useAnnounced(alert ? title : null);
   return (
     <Row role={alert ? 'alert' : undefined} style={[styles.banner, paint('backgroundColor', colors[ground])]}>
       {icon && <Icon glyph={icon} size={18} tone={ink} />}

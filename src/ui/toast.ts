@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import Toast from 'react-native-toast-message';
 
 export interface ToastMessage {
@@ -13,19 +12,6 @@ const SHOWN_MS = 3500;
 const SHOWN_WITH_ACTION_MS = 7000;
 
 let shown: ToastMessage | undefined;
-let extraBarHeight = 0;
-
-/** Keeps toasts clear of a bar that stands above the tabs. */
-export function useToastsAbove(barHeight: number): void {
-  useEffect(() => {
-    extraBarHeight = barHeight;
-    return () => void (extraBarHeight = 0);
-  }, [barHeight]);
-}
-
-export function toastLift(): number {
-  return extraBarHeight;
-}
 
 function forgetShown(): void {
   shown?.onHide?.();
@@ -45,5 +31,7 @@ export function hideToast(): void {
 }
 
 export function showError(error: unknown): void {
+  // A mistake in the code, unlike a refusal, must also fail whichever test meets it.
+  if (error instanceof TypeError || error instanceof ReferenceError) console.error(error);
   showToast({ title: 'That did not work', message: error instanceof Error ? error.message : String(error) });
 }

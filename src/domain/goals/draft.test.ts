@@ -1,4 +1,5 @@
 import { aGoal } from '@/testing/goalFixtures';
+import { exerciseOf } from '@/testing/workoutFixtures';
 import { toStored } from '../units';
 import { draftOf, goalOf, newGoalDraft, problemsWithGoal, type GoalDraft } from './draft';
 
@@ -30,7 +31,7 @@ it.each<[Partial<GoalDraft>, object]>([
   [{ endDate: '2026-12-31' }, { endDate: 'End on or after the start date.' }],
 ])('checks %j', (values, problems) => {
   const goals = [aGoal(), aGoal({ id: 'other', title: 'Other' })];
-  expect(problemsWithGoal(goalOf({ ...draftOf(aGoal()), ...values }), goals)).toEqual(problems);
+  expect(problemsWithGoal(goalOf({ ...draftOf(aGoal()), ...values }), goals, exerciseOf)).toEqual(problems);
 });
 
 it('does not take a half marathon in 1:45 for 105 seconds', () => {
@@ -41,8 +42,19 @@ it('does not take a half marathon in 1:45 for 105 seconds', () => {
     distanceM: 21_097.5,
     target: 105,
   });
-  expect(problemsWithGoal(goal, []).target).toBe(
+  expect(problemsWithGoal(goal, [], exerciseOf).target).toBe(
     'That is too fast for the distance. For 1 h 45 min, type 1:45:00.',
   );
-  expect(problemsWithGoal({ ...goal, target: 6300 }, [])).toEqual({});
+  expect(problemsWithGoal({ ...goal, target: 6300 }, [], exerciseOf)).toEqual({});
+});
+
+it('refuses a max weight on an assisted lift, which would reward more help', () => {
+  const goal = aGoal({
+    metric: 'max_weight',
+    unit: 'kg',
+    target: 10,
+    typeId: null,
+    exerciseId: 'assisted-pull-up',
+  });
+  expect(problemsWithGoal(goal, [], exerciseOf).scope).toMatch(/assisted/);
 });

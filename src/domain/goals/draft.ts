@@ -3,6 +3,7 @@ import {
   goalSchema,
   problemWith,
   weightSchema,
+  type ExerciseLookup,
   type Goal,
   type GoalMetric,
   type GoalUnit,
@@ -66,26 +67,43 @@ export function goalOf({ typedTarget: typed, repeat, distanceM, ...rest }: GoalD
   };
 }
 
-function problemWithTarget({ metric, target, distanceM = 0 }: Goal): string | null {
+function problemWithTarget(
+  { metric, target, exerciseId, typeId, distanceM = 0 }: Goal,
+  exerciseOf: ExerciseLookup,
+): string | null {
   const problem = problemWith(goalSchema.shape.target, target);
   if (problem) return problem;
   if (metric === 'sessions_count' && !Number.isInteger(target)) return 'Enter whole sessions.';
-  if (metric === 'best_time') return problemWithPace({ distanceM, durationSec: target });
+  const sport = exerciseId ? exerciseOf(exerciseId).typeId : (typeId ?? undefined);
+  if (metric === 'best_time') return problemWithPace({ distanceM, durationSec: target }, sport);
   return metric === 'max_weight' ? problemWith(weightSchema, target) : null;
 }
 
+function problemWithScope({ metric, exerciseId, typeId }: Goal, exerciseOf: ExerciseLookup): string | null {
+  // Without a sport, any bike ride would beat a running time.
+  if (metric === 'best_time' && !exerciseId && !typeId)
+    return 'Choose the sport or exercise that the time is for.';
+  const isAssisted = metric === 'max_weight' && exerciseId && exerciseOf(exerciseId).loading === 'assisted';
+  return isAssisted
+    ? 'On an assisted lift, more weight is more help. Choose another exercise or metric.'
+    : null;
+}
+
 /** The message for each field that keeps the goal from being saved. */
-export function problemsWithGoal(goal: Goal, goals: readonly Goal[]): GoalProblems {
+export function problemsWithGoal(
+  goal: Goal,
+  goals: readonly Goal[],
+  exerciseOf: ExerciseLookup,
+): GoalProblems {
   const otherTitles = goals.filter(({ id }) => id !== goal.id).map(({ title }) => title);
   const title = goal.title === '' ? 'Enter a title.' : problemWithName(goal.title, otherTitles);
-  const target = problemWithTarget(goal);
-  // Without a sport, any bike ride would beat a running time.
-  const lacksScope = goal.metric === 'best_time' && !goal.exerciseId && !goal.typeId;
+  const target = problemWithTarget(goal, exerciseOf);
+  const scope = problemWithScope(goal, exerciseOf);
   const endsEarly = goal.endDate !== null && goal.endDate < goal.startDate;
   return {
     ...(title && { title }),
     ...(target && { target }),
-    ...(lacksScope && { scope: 'Choose the sport or exercise that the time is for.' }),
+    ...(scope && { scope }),
     ...(endsEarly && { endDate: 'End on or after the start date.' }),
   };
 }

@@ -14,6 +14,7 @@ import type { TrainingPlan } from './planFormat';
 import { builtInPlans } from './plans';
 import { halfMarathon } from './plans/halfMarathon';
 import { strengthFirst } from './plans/strengthFirst';
+import { runningIn } from './planWorkout';
 import { sessionsOf, withRunsAround } from './sessions';
 
 const everyChoiceOfDays = range(0, 128).map((bits) => range(0, 7).filter((weekday) => bits & (1 << weekday)));
@@ -99,6 +100,14 @@ test('a race that is too near leaves out the opening weeks, and says how far the
   const layout = layPlan(halfMarathon, { ...usualChoices(halfMarathon), anchor }, MONDAY, tools);
   expect(layout).toMatchObject({ startDate: MONDAY, weeksLeftOut: 10, weeks: { length: 6 } });
   expect(layout.fallsShortAtM).toBeLessThan(15_000);
+});
+
+test('a newer runner’s easy weeks are easier than the week before', () => {
+  const athlete = { longest: { running: 5000 }, oneRepMaxKg: {} };
+  const { weeks } = layPlan(halfMarathon, { ...usualChoices(halfMarathon), athlete }, MONDAY, tools);
+  const longest = weeks.map(({ workouts }) => Math.max(...workouts.map((each) => runningIn(each, tools))));
+  const rises = weeks.flatMap(({ isEasy }, index) => (isEasy ? longest[index]! >= longest[index - 1]! : []));
+  expect(rises).toEqual([false, false, false]);
 });
 
 test('lifts come from the maximum where it is known, and are a share of it where not', () => {

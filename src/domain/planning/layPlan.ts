@@ -12,6 +12,8 @@ import type { PlannedWeek, PlanningTools } from './repeat';
 const SCALES = { min: 0.3, max: 1.5 };
 /** By this share of a plan with a race, everyone has met the distances that the race asks for. */
 const SCALES_MEET_AT = 0.6;
+/** No run of an easy week or a taper is more than this share of the longest before it. */
+const EASED_SHARE = 0.85;
 
 export interface PlanChoices {
   weekdays: readonly number[];
@@ -87,9 +89,11 @@ export function layPlan(
     const workouts = days.flatMap(({ weekday, sessions }) => {
       const date = dateInWeek(weekStart, weekday);
       if (!isTrainingDay(date)) return [];
+      const isEased = phase === 'easy' || phase === 'taper';
+      const farthestM = isEased ? longestBefore(date) * EASED_SHARE : farthestAfter(longestBefore(date));
       return sessions
         .flatMap((session) => workoutOf(session, date, week, tools) ?? [])
-        .map((workout) => withRunningUpTo(workout, farthestAfter(longestBefore(date)), tools));
+        .map((workout) => withRunningUpTo(workout, farthestM, tools));
     });
     runs.push(
       ...workouts.map((workout) => ({ day: dayNumber(workout.date), runM: runningIn(workout, tools) })),

@@ -21,8 +21,9 @@ export function growthOf(entry: Entry, exercise: Exercise): Growth | null {
   return sets.length > 1 || entry.group || exercise.distanceScale === 'track' ? 'repeats' : 'length';
 }
 
-/** Barbell lifts and continuous endurance work. */
-export function growsByDefault(growth: Growth, { equipment, measure }: Exercise): boolean {
+/** Barbell lifts and continuous endurance work, but for a race. */
+export function growsByDefault(growth: Growth, { equipment, measure, categoryId }: Exercise): boolean {
+  if (categoryId === 'race') return false;
   return growth === 'weight' ? BARS.includes(equipment) : growth === 'length' && measure === 'endurance';
 }
 

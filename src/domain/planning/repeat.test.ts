@@ -10,6 +10,7 @@ import { progressionsOf, repeatWeek, type RepeatOptions } from './repeat';
 
 const options: RepeatOptions = {
   firstDay: day(7),
+  today: day(0),
   weeks: 8,
   addKg: 2.5,
   addPercent: 5,
@@ -119,4 +120,9 @@ test('every repeat is valid, keeps its weekdays, has ids of its own and loads on
     ),
     { numRuns: 40 },
   );
+});
+
+test('a repeat plans nothing on days that have passed', () => {
+  const [first] = repeatWeek([legDay(0), legDay(4)], { ...options, today: day(9) }, tools);
+  expect(first!.workouts.map(({ date }) => date)).toEqual([day(11)]);
 });

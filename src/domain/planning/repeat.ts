@@ -20,6 +20,8 @@ const EASY_PERCENT = 60;
 export interface RepeatOptions {
   /** The first day of the first new week. */
   firstDay: IsoDate;
+  /** Days that have passed get no workout. */
+  today: IsoDate;
   weeks: number;
   addKg: number;
   addPercent: number;
@@ -93,7 +95,7 @@ export function repeatWeek(
       );
       return { ...copy, entries: copy.entries.map((entry) => entryAt(stage, entry, options, tools)) };
     });
-    return { firstDay, isEasy: stage.isEasy, workouts };
+    return { firstDay, isEasy: stage.isEasy, workouts: workouts.filter(({ date }) => date >= options.today) };
   });
 }
 

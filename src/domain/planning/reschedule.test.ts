@@ -25,6 +25,11 @@ test('a missed leg day is not put on the day before the next one', () => {
   expect(catchUp(sessions.slice(0, 1), sessions, day(2))).toMatchObject([{ to: day(5) }]);
 });
 
+test('a missed long run is not put on the eve of a race', () => {
+  const sessions = sessionsFrom([run(-1, 18), run(2, 5), run(3, 5), run(4, 5), run(6, 21, { pinned: true })]);
+  expect(catchUp(sessions.slice(0, 1), sessions, day(2))[0]!.to).not.toBe(day(5));
+});
+
 test('a pinned race keeps its last week, and what would be pushed into it is skipped', () => {
   const planId = 'plan';
   const race = run(20, 10, { planId, pinned: true });

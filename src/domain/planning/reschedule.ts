@@ -18,6 +18,17 @@ function isBesideTwin(session: Session, date: IsoDate, others: readonly Session[
   );
 }
 
+/** A pinned run or ride that is hard or long is a race, or as good as one, and wants two fresh days before it. */
+function tiresForRace(session: Session, date: IsoDate, others: readonly Session[]): boolean {
+  const isTiring = session.heavyLegs || session.demand !== null;
+  return (
+    isTiring &&
+    others.some(
+      ({ isPinned, demand, day }) => isPinned && demand && [0, 1, 2].includes(day - dayNumber(date)),
+    )
+  );
+}
+
 /** Fits missed workouts into the seven days from today: each on the quietest day that it neither overloads nor crowds. */
 export function catchUp(missed: readonly Session[], sessions: readonly Session[], today: IsoDate): Move[] {
   const missedIds = new Set(missed.map(({ id }) => id));
@@ -28,6 +39,7 @@ export function catchUp(missed: readonly Session[], sessions: readonly Session[]
     const to =
       firstBy(
         weekDates(today),
+        (date) => tiresForRace(session, date, placed),
         (date) => othersOn(date).some((other) => areTooMuchForOneDay(session, other)),
         (date) => hintsIfMoved(placed, session, date).filter(({ kind }) => kind === 'crowdedLegs').length,
         (date) => isBesideTwin(session, date, placed),

@@ -107,6 +107,12 @@ const DURATION: Figure = {
   read: (done) => done.durationSec / 60 || undefined,
 };
 
+const LONGEST: Figure = {
+  ...DURATION,
+  label: 'Longest',
+  read: (done) => (done.bests?.longestSec ?? 0) / 60 || undefined,
+};
+
 const REPS: Figure = {
   label: 'Reps',
   unit: 'reps',
@@ -119,7 +125,7 @@ function figuresFor(exercise: Exercise, appSystem: UnitSystem): Figure[] {
   const { weight, distance, system } = unitsFor(exercise, appSystem);
   const heaviest = quantity('Heaviest', weight, (done) => done.bests?.heaviestKg);
   const weights = exercise.loading ? [heaviest] : [];
-  if (exercise.measure === 'time') return [DURATION, ...weights];
+  if (exercise.measure === 'time') return [LONGEST, { ...DURATION, label: 'Total time' }, ...weights];
   if (exercise.measure === 'endurance') {
     const length = quantity('Distance', distance, (done) => done.distanceM || undefined);
     return [pace(exercise, system), length, DURATION, ...weights];

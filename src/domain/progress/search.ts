@@ -1,8 +1,10 @@
-import type { IsoDate } from '../model';
+import { firstBy, sumBy } from 'remeda';
+import type { ExerciseLookup, IsoDate, UnitSystem } from '../model';
 import type { MonthLines, WorkoutLine } from '../summary/lines';
 import { foldText } from '../transfer/foldText';
+import { formatQuantity, unitsFor } from '../units';
 
-/** Gives the name of an exercise or of a type, by its id. */
+/** Gives the names of an exercise or of a type, by its id. */
 export interface Names {
   exercise: (id: string) => string;
   type: (id: string) => string;
@@ -27,6 +29,18 @@ export function excerptOf({ notes }: WorkoutLine, query: string): string | null 
     return `${start > 0 ? '…' : ''}${note.slice(start, end)}${end < note.length ? '…' : ''}`;
   }
   return null;
+}
+
+/** What tells one run from the hundred others of its name. It is in the unit of the longest part. */
+export function distanceOf(
+  { exercises }: WorkoutLine,
+  exerciseOf: ExerciseLookup,
+  system: UnitSystem,
+): string | undefined {
+  const longest = firstBy(exercises, ({ distanceM }) => -distanceM);
+  if (!longest?.distanceM) return undefined;
+  const metres = sumBy(exercises, ({ distanceM }) => distanceM);
+  return formatQuantity(metres, unitsFor(exerciseOf(longest.exerciseId), system).distance);
 }
 
 /**

@@ -48,8 +48,13 @@ function paceFigure(
 function countFigures({ entries }: Workout, doneCount: number, plannedCount: number): Figure[] {
   const amrapIds = new Set(entries.flatMap(({ group }) => (group?.kind === 'amrap' ? group.id : [])));
   const rounds = [...amrapIds].map((id) => roundsDone(entries, id));
-  if (rounds.length > 0) return [{ label: 'Rounds', value: rounds.join(' + ') }];
-  return Math.max(doneCount, plannedCount) > 1 ? figure('Sets', doneCount, plannedCount, String) : [];
+  const isAllAmrap = entries.every(({ group }) => group?.kind === 'amrap');
+  return [
+    ...(!isAllAmrap && Math.max(doneCount, plannedCount) > 1
+      ? figure('Sets', doneCount, plannedCount, String)
+      : []),
+    ...(rounds.some(Boolean) ? [{ label: 'Rounds', value: rounds.join(' + ') }] : []),
+  ];
 }
 
 /** A completed workout in a few figures, each beside its plan. Unticked sets count for nothing. */

@@ -1,5 +1,14 @@
 import type { NewId } from '../lists';
-import type { Amounts, Entry, Exercise, Instant, IsoDate, UnitSystem, Workout } from '../model';
+import type {
+  Amounts,
+  Entry,
+  Exercise,
+  ExerciseLookup,
+  Instant,
+  IsoDate,
+  UnitSystem,
+  Workout,
+} from '../model';
 import { problemWithPace } from '../pace';
 import { describeEntry } from '../workout/describe';
 import { allSets, newEntry } from '../workout/entries';
@@ -28,7 +37,7 @@ export function unplannedWorkout(
 /** The message for a form that would log nothing, or the impossible; null when it is fine. */
 export function problemWithAmounts(exercise: Exercise, amounts: Amounts): string | null {
   if (fieldsOf(exercise).some((field) => field !== 'weightKg' && amounts[field]))
-    return problemWithPace(amounts);
+    return problemWithPace(amounts, exercise.typeId);
   return {
     strength: 'Enter the reps.',
     endurance: 'Enter a distance or a duration.',
@@ -36,11 +45,12 @@ export function problemWithAmounts(exercise: Exercise, amounts: Amounts): string
   }[exercise.measure];
 }
 
-export function problemWithSets(entries: readonly Entry[]): string | null {
-  const sets = allSets(entries);
-  const done = sets.filter((set) => set.done);
-  if (sets.length > 0 && done.length === 0) return 'Tick at least one set.';
-  return done.map(problemWithPace).find(Boolean) ?? null;
+export function problemWithSets(entries: readonly Entry[], exerciseOf: ExerciseLookup): string | null {
+  const problems = entries.flatMap(({ exerciseId, sets }) =>
+    sets.filter((set) => set.done).map((set) => problemWithPace(set, exerciseOf(exerciseId).typeId)),
+  );
+  if (problems.length === 0 && allSets(entries).length > 0) return 'Tick at least one set.';
+  return problems.find(Boolean) ?? null;
 }
 
 export function problemWithDate(date: IsoDate, today: IsoDate): string | null {

@@ -58,7 +58,6 @@ function logAgainst(planned: Entry, logged: Entry): Entry {
   });
   return {
     ...planned,
-    exerciseId: logged.exerciseId,
     restSec: logged.restSec ?? planned.restSec,
     notes: joinNotes(planned.notes, logged.notes),
     sets: [...sets, ...plannedSets.slice(sets.length)],
@@ -67,7 +66,8 @@ function logAgainst(planned: Entry, logged: Entry): Entry {
 
 /**
  * The part of a plan that a lone activity stands for. A watch says "Run" where the plan has a warm-up and a
- * "Tempo Run", so it is the longest part in that sport. A whole class is not one of its poses or planks.
+ * "Tempo Run", so it is the longest part in that sport. A whole session is not one of its repeats,
+ * poses or planks.
  */
 function mainPartFor(activity: Entry, plan: Workout, exerciseOf: ExerciseLookup): Entry | undefined {
   const { measure, typeId } = exerciseOf(activity.exerciseId);
@@ -78,7 +78,8 @@ function mainPartFor(activity: Entry, plan: Workout, exerciseOf: ExerciseLookup)
     return isAlike && (measure === 'endurance' || (measure === 'time' && plan.entries.length === 1));
   });
   const secondsOf = ({ sets }: Entry): number => sumBy(sets, (set) => likelySeconds(set, typeId));
-  return firstBy(parts, [secondsOf, 'desc']);
+  const main = firstBy(parts, [secondsOf, 'desc']);
+  return main?.exerciseId === activity.exerciseId || main?.sets.length === 1 ? main : undefined;
 }
 
 function entriesAfter(plan: Workout, done: Workout, exerciseOf: ExerciseLookup): Entry[] {

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
 import { anEntry, aWorkout } from '@/testing/builders';
-import { builtInExercises } from '../library/builtIn';
-import type { SetRecord } from '../model';
+import { exerciseOf } from '@/testing/workoutFixtures';
+import type { SetRecord, Workout } from '../model';
 import { mapSets } from './entries';
-import { finish, start } from './status';
-import { clockSeconds, withDuration } from './timing';
+import { finish as finishWith, start } from './status';
+import { clockSeconds as clockWith, isOneEffort, withDuration } from './timing';
 import { plannedCopy } from './workouts';
 
 const at = (time: string) => `2027-01-06T${time}:00.000Z`;
+const finish = (workout: Workout, now: string) => finishWith(workout, now, exerciseOf);
+const clockSeconds = (workout: Workout, now: string) => clockWith(workout, now, exerciseOf);
 const startedWith = (sets: Partial<SetRecord>[]) =>
   start(aWorkout('2027-01-06', [anEntry('squat', sets)]), at('09:00'));
 
@@ -59,12 +61,44 @@ describe('a ride that is the whole workout', () => {
   });
 
   test('follows a correction of the workout’s duration', () => {
-    const exerciseOf = (id: string) => builtInExercises().find((each) => each.id === id)!;
-    expect(withDuration(ridden('12:00'), 9000, exerciseOf).entries[0]!.sets[0]!.durationSec).toBe(9000);
-    expect(
-      withDuration(startedWith([{ reps: 5 }]), 9000, exerciseOf).entries[0]!.sets[0]!.durationSec,
-    ).toBeNull();
+    expect(isOneEffort(ridden('12:00'), exerciseOf)).toBe(true);
+    expect(withDuration(ridden('12:00'), 9000, true).entries[0]!.sets[0]!.durationSec).toBe(9000);
   });
+
+  test('keeps a time of its own, as does a lift', () => {
+    expect(isOneEffort({ ...ridden('12:00'), durationSec: 14_000 }, exerciseOf)).toBe(false);
+    expect(isOneEffort(startedWith([{ reps: 5 }]), exerciseOf)).toBe(false);
+  });
+});
+
+test.each<[string, [string, Partial<SetRecord>, string][], number]>([
+  [
+    'a warm-up and a long run, ticked together',
+    [
+      ['warm-up-jog', { distanceM: 2000 }, '11:50'],
+      ['long-run', { distanceM: 28_000 }, '11:50'],
+    ],
+    170,
+  ],
+  ['a hike of no stated length', [['hike', {}, '13:00']], 240],
+  [
+    'a ride and then a half marathon',
+    [
+      ['ride', { distanceM: 40_000 }, '10:20'],
+      ['run', { distanceM: 21_100 }, '12:40'],
+    ],
+    220,
+  ],
+])('%s keeps its hours', (_name, parts, minutes) => {
+  const entries = parts.map(([id, set, time]) => anEntry(id, [{ ...set, done: true, doneAt: at(time) }]));
+  const workout = start(aWorkout('2027-01-06', entries), at('09:00'));
+  expect(finish(workout, at(parts.at(-1)![2])).durationSec).toBe(minutes * 60);
+});
+
+test('a workout that was finished by accident and then trained lasts as long as its sets', () => {
+  const reopened = start(finish(startedWith([{}]), at('09:01')), at('09:02'));
+  const entries = mapSets(reopened.entries, (set) => ({ ...set, done: true, durationSec: 3000 }));
+  expect(finish({ ...reopened, entries }, at('09:55')).durationSec).toBe(3000);
 });
 
 test('the live clock runs on through a long ride, and does not jump to a time that is typed in', () => {
@@ -94,4 +128,11 @@ test('a copy takes the plan, what was logged where nothing was planned, or on re
 test('sets that are all ticked after a long silence are not done in two minutes', () => {
   const sets = Array.from({ length: 18 }, () => ({ done: true, doneAt: at('09:50'), reps: 5 }));
   expect(finish(startedWith(sets), at('09:51')).durationSec).toBe(36 * 60);
+});
+
+test('a copy of what was done leaves out the set that was not', () => {
+  const workout = finish(startedWith([{ weightKg: 90, done: true }, { weightKg: 100 }]), at('10:00'));
+  expect(plannedCopy(workout, '2027-01-13', randomUUID, 'done').entries[0]!.sets).toMatchObject([
+    { weightKg: 90 },
+  ]);
 });

@@ -1,7 +1,7 @@
-import type { Entry, Instant, Workout } from '../model';
+import type { Entry, ExerciseLookup, Instant, Workout } from '../model';
 import { allSets, mapSets } from './entries';
 import { withPlanKept } from './sets';
-import { timed } from './timing';
+import { timed, withDurationAtLeast } from './timing';
 
 export function hasBegun({ status }: Pick<Workout, 'status'>): boolean {
   return status === 'in_progress' || status === 'completed';
@@ -36,9 +36,14 @@ export function withAdditionsTicked({ status, entries: before }: Workout, entrie
   return mapSets(entries, (set) => (knownIds.has(set.id) ? set : { ...set, done: true }));
 }
 
-export function finish(workout: Workout, now: Instant): Workout {
-  if (workout.finishedAt) return { ...workout, status: 'completed' };
-  return { ...timed(workout, now), status: 'completed', finishedAt: now };
+/** A workout that was reopened keeps its first times. */
+export function finish(workout: Workout, now: Instant, exerciseOf: ExerciseLookup): Workout {
+  const { finishedAt, durationSec } = workout;
+  if (!finishedAt) return { ...timed(workout, now, exerciseOf), status: 'completed', finishedAt: now };
+  return {
+    ...(durationSec === undefined ? workout : withDurationAtLeast(workout, durationSec)),
+    status: 'completed',
+  };
 }
 
 /** Completes a workout just as it was planned, with no timer. */

@@ -33,10 +33,22 @@ function workoutFrom(plan: Plan, date: IsoDate, newId: NewId, basis?: CopyBasis)
   });
 }
 
+/** Without the sets that were left out. An exercise that was left out whole keeps its plan. */
+function asDone(entry: Entry): Entry {
+  const done = entry.sets.filter((set) => set.done);
+  return done.length > 0 ? { ...entry, sets: done } : entry;
+}
+
 /** A planned copy on `date`: the plan and the notes, and nothing of how it went. */
 export function plannedCopy(workout: Workout, date: IsoDate, newId: NewId, basis?: CopyBasis): Workout {
   const { templateId, typeChosen } = workout;
-  return { ...workoutFrom(workout, date, newId, basis), templateId, ...(typeChosen && { typeChosen }) };
+  const entries =
+    basis === 'done' && workout.status === 'completed' ? workout.entries.map(asDone) : workout.entries;
+  return {
+    ...workoutFrom({ ...workout, entries }, date, newId, basis),
+    templateId,
+    ...(typeChosen && { typeChosen }),
+  };
 }
 
 export function workoutFromTemplate(template: WorkoutTemplate, date: IsoDate, newId: NewId): Workout {

@@ -1,8 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { memo, useRef } from 'react';
+import { memo, useRef, useState } from 'react';
 import { Keyboard, View } from 'react-native';
 import type { AmountField } from '@/domain/model';
+import { problemWithPace } from '@/domain/pace';
 import { describeSet } from '@/domain/workout/describe';
 import { editSets, setAndFollowers, typedAmount } from '@/domain/workout/editSets';
 import { describeSetExtras, type SetRow } from '@/domain/workout/setRows';
@@ -42,7 +43,17 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
   // Chosen as typing begins, so that a value passed on the way cannot pick up a set that happens to equal it.
   const typingInto = useRef<{ field: AmountField; setIds: string[] } | null>(null);
 
+  // Every time is too fast until its last digit, so the pace is not judged during typing.
+  const [isTyping, setIsTyping] = useState(false);
+  const paceProblem = problemWithPace(set, exercise.typeId);
+
+  function endTyping(): void {
+    typingInto.current = null;
+    setIsTyping(false);
+  }
+
   function type(field: AmountField, value: number | null): void {
+    setIsTyping(true);
     if (typingInto.current?.field !== field) {
       typingInto.current = {
         field,
@@ -57,7 +68,8 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
     if (set.done) return editor.log?.untick(entryId, set.id);
     // What the field shows is not what is stored, so it must be put right first.
     if (problems.first) return undefined;
-    typingInto.current = null;
+    endTyping();
+    if (paceProblem) return undefined;
     Keyboard.dismiss();
     haptics.tap();
     return editor.log?.tick(set.id);
@@ -107,7 +119,7 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
               isNext && styles.nextField,
             ]}
             onChange={(value) => type(field, value)}
-            onBlur={() => (typingInto.current = null)}
+            onBlur={endTyping}
             onProblem={problems.of(field)}
           />
         ))}
@@ -157,7 +169,7 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
           )}
         </Row>
       )}
-      <FieldError message={problems.first} />
+      <FieldError message={problems.first ?? (isTyping ? null : paceProblem)} />
     </View>
   );
 });

@@ -66,7 +66,8 @@ export const SetTable = observer(function SetTable({
     [workouts, exercise.id, lastDate],
   );
   // A finished workout that is being corrected would be its own last time.
-  const lastTime = workouts.lastTime(exercise.id).filter((set) => !entry.sets.includes(set));
+  const latest = workouts.lastTime(exercise.id);
+  const lastTime = latest.some((set) => entry.sets.includes(set)) ? [] : latest;
   const isUntouched = entry.sets.every((set) => isWorkingSet(set) && !set.done);
   const canWarmUp = isUntouched && warmUpRamp(entry, exercise, settings.current).length > 0;
   const change = (update: (current: Entry) => Entry): unknown => changeEntry(editor, entry.id, update);

@@ -14,12 +14,12 @@ interface GoalEditorProps {
 }
 
 export const GoalEditor = observer(function GoalEditor({ initial, onClose }: GoalEditorProps) {
-  const { goals } = useStores();
+  const { goals, catalog } = useStores();
   const hasRoomFor = useRoomFor();
   const [draft, setDraft] = useState(initial);
   const isNew = !goals.get(initial.id);
   const goal = goalOf(draft);
-  const problems = problemsWithGoal(goal, goals.all);
+  const problems = problemsWithGoal(goal, goals.all, catalog.exercise);
 
   async function save(): Promise<void> {
     if (isNew && !(await hasRoomFor('goals'))) return;

@@ -40,7 +40,7 @@ it('shows the outlook, and reads the line by touch and by screen reader', async 
   expect(screen.getByText('16.2 km a week')).toBeTruthy();
   expect(screen.getByText('Reaches the target on 20 Jan')).toBeTruthy();
 
-  const chart = screen.getByRole('slider', { name: 'Progress over time: 40/100 km after 2 workouts' });
+  const chart = screen.getByRole('adjustable', { name: 'Progress over time: 40/100 km after 2 workouts' });
   fireEvent(chart, 'responderGrant', { nativeEvent: { locationX: 0 } });
   expect(screen.getByText('2 Jan · 10 km')).toBeTruthy();
   fireEvent(chart, 'accessibilityAction', { nativeEvent: { actionName: 'increment' } });
@@ -85,11 +85,11 @@ it("leads from Progress to a record's history, and to a search of the notes", as
   await tap('Progress', 'tab');
   await tap('Volume', 'radio');
   expect(
-    screen.getByRole('slider', { name: 'Total volume per week, by sport: 1025 kg in all' }),
+    screen.getByRole('adjustable', { name: 'Total volume per week, by sport: 1025 kg in all' }),
   ).toBeTruthy();
 
   await tap(/^Heaviest/);
-  expect(screen.getByRole('slider', { name: 'Est. 1RM over 2 sessions' })).toBeTruthy();
+  expect(screen.getByRole('adjustable', { name: 'Est. 1RM over 2 sessions' })).toBeTruthy();
   expect(screen.getByText(/105\s×\s5\s“New belt”/)).toBeTruthy();
   await tap('Back');
 

@@ -70,15 +70,13 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
   const { today } = clock;
   const apply = useApply();
   const [logged] = useState(() => planning.athlete);
-  const [offered] = useState(() => ({
-    ...logged,
-    longest: startingPoint(plan, logged.longest, settings.units.system),
-  }));
-  const [choices, setChoices] = useState<PlanChoices>({
+  const [offered] = useState<PlanChoices>(() => ({
     weekdays: usualWeekdays(plan),
     anchor: { kind: 'start', date: startDate },
-    athlete: offered,
-  });
+    athlete: { ...logged, longest: startingPoint(plan, logged.longest, settings.units.system) },
+  }));
+  const [choices, setChoices] = useState(offered);
+  const [pickedDates, setPickedDates] = useState<{ start: IsoDate; race?: IsoDate }>({ start: startDate });
   const { weekdays, anchor, athlete } = choices;
   const change = (values: Partial<PlanChoices>): void => setChoices({ ...choices, ...values });
 
@@ -114,7 +112,7 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
           ? `${countOf(workouts.length, 'workout')}, ${formatNearDate(from, today)} to ${formatNearDate(to, today)}`
           : weeks
       }
-      isChanged={athlete !== offered}
+      isChanged={choices !== offered}
       problem={daysProblem ?? dateProblem}
       refusal="Not planned yet: see the marked field."
       saveLabel={`Plan ${weeks}`}
@@ -128,9 +126,7 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
           value={anchor.kind}
           onChange={(kind) => {
             const date =
-              kind === 'race'
-                ? (layout?.race?.date ?? addDays(startDate, plan.phases.length * 7 - 1))
-                : startDate;
+              pickedDates[kind] ?? layout?.race?.date ?? addDays(startDate, plan.phases.length * 7 - 1);
             if (kind !== anchor.kind) change({ anchor: { kind, date } });
           }}
         />
@@ -144,7 +140,10 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
             ? `There is time for ${weeks}, so you join in week ${layout.weeksLeftOut + 1}.`
             : undefined
         }
-        onChange={(date) => change({ anchor: { ...anchor, date } })}
+        onChange={(date) => {
+          setPickedDates({ ...pickedDates, [anchor.kind]: date });
+          change({ anchor: { ...anchor, date } });
+        }}
       />
       <StartingPoint
         plan={plan}
@@ -156,7 +155,7 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
         <Banner
           look="warning"
           title="Race day will be a big step"
-          message={`Building by 10% a week, your longest run reaches ${formatQuantity(layout.fallsShortAtM, settings.units.distance)}. A later or shorter race would close the gap.`}
+          message={`Building by 10% a week, your longest run reaches ${formatQuantity(layout.fallsShortAtM, settings.units.distance)}. ${layout.weeksLeftOut > 0 ? 'A later or shorter race' : 'A shorter race, or some weeks of easy running first,'} would close the gap.`}
         />
       ) : null}
       {layout && replaceSwitch}

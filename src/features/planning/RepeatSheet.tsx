@@ -48,13 +48,23 @@ const RepeatSheet = observer(function RepeatSheet({
     const thisWeek = startOfWeek(clock.today, settings.current.weekStart);
     const firstDay = sourceDay < thisWeek ? thisWeek : addDays(sourceDay, 7);
     const addKg = toStored(LIFT_STEPS[unit].usual, unit);
-    return { firstDay, weeks: 8, addKg, addPercent: 5, easyEvery: 4, basis: 'planned', switched: {} };
+    return {
+      firstDay,
+      today: clock.today,
+      weeks: 8,
+      addKg,
+      addPercent: 5,
+      easyEvery: 4,
+      basis: 'planned',
+      switched: {},
+    };
   });
   const [showsExercises, setShowsExercises] = useState(false);
   const change = (values: Partial<RepeatOptions>): void => setOptions({ ...options, ...values });
+  const from = options.firstDay < options.today ? options.today : options.firstDay;
   const { replacing, replaceSwitch } = useReplacing(
     planning,
-    options.firstDay,
+    from,
     addDays(options.firstDay, options.weeks * 7 - 1),
   );
 
@@ -73,7 +83,7 @@ const RepeatSheet = observer(function RepeatSheet({
   return (
     <Sheet
       title="Repeat this week"
-      subtitle={`${countOf(source.length, 'workout')}, starting ${formatNearDate(options.firstDay, clock.today)}`}
+      subtitle={`${countOf(source.length, 'workout')}, starting ${formatNearDate(from, clock.today)}`}
       footer={<Button large look="primary" label={`Plan ${weeks}`} onPress={plan} />}
     >
       <Divided>

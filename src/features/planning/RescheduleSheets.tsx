@@ -59,6 +59,10 @@ function useShift(planning: PlanningStore, firstFrom: IsoDate, firstDays: number
 
   const count = countOf(shift?.moves.length ?? 0, 'workout');
   const isIdle = !shift || shift.moves.length + shift.skipped.length === 0;
+  const onlySkips = !isIdle && shift.moves.length === 0 && countOf(shift.skipped.length, 'workout');
+  const [label, outcome] = onlySkips
+    ? [`Skip ${onlySkips}`, `Skipped ${onlySkips}`]
+    : [isIdle ? 'Shift workouts' : `Shift ${count}`, `Shifted ${count} ${describeDays(days)}`];
   const exceptions = shift && describeExceptions(shift);
   return {
     preview: (
@@ -80,9 +84,9 @@ function useShift(planning: PlanningStore, firstFrom: IsoDate, firstDays: number
       <Button
         large
         look="primary"
-        label={shift?.moves.length ? `Shift ${count}` : 'Shift workouts'}
+        label={label}
         disabled={isIdle}
-        onPress={() => apply(`Shifted ${count} ${describeDays(days)}`, planning.shift(from, days))}
+        onPress={() => apply(outcome, planning.shift(from, days))}
       />
     ),
   };
@@ -116,7 +120,10 @@ const MissedSheet = observer(function MissedSheet({ planning, missed, moves, tod
   const from = breakBegan ?? missed[0]?.date ?? today;
   // After a break, cramming everything into one week is the wrong default.
   const isBreak = missed.filter(({ date }) => breakBegan && date >= breakBegan).length > 1;
-  const [way, setWay] = useState<(typeof WAYS)[number]['value']>(isBreak ? 'shift' : 'move');
+  // In a race's week, nothing is made up for.
+  const [way, setWay] = useState<(typeof WAYS)[number]['value']>(
+    planning.isRaceWeek ? 'skip' : isBreak ? 'shift' : 'move',
+  );
   const count = countOf(missed.length, 'workout');
   const proposals: Record<typeof way, Proposal> = {
     shift: useShift(planning, from, daysBetween(from, today)),

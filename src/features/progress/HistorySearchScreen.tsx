@@ -2,7 +2,8 @@ import Search from 'lucide-react-native/icons/search';
 import { observer } from 'mobx-react-lite';
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
-import { excerptOf, WorkoutSearch } from '@/domain/progress/search';
+import type { Exercise } from '@/domain/model';
+import { distanceOf, excerptOf, WorkoutSearch } from '@/domain/progress/search';
 import { countOf } from '@/domain/text';
 import { MonthSpan } from '@/state/MonthSpan';
 import { SearchField } from '@/ui/fields/TextField';
@@ -16,12 +17,17 @@ import { useMonths } from '../useMonths';
 import { useStores } from '../useStores';
 import { WorkoutLineRow } from '../WorkoutLineRow';
 
+const namesOf = ({ name, aliases = [] }: Exercise): string => [name, ...aliases].join('\n');
+
 const Results = observer(function Results({ query }: { query: string }) {
-  const { db, catalog, clock } = useStores();
+  const { db, catalog, clock, settings } = useStores();
   const months = useMonths(useMemo(() => new MonthSpan(db, 'all'), [db]));
   const [search] = useState(
     () =>
-      new WorkoutSearch({ exercise: (id) => catalog.exercise(id).name, type: (id) => catalog.type(id).name }),
+      new WorkoutSearch({
+        exercise: (id) => namesOf(catalog.exercise(id)),
+        type: (id) => catalog.type(id).name,
+      }),
   );
   if (query.trim() === '') {
     return (
@@ -41,7 +47,13 @@ const Results = observer(function Results({ query }: { query: string }) {
       data={lines}
       extraData={query}
       keyExtractor={(line) => line.id}
-      renderItem={({ item }) => <WorkoutLineRow line={item} note={excerptOf(item, query)} />}
+      renderItem={({ item }) => (
+        <WorkoutLineRow
+          line={item}
+          value={distanceOf(item, catalog.exercise, settings.units.system)}
+          note={excerptOf(item, query)}
+        />
+      )}
       ListHeaderComponent={
         <Text role="status" variant="caption" tone="muted">
           {countOf(lines.length, 'workout')}

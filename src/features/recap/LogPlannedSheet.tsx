@@ -32,7 +32,7 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
   const [only] = allSets(planned.entries).length === 1 ? stepsOf(entries) : [];
   const isTimedBySet = only !== undefined && catalog.exercise(only.entry.exerciseId).measure !== 'strength';
   const dateProblem = problemWithDate(draft.date, clock.today);
-  const setsProblem = problemWithSets(entries);
+  const setsProblem = problemWithSets(entries, catalog.exercise);
 
   return (
     <LogSheet

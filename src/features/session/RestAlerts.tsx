@@ -47,7 +47,7 @@ export function RestOverToast(): null {
       reaction(
         () => rest.ended,
         (ended) => {
-          const route = navigator.getState().routes.at(-1)?.name ?? 'Tabs';
+          const route = navigator.getState()?.routes.at(-1)?.name ?? 'Tabs';
           const bannerShows = !cues.systemDelivers && ROUTES_WITH_BANNER.includes(route);
           if (ended && !bannerShows) showToast({ title: ended.title, message: ended.body });
         },

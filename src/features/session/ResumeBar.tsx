@@ -11,14 +11,12 @@ import { SportBadge } from '@/ui/sport';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
-import { useToastsAbove } from '@/ui/toast';
+import { useToastsAbove } from '@/ui/toastLift';
 import { space } from '@/ui/tokens';
 import { useNavigator } from '../routes';
 import { useStores } from '../useStores';
 import { useRestLeft } from './clocks';
 import { RestBanner } from './RestAlerts';
-
-const BAR_HEIGHT = 52;
 
 function RestLeft({ timer }: { timer: RestTimer }): ReactElement {
   return (
@@ -35,10 +33,10 @@ export const ResumeBar = observer(function ResumeBar() {
   const styles = useStyles();
   // Under the live screen it would only redraw at every tick.
   const workout = useIsFocused() ? session.current : undefined;
-  useToastsAbove(workout ? BAR_HEIGHT : 0);
+  const liftToasts = useToastsAbove(workout !== undefined);
   if (!workout) return null;
   return (
-    <Stack gap="xs" style={[columnStyle, styles.frame]}>
+    <Stack gap="xs" style={[columnStyle, styles.frame]} onLayout={liftToasts}>
       <RestBanner />
       <Tappable
         aria-label={`Resume ${workout.name}`}
@@ -64,7 +62,7 @@ export const ResumeBar = observer(function ResumeBar() {
 const useStyles = themedStyles(({ colors }) => ({
   frame: { paddingHorizontal: space.sm, paddingTop: space.sm },
   bar: {
-    minHeight: BAR_HEIGHT,
+    minHeight: 52,
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.md,

@@ -4,14 +4,16 @@ import type { RestTimer, Workout } from '@/domain/model';
 import { clockSeconds } from '@/domain/workout/timing';
 import { instantOf } from '@/domain/calendar';
 import { useNow } from '@/ui/useNow';
+import { useStores } from '../useStores';
 
 /** Often enough that no second is seen to be skipped. */
 const REDRAW_MS = 250;
 
 /** The workout's time so far. It goes inside a `Text`. */
 export function Elapsed({ workout }: { workout: Workout }): ReactElement {
+  const { catalog } = useStores();
   const now = useNow(1000);
-  return <>{formatClock(workout.durationSec ?? clockSeconds(workout, instantOf(now)))}</>;
+  return <>{formatClock(workout.durationSec ?? clockSeconds(workout, instantOf(now), catalog.exercise))}</>;
 }
 
 /** What is left of a rest: on the clock, and as a share of the whole. */

@@ -1,7 +1,9 @@
 import { observer } from 'mobx-react-lite';
+import { useState } from 'react';
 import { durationSchema, type Workout } from '@/domain/model';
 import { canClimb } from '@/domain/recap/logDone';
-import { loneEffort, withDuration } from '@/domain/workout/timing';
+import { allSets } from '@/domain/workout/entries';
+import { isOneEffort, withDuration } from '@/domain/workout/timing';
 import { NumberField } from '@/ui/fields/NumberField';
 import { clockFormat } from '@/ui/fields/numberFormats';
 import { Card } from '@/ui/layout';
@@ -11,6 +13,9 @@ import { useStores } from '../useStores';
 /** How a finished workout went. All of it is optional. */
 export const ResultFields = observer(function ResultFields({ workout }: { workout: Workout }) {
   const { workouts, catalog } = useStores();
+  // Settled once, as a duration that is being typed passes through every value.
+  const [isOne] = useState(() => isOneEffort(workout, catalog.exercise));
+  const setSec = isOne ? allSets(workout.entries)[0]?.durationSec : null;
   const change = (values: Partial<Workout>): void =>
     void workouts.update(workout.id, (current) => ({ ...current, ...values }));
   return (
@@ -18,11 +23,11 @@ export const ResultFields = observer(function ResultFields({ workout }: { workou
       <NumberField
         label="Duration"
         placeholder="0:00"
-        value={workout.durationSec ?? loneEffort(workout, catalog.exercise)?.durationSec ?? null}
+        value={workout.durationSec ?? setSec ?? null}
         schema={durationSchema}
         format={clockFormat}
         onChange={(seconds) =>
-          workouts.update(workout.id, (current) => withDuration(current, seconds, catalog.exercise))
+          workouts.update(workout.id, (current) => withDuration(current, seconds, isOne))
         }
       />
       <ExtraFields

@@ -161,6 +161,14 @@ export class PlanningStore {
     );
   }
 
+  /** Whether a plan's race is in the coming seven days, after `catchUp`. */
+  get isRaceWeek(): boolean {
+    const raceIds = this.stores.db.get('plans').map(({ raceId }) => raceId);
+    return this.workoutsInWeek(this.stores.clock.today).some(
+      ({ id, status }) => status === 'planned' && raceIds.includes(id),
+    );
+  }
+
   /** The first missed workout since the athlete last trained: where a break began. Null if they have trained since. */
   breakBegan(missed: readonly WorkoutLine[]): IsoDate | null {
     const trained = this.recentLines(LIFTS_OVER_DAYS).findLast(({ status }) => status === 'completed');

@@ -218,7 +218,16 @@ describe('planned workouts', () => {
     await importFiles(app, fromWatch('Running', '5.00', '00:26:00'));
     expect(ticks()).toEqual([
       ['easy-run', false],
+      ['tempo-run', true],
+    ]);
+  });
+
+  test('a watch’s run is not taken for the first of six repeats', async () => {
+    await plan('running', anEntry('track-repeats', Array(6).fill({ distanceM: 800 })));
+    await importFiles(app, fromWatch('Running', '8.80', '00:50:00'));
+    expect(ticks()).toEqual([
       ['run', true],
+      ['track-repeats', false],
     ]);
   });
 

@@ -79,6 +79,14 @@ const workoutOf = (date: string, kg: number) =>
   ]);
 const onEveryDay = (kg: number) => DATES.map((date) => workoutOf(date, kg));
 
+const asDone = (workout: PlainWorkout): PlainWorkout => ({
+  ...workout,
+  entries: workout.entries.map(({ exerciseId, sets }) => {
+    const done = sets.filter((set) => set.done);
+    return { exerciseId, sets: workout.status === 'completed' && done.length > 0 ? done : sets };
+  }),
+});
+
 const plannedCopy = ({ name, entries }: PlainWorkout, date: string): PlainWorkout => ({
   date,
   name,
@@ -228,7 +236,9 @@ const WEEK_ACTIONS = {
       const replaced = new Set(PASTED_TO.values());
       const copied = model.workouts.filter(({ date }) => PASTED_TO.has(date));
       drop(model, ({ date, status }) => status === 'planned' && replaced.has(date));
-      model.workouts.push(...copied.map((workout) => plannedCopy(workout, PASTED_TO.get(workout.date)!)));
+      model.workouts.push(
+        ...copied.map((workout) => plannedCopy(asDone(workout), PASTED_TO.get(workout.date)!)),
+      );
     },
   },
 } satisfies Record<string, Action>;

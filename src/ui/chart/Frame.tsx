@@ -72,7 +72,8 @@ export function Frame({
     if (by) onSelect(clamp((current ?? last) + by, { min: 0, max: last }));
   };
   const control = {
-    role: 'slider',
+    // VoiceOver steps only through what is `adjustable`, which a browser is given as a slider.
+    accessibilityRole: 'adjustable',
     tabIndex: 0,
     'aria-valuemin': 0,
     'aria-valuemax': last,

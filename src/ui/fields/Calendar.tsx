@@ -8,6 +8,7 @@ import { Icon } from '../Icon';
 import { textStyles } from '../Text';
 import { useTheme } from '../theme';
 import { radius, space, TOUCH_SIZE } from '../tokens';
+import './pickerInLocalTime';
 
 export interface CalendarProps {
   date: IsoDate;

@@ -4,6 +4,7 @@ import { Stack } from '../layout';
 import { MAX_FONT_SCALE, Text, textStyles } from '../Text';
 import { themedStyles, useTheme } from '../theme';
 import { radius, space } from '../tokens';
+import { useAnnounced } from '../useAnnounced';
 
 export interface InputProps extends TextInputProps {
   /** The accessible name. */
@@ -36,6 +37,7 @@ export function Input({ label, isInvalid, style, ...props }: InputProps): ReactE
 }
 
 export function FieldError({ message }: { message: string | null | undefined }): ReactElement | null {
+  useAnnounced(message);
   return message ? (
     <Text role="alert" variant="caption" tone="danger">
       {message}

@@ -7,15 +7,16 @@ import { dismissAllOverlays, openOverlays, OverlayContext } from './overlays';
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const overlays = useSyncExternalStore(openOverlays.subscribe, openOverlays.get);
   useEffect(() => dismissAllOverlays, []);
+  // A phone would flatten these views until they are covered, and then take every screen off and put it back.
   return (
     <>
-      <View role="main" style={styles.app} {...coveredProps(overlays.length > 0)}>
+      <View collapsable={false} role="main" style={styles.app} {...coveredProps(overlays.length > 0)}>
         {children}
       </View>
       {overlays.map(({ key, content, dismiss }, index) => {
         const isTop = index === overlays.length - 1;
         return (
-          <View key={key} style={StyleSheet.absoluteFill} {...coveredProps(!isTop)}>
+          <View key={key} collapsable={false} style={StyleSheet.absoluteFill} {...coveredProps(!isTop)}>
             <OverlayContext value={{ dismiss, isTop }}>{content}</OverlayContext>
           </View>
         );

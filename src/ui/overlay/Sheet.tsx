@@ -18,7 +18,7 @@ import { Row, Stack } from '../layout';
 import { Heading, Text } from '../Text';
 import { themedStyles } from '../theme';
 import { radius, space } from '../tokens';
-import { SCROLLER_PROPS, useSheetFocus } from './focus';
+import { useScrollerProps, useSheetFocus } from './focus';
 import { OverlayContext } from './overlays';
 
 interface SheetProps {
@@ -61,6 +61,7 @@ export function Sheet(props: SheetProps): ReactElement {
   const translateY = useEntrance();
   const sheet = useRef<View>(null);
   const dismiss = onDismiss ?? overlay.dismiss;
+  const scrollerProps = useScrollerProps();
   useSheetFocus(sheet, hasAutoFocus);
   const goBack = useEffectEvent(() => {
     if (overlay.isTop) dismiss();
@@ -104,7 +105,7 @@ export function Sheet(props: SheetProps): ReactElement {
             <Stack grow>{children}</Stack>
           ) : (
             <ScrollView
-              {...SCROLLER_PROPS}
+              {...scrollerProps}
               keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.content}
             >

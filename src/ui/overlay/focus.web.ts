@@ -7,7 +7,9 @@ export function coveredProps(isCovered: boolean): ViewProps {
 }
 
 /** Lets the keyboard scroll a sheet whose body holds no control. */
-export const SCROLLER_PROPS: ViewProps = { tabIndex: 0 };
+export function useScrollerProps(): ViewProps {
+  return { tabIndex: 0 };
+}
 
 /** Moves focus into a sheet as it opens, and back to its button as it closes. */
 export function useSheetFocus(sheet: RefObject<View | null>, hasOwnFocus: boolean): void {

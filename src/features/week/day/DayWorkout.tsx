@@ -66,7 +66,13 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
   const hasNextStep = workout.status === 'planned' || workout.status === 'in_progress';
 
   return (
-    <View ref={ref} role="group" aria-label={workout.name} style={[styles.card, isLifted && LIFTED_STYLE]}>
+    <View
+      ref={ref}
+      collapsable={false}
+      role="group"
+      aria-label={workout.name}
+      style={[styles.card, isLifted && LIFTED_STYLE]}
+    >
       <Row gap="xxs" style={styles.header}>
         <Tappable style={styles.title} onPress={() => open(workout)} {...handle}>
           {!(isCramped && hasNextStep) && (
