@@ -179,3 +179,19 @@ for (const [width, colorScheme] of [
     await expectAccessible(page);
   });
 }
+
+test('a toast stays clear of the resume bar, also when it appears as a screen closes', async ({ page }) => {
+  const live = aWorkout(TODAY, [], {
+    name: 'Live',
+    status: 'in_progress',
+    startedAt: `${TODAY}T07:50:00.000Z`,
+  });
+  await seed(page, { workouts: [live, aWorkout(TODAY, [], { name: 'Core' })] });
+  await openApp(page);
+  await button(page, /^Core, /).tap();
+  await button(page, 'Workout options').tap();
+  await button(page, /^Delete/).tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Delete', exact: true }).tap();
+  const boxOf = async (name: string) => (await button(page, name).last().boundingBox())!;
+  await expect.poll(async () => (await boxOf('Resume Live')).y - (await boxOf('Undo')).y).toBeGreaterThan(44);
+});

@@ -38,6 +38,12 @@ export function unitsFor(exercise: Exercise, appSystem: UnitSystem): Units {
   return { ...units, distance: inYards ? 'yd' : 'm' };
 }
 
+/** The unit that all these exercises' distances share, or else the app's long one. */
+export function sharedDistanceUnit(exercises: readonly Exercise[], appSystem: UnitSystem): DistanceUnit {
+  const [unit, ...others] = new Set(exercises.map((exercise) => unitsFor(exercise, appSystem).distance));
+  return unit && others.length === 0 ? unit : systemUnits(appSystem).distance;
+}
+
 export function toStored(value: number, unit: Unit): number {
   return value * UNIT_SIZES[unit];
 }

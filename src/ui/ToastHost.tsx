@@ -18,11 +18,12 @@ const ABOVE_BARS = 84;
 /** A toast that slid in would cross those bars, and catch a tap meant for them. */
 const AT_ONCE = { type: 'timing', duration: 0 } as const;
 
-function ToastView({ title, message, action }: ToastMessage): ReactElement {
+const ToastView = observer(function ToastView({ title, message, action }: ToastMessage) {
   const styles = useStyles();
   useAnnounced(joinDetails(title, message));
+  // The library fixes its offset as a toast appears, and a bar may come or go after that.
   return (
-    <Row role="status" style={styles.toast}>
+    <Row role="status" style={[styles.toast, { marginBottom: toastLift.get() }]}>
       <Stack grow style={styles.text}>
         <Text variant="label" tone="inverse">
           {title}
@@ -50,17 +51,17 @@ function ToastView({ title, message, action }: ToastMessage): ReactElement {
       )}
     </Row>
   );
-}
+});
 
 const config: ToastConfig = {
   message: ({ isVisible, props }: ToastConfigParams<ToastMessage>) =>
     isVisible ? <ToastView {...props} /> : null,
 };
 
-export const ToastHost = observer(function ToastHost() {
+export function ToastHost(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   // The library's own keyboard avoidance is for iOS alone.
-  const offset = Math.max(bottom + ABOVE_BARS + toastLift.get(), useKeyboardHeight() + space.sm);
+  const offset = Math.max(bottom + ABOVE_BARS, useKeyboardHeight() + space.sm);
   return (
     <Toast
       type="message"
@@ -71,7 +72,7 @@ export const ToastHost = observer(function ToastHost() {
       bottomOffset={offset}
     />
   );
-});
+}
 
 const useStyles = themedStyles(({ colors }) => ({
   toast: {

@@ -1,8 +1,8 @@
-import { firstBy, sumBy } from 'remeda';
+import { sumBy } from 'remeda';
 import type { ExerciseLookup, IsoDate, UnitSystem } from '../model';
 import type { MonthLines, WorkoutLine } from '../summary/lines';
 import { foldText } from '../transfer/foldText';
-import { formatQuantity, unitsFor } from '../units';
+import { formatQuantity, sharedDistanceUnit } from '../units';
 
 /** Gives the names of an exercise or of a type, by its id. */
 export interface Names {
@@ -31,16 +31,22 @@ export function excerptOf({ notes }: WorkoutLine, query: string): string | null 
   return null;
 }
 
-/** What tells one run from the hundred others of its name. It is in the unit of the longest part. */
+/** What tells one run from the hundred others of its name. */
 export function distanceOf(
   { exercises }: WorkoutLine,
   exerciseOf: ExerciseLookup,
   system: UnitSystem,
 ): string | undefined {
-  const longest = firstBy(exercises, ({ distanceM }) => -distanceM);
-  if (!longest?.distanceM) return undefined;
-  const metres = sumBy(exercises, ({ distanceM }) => distanceM);
-  return formatQuantity(metres, unitsFor(exerciseOf(longest.exerciseId), system).distance);
+  const parts = exercises.filter(({ distanceM }) => distanceM > 0);
+  if (parts.length === 0) return undefined;
+  const unit = sharedDistanceUnit(
+    parts.map(({ exerciseId }) => exerciseOf(exerciseId)),
+    system,
+  );
+  return formatQuantity(
+    sumBy(parts, ({ distanceM }) => distanceM),
+    unit,
+  );
 }
 
 /**

@@ -3,7 +3,7 @@ import type { ExerciseLookup, SetRecord, UnitSystem, Workout } from '../model';
 import { formatPace, paceOf, paceStyleOf } from '../pace';
 import { roundsDone } from '../player/rounds';
 import { doneSets, plannedSets, totalsOf } from '../summary/lines';
-import { formatQuantity, roundTo, systemUnits, unitsFor, type DistanceUnit } from '../units';
+import { formatQuantity, roundTo, sharedDistanceUnit, systemUnits, unitsFor } from '../units';
 
 export interface Figure {
   label: string;
@@ -16,16 +16,6 @@ function figure(label: string, done: number, planned: number, format: (value: nu
   if (done === 0 && planned === 0) return [];
   const differs = planned > 0 && format(planned) !== format(done);
   return [{ label, value: format(done), ...(differs && { planned: format(planned) }) }];
-}
-
-/** The unit that all the workout's distances share, or else the app's long one. */
-function distanceUnitOf(workout: Workout, exerciseOf: ExerciseLookup, appSystem: UnitSystem): DistanceUnit {
-  const [unit, ...others] = new Set(
-    workout.entries
-      .filter(({ sets }) => sets.some((set) => set.distanceM))
-      .map(({ exerciseId }) => unitsFor(exerciseOf(exerciseId), appSystem).distance),
-  );
-  return unit && others.length === 0 ? unit : systemUnits(appSystem).distance;
 }
 
 /** An average pace means something only where the workout is all one exercise. */
@@ -63,7 +53,11 @@ export function figuresOf(workout: Workout, exerciseOf: ExerciseLookup, appSyste
   const done = totalsOf(sets);
   const planned = totalsOf(workout.entries.flatMap((entry) => plannedSets(entry, workout)));
   const { weight } = systemUnits(appSystem);
-  const distance = distanceUnitOf(workout, exerciseOf, appSystem);
+  const byDistance = workout.entries.filter((entry) => entry.sets.some((set) => set.distanceM));
+  const distance = sharedDistanceUnit(
+    byDistance.map(({ exerciseId }) => exerciseOf(exerciseId)),
+    appSystem,
+  );
   const formatTime = done.volumeKg > 0 && (workout.durationSec ?? 0) >= 60 ? formatHours : formatClock;
   const formatVolume = (kg: number): string => formatQuantity(weight === 'kg' ? roundTo(kg, 1) : kg, weight);
   // The planks of a lifting day are not its length.

@@ -2,7 +2,7 @@ import { sumBy } from 'remeda';
 import { formatDuration } from '../duration';
 import type { Entry, Exercise, ExerciseLookup, SetRecord, UnitSystem, Workout } from '../model';
 import { countOf, joinDetails } from '../text';
-import { formatQuantity, labelValue, systemUnits, unitsFor, type Units } from '../units';
+import { formatQuantity, labelValue, sharedDistanceUnit, unitsFor, type Units } from '../units';
 import { allSets } from './entries';
 import { isWorkingSet } from './sets';
 
@@ -86,10 +86,9 @@ export function describeWorkout(
 ): string {
   const exercises = entries.map((entry) => exerciseOf(entry.exerciseId));
   const sets = allSets(entries).filter((set) => set.done || status !== 'completed');
-  const [distanceUnit = 'm', ...otherUnits] = new Set(
-    exercises
-      .filter(({ measure }) => measure === 'endurance')
-      .map((each) => unitsFor(each, appSystem).distance),
+  const distanceUnit = sharedDistanceUnit(
+    exercises.filter(({ measure }) => measure === 'endurance'),
+    appSystem,
   );
   const hasLifts = exercises.some(({ measure }) => measure === 'strength');
   // A 40-minute run with strides is not "0.6 km": a total stands for the workout only if it covers all of it.
@@ -99,7 +98,7 @@ export function describeWorkout(
   const [distanceM, durationSec] = [total('distanceM'), total('durationSec')];
   const size =
     distanceM > 0
-      ? formatQuantity(distanceM, otherUnits.length > 0 ? systemUnits(appSystem).distance : distanceUnit)
+      ? formatQuantity(distanceM, distanceUnit)
       : durationSec > 0
         ? formatDuration(durationSec)
         : sets.length > 0 && countOf(sets.length, 'set');
