@@ -214,4 +214,10 @@ test('@logging a live set with minutes typed as seconds is not ticked', async ({
   await doneBox(page, 1).tap();
   await expect(page.getByText('For 45 min, type 45:00.')).toBeVisible();
   await expect(doneBox(page, 1)).not.toBeChecked();
+  await button(page, 'Finish').tap();
+  await button(page, 'Tick the rest and finish').tap();
+  await button(page, 'Put it right').tap();
+  await field(page, 'Set 1 duration').fill('4500');
+  await doneBox(page, 1).tap();
+  await expect(doneBox(page, 1)).toBeChecked();
 });

@@ -6,7 +6,7 @@ import { workoutSchema, type Entry, type Workout } from '../model';
 import { barbellFor, platesPerSide } from '../plates';
 import { fromStored, labelValue, toStored } from '../units';
 import { allSets } from '../workout/entries';
-import { progressionsOf, repeatWeek, type RepeatOptions } from './repeat';
+import { firstRepeatedDay, progressionsOf, repeatWeek, type RepeatOptions } from './repeat';
 
 const options: RepeatOptions = {
   firstDay: day(7),
@@ -125,4 +125,9 @@ test('every repeat is valid, keeps its weekdays, has ids of its own and loads on
 test('a repeat plans nothing on days that have passed', () => {
   const [first] = repeatWeek([legDay(0), legDay(4)], { ...options, today: day(9) }, tools);
   expect(first!.workouts.map(({ date }) => date)).toEqual([day(11)]);
+});
+
+test('a past week repeats from the first week that it has a day left in', () => {
+  expect(firstRepeatedDay([legDay(0), legDay(4)], day(0), day(9))).toBe(day(7));
+  expect(firstRepeatedDay([legDay(0)], day(0), day(9))).toBe(day(14));
 });

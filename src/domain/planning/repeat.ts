@@ -1,5 +1,5 @@
 import { range, sortBy, uniqueBy } from 'remeda';
-import { addDays, dateInWeek, weekdayOf } from '../calendar';
+import { addDays, dateInWeek, startOfWeek, weekdayOf } from '../calendar';
 import type { NewId } from '../lists';
 import type { Entry, Exercise, ExerciseLookup, IsoDate, Workout } from '../model';
 import { isWorkingSet, type CopyBasis } from '../workout/sets';
@@ -75,6 +75,14 @@ function entryAt(stage: Stage, entry: Entry, options: RepeatOptions, tools: Plan
   return growth === 'weight'
     ? mapWorkingSets(resized, (set) => withWeightAdded(set, options.addKg * steps, exercise, settings))
     : resized;
+}
+
+/** A repeat begins with the week after its source or, for a past one, the first week that it still has a day in. */
+export function firstRepeatedDay(source: readonly Workout[], sourceDay: IsoDate, today: IsoDate): IsoDate {
+  const thisWeek = startOfWeek(today, weekdayOf(sourceDay));
+  if (sourceDay >= thisWeek) return addDays(sourceDay, 7);
+  const hasDayLeft = source.some(({ date }) => dateInWeek(thisWeek, weekdayOf(date)) >= today);
+  return hasDayLeft ? thisWeek : addDays(thisWeek, 7);
 }
 
 /** Every week is worked out from the source, so that rounding never adds up. */

@@ -45,12 +45,19 @@ export function problemWithAmounts(exercise: Exercise, amounts: Amounts): string
   }[exercise.measure];
 }
 
+export function problemWithPaces(entries: readonly Entry[], exerciseOf: ExerciseLookup): string | null {
+  for (const { exerciseId, sets } of entries) {
+    const { name, typeId } = exerciseOf(exerciseId);
+    const problem = sets.map((set) => set.done && problemWithPace(set, typeId)).find(Boolean);
+    if (problem) return `${name}: ${problem}`;
+  }
+  return null;
+}
+
 export function problemWithSets(entries: readonly Entry[], exerciseOf: ExerciseLookup): string | null {
-  const problems = entries.flatMap(({ exerciseId, sets }) =>
-    sets.filter((set) => set.done).map((set) => problemWithPace(set, exerciseOf(exerciseId).typeId)),
-  );
-  if (problems.length === 0 && allSets(entries).length > 0) return 'Tick at least one set.';
-  return problems.find(Boolean) ?? null;
+  const sets = allSets(entries);
+  const isUnticked = sets.length > 0 && !sets.some((set) => set.done);
+  return isUnticked ? 'Tick at least one set.' : problemWithPaces(entries, exerciseOf);
 }
 
 export function problemWithDate(date: IsoDate, today: IsoDate): string | null {

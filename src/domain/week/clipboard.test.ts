@@ -4,7 +4,8 @@ import { addDays, weekDates, weekdayOf } from '../calendar';
 import { workoutStatusSchema } from '../model';
 import { workoutsIn } from '../workout/days';
 import { allSets } from '../workout/entries';
-import { copyWeek, hasLogsApartFromPlan, pasteWeek, workoutsInWeek, type PasteOptions } from './clipboard';
+import { hasLogsApartFromPlan } from '../workout/workouts';
+import { copyWeek, pasteWeek, workoutsInWeek, type PasteOptions } from './clipboard';
 
 const NOW = '2027-01-05T18:00:00.000Z';
 const NEXT_WEEK: PasteOptions = { firstDay: '2027-01-11', mode: 'append', basis: 'planned' };

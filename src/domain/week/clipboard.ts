@@ -2,8 +2,7 @@ import { dateInWeek, weekDates, weekdayOf } from '../calendar';
 import type { NewId } from '../lists';
 import type { Days, IsoDate, WeekClipboard, Workout } from '../model';
 import { putWorkouts, removeWorkouts, workoutsOn } from '../workout/days';
-import { allSets } from '../workout/entries';
-import { differsFromPlan, type CopyBasis } from '../workout/sets';
+import type { CopyBasis } from '../workout/sets';
 import { plannedCopy } from '../workout/workouts';
 
 export interface PasteOptions {
@@ -24,11 +23,6 @@ export function copyWeek(days: Days, firstDay: IsoDate): WeekClipboard {
 /** What a replacing paste deletes. Skipped, started and completed workouts are history, and stay. */
 export function replaceableWorkouts(days: Days, firstDay: IsoDate): Workout[] {
   return workoutsInWeek(days, firstDay).filter(({ status }) => status === 'planned');
-}
-
-/** Whether "Use what I did" would change the copies of these workouts. */
-export function hasLogsApartFromPlan(workouts: readonly Workout[]): boolean {
-  return workouts.some(({ entries }) => allSets(entries).some(differsFromPlan));
 }
 
 /** Each copy keeps its weekday, so a change of the week's first day since the copy does not shift it. */

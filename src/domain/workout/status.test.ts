@@ -5,7 +5,7 @@ import type { SetRecord, Workout } from '../model';
 import { mapSets } from './entries';
 import { finish as finishWith, start } from './status';
 import { clockSeconds as clockWith, isOneEffort, withDuration } from './timing';
-import { plannedCopy } from './workouts';
+import { plannedCopy, withEntries } from './workouts';
 
 const at = (time: string) => `2027-01-06T${time}:00.000Z`;
 const finish = (workout: Workout, now: string) => finishWith(workout, now, exerciseOf);
@@ -65,6 +65,12 @@ describe('a ride that is the whole workout', () => {
     expect(withDuration(ridden('12:00'), 9000, true).entries[0]!.sets[0]!.durationSec).toBe(9000);
   });
 
+  test('takes the workout’s duration along when its own time is corrected', () => {
+    const workout = ridden('12:00');
+    const entries = mapSets(workout.entries, (set) => ({ ...set, durationSec: 9000 }));
+    expect(withEntries(workout, entries, exerciseOf).durationSec).toBe(9000);
+  });
+
   test('keeps a time of its own, as does a lift', () => {
     expect(isOneEffort({ ...ridden('12:00'), durationSec: 14_000 }, exerciseOf)).toBe(false);
     expect(isOneEffort(startedWith([{ reps: 5 }]), exerciseOf)).toBe(false);
@@ -91,8 +97,18 @@ test.each<[string, [string, Partial<SetRecord>, string][], number]>([
   ],
 ])('%s keeps its hours', (_name, parts, minutes) => {
   const entries = parts.map(([id, set, time]) => anEntry(id, [{ ...set, done: true, doneAt: at(time) }]));
-  const workout = start(aWorkout('2027-01-06', entries), at('09:00'));
+  const { typeId } = exerciseOf(parts[0]![0]);
+  const workout = start(aWorkout('2027-01-06', entries, { typeId }), at('09:00'));
   expect(finish(workout, at(parts.at(-1)![2])).durationSec).toBe(minutes * 60);
+});
+
+test.each<[string, Partial<SetRecord>[]]>([
+  ['walk', [{}]],
+  ['run', [{ distanceM: 40_000 }]],
+  ['indoor-ride', [{}, {}, { done: true }]],
+])('a %s at the end of a lifting day does not excuse the hours that it was left running', (id, sets) => {
+  const entries = [anEntry('squat', [{ reps: 5, done: true, doneAt: at('09:10') }]), anEntry(id, sets)];
+  expect(finish(start(aWorkout('2027-01-06', entries), at('09:00')), at('16:00')).durationSec).toBe(12 * 60);
 });
 
 test('a workout that was finished by accident and then trained lasts as long as its sets', () => {
@@ -131,7 +147,10 @@ test('sets that are all ticked after a long silence are not done in two minutes'
 });
 
 test('a copy of what was done leaves out the set that was not', () => {
-  const workout = finish(startedWith([{ weightKg: 90, done: true }, { weightKg: 100 }]), at('10:00'));
+  const workout = finish(
+    startedWith([{ weightKg: 90, reps: 5, done: true }, { weightKg: 100 }]),
+    at('10:00'),
+  );
   expect(plannedCopy(workout, '2027-01-13', randomUUID, 'done').entries[0]!.sets).toMatchObject([
     { weightKg: 90 },
   ]);

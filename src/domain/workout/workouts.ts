@@ -1,8 +1,9 @@
 import { DEFAULT_TYPE_ID } from '../library/builtIn';
 import type { NewId } from '../lists';
 import type { Entry, ExerciseLookup, IsoDate, Workout, WorkoutTemplate } from '../model';
-import { freshEntries } from './entries';
-import type { CopyBasis } from './sets';
+import { allSets, freshEntries } from './entries';
+import { differsFromPlan, type CopyBasis } from './sets';
+import { withDurationFollowing } from './timing';
 
 export function newWorkout(values: Pick<Workout, 'id' | 'date' | 'name'> & Partial<Workout>): Workout {
   return {
@@ -33,17 +34,26 @@ function workoutFrom(plan: Plan, date: IsoDate, newId: NewId, basis?: CopyBasis)
   });
 }
 
-/** Without the sets that were left out. An exercise that was left out whole keeps its plan. */
-function asDone(entry: Entry): Entry {
-  const done = entry.sets.filter((set) => set.done);
-  return done.length > 0 ? { ...entry, sets: done } : entry;
+/** A lift that was cut short has only its done sets. Repeats, and an exercise that was left out whole, keep their plan. */
+function entriesAsDone({ entries, status }: Workout): Entry[] {
+  return entries.map((entry) => {
+    const done = entry.sets.filter((set) => set.done);
+    return status === 'completed' && done.some((set) => set.reps) ? { ...entry, sets: done } : entry;
+  });
+}
+
+/** Whether "Use what I did" would change the copies of these workouts. */
+export function hasLogsApartFromPlan(workouts: readonly Workout[]): boolean {
+  return workouts.some((workout) => {
+    const sets = allSets(workout.entries);
+    return sets.some(differsFromPlan) || allSets(entriesAsDone(workout)).length < sets.length;
+  });
 }
 
 /** A planned copy on `date`: the plan and the notes, and nothing of how it went. */
 export function plannedCopy(workout: Workout, date: IsoDate, newId: NewId, basis?: CopyBasis): Workout {
   const { templateId, typeChosen } = workout;
-  const entries =
-    basis === 'done' && workout.status === 'completed' ? workout.entries.map(asDone) : workout.entries;
+  const entries = basis === 'done' ? entriesAsDone(workout) : workout.entries;
   return {
     ...workoutFrom({ ...workout, entries }, date, newId, basis),
     templateId,
@@ -59,5 +69,6 @@ export function workoutFromTemplate(template: WorkoutTemplate, date: IsoDate, ne
 export function withEntries(workout: Workout, entries: Entry[], exerciseOf: ExerciseLookup): Workout {
   const firstId = entries[0]?.exerciseId;
   const follows = !workout.typeChosen && firstId && firstId !== workout.entries[0]?.exerciseId;
-  return { ...workout, entries, typeId: follows ? exerciseOf(firstId).typeId : workout.typeId };
+  const typeId = follows ? exerciseOf(firstId).typeId : workout.typeId;
+  return withDurationFollowing(workout, { ...workout, entries, typeId }, exerciseOf);
 }

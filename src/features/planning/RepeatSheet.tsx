@@ -2,10 +2,11 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
-import { addDays, formatNearDate, formatWeek, startOfWeek, weekNumber } from '@/domain/calendar';
+import { addDays, formatNearDate, formatWeek, weekNumber } from '@/domain/calendar';
 import type { IsoDate } from '@/domain/model';
 import { describeProgression } from '@/domain/planning/preview';
 import {
+  firstRepeatedDay,
   headlinesOf,
   progressionsOf,
   repeatWeek,
@@ -14,8 +15,7 @@ import {
 } from '@/domain/planning/repeat';
 import { countOf, joinDetails } from '@/domain/text';
 import { fieldValue, toStored } from '@/domain/units';
-import { allSets } from '@/domain/workout/entries';
-import { differsFromPlan } from '@/domain/workout/sets';
+import { hasLogsApartFromPlan } from '@/domain/workout/workouts';
 import { PlanningStore } from '@/state/planning/PlanningStore';
 import type { Stores } from '@/state/Stores';
 import { Button } from '@/ui/Button';
@@ -44,9 +44,9 @@ const RepeatSheet = observer(function RepeatSheet({
   const { clock, settings } = useStores();
   const apply = useApply();
   const { weight: unit, system } = settings.units;
+  const source = planning.workoutsInWeek(sourceDay);
   const [options, setOptions] = useState((): RepeatOptions => {
-    const thisWeek = startOfWeek(clock.today, settings.current.weekStart);
-    const firstDay = sourceDay < thisWeek ? thisWeek : addDays(sourceDay, 7);
+    const firstDay = firstRepeatedDay(source, sourceDay, clock.today);
     const addKg = toStored(LIFT_STEPS[unit].usual, unit);
     return {
       firstDay,
@@ -68,7 +68,6 @@ const RepeatSheet = observer(function RepeatSheet({
     addDays(options.firstDay, options.weeks * 7 - 1),
   );
 
-  const source = planning.workoutsInWeek(sourceDay);
   const progressions = progressionsOf(source, options, planning.previewTools);
   const describe = (each: Progression): string => describeProgression(each, system);
   const headlines = headlinesOf(progressions).map((each) => `${each.exercise.name} ${describe(each)}`);
@@ -119,7 +118,7 @@ const RepeatSheet = observer(function RepeatSheet({
           show={(every) => EASY_EVERY[every - 1] ?? ''}
           onChange={(every) => change({ easyEvery: every === 1 ? 0 : every })}
         />
-        {source.some(({ entries }) => allSets(entries).some(differsFromPlan)) && (
+        {hasLogsApartFromPlan(source) && (
           <SwitchRow
             label="Use what I did"
             detail="Start from the log, not the plan"

@@ -126,7 +126,9 @@ export class PlanningStore {
     const week = hints.week(clock.today);
     if (!week) return [];
     const sessions = this.loaded(missed).map((workout) => sessionOf(workout, week.usual, catalog.exercise));
-    return catchUp(sessions, week.sessions, clock.today);
+    // A plan's race is kept clear whether or not it is pinned.
+    const others = week.sessions.map((each) => (this.isRace(each) ? { ...each, isPinned: true } : each));
+    return catchUp(sessions, others, clock.today);
   }
 
   move(moves: readonly Move[]): Promise<Commit> {
@@ -163,9 +165,8 @@ export class PlanningStore {
 
   /** Whether a plan's race is in the coming seven days, after `catchUp`. */
   get isRaceWeek(): boolean {
-    const raceIds = this.stores.db.get('plans').map(({ raceId }) => raceId);
     return this.workoutsInWeek(this.stores.clock.today).some(
-      ({ id, status }) => status === 'planned' && raceIds.includes(id),
+      (each) => each.status === 'planned' && this.isRace(each),
     );
   }
 
@@ -173,6 +174,10 @@ export class PlanningStore {
   breakBegan(missed: readonly WorkoutLine[]): IsoDate | null {
     const trained = this.recentLines(LIFTS_OVER_DAYS).findLast(({ status }) => status === 'completed');
     return missed.find(({ date }) => date > (trained?.date ?? ''))?.date ?? null;
+  }
+
+  private isRace({ id }: { id: string }): boolean {
+    return this.stores.db.get('plans').some(({ raceId }) => raceId === id);
   }
 
   private recentLines(days: number): WorkoutLine[] {

@@ -83,7 +83,8 @@ const asDone = (workout: PlainWorkout): PlainWorkout => ({
   ...workout,
   entries: workout.entries.map(({ exerciseId, sets }) => {
     const done = sets.filter((set) => set.done);
-    return { exerciseId, sets: workout.status === 'completed' && done.length > 0 ? done : sets };
+    const isCutShort = workout.status === 'completed' && exerciseId === 'squat' && done.length > 0;
+    return { exerciseId, sets: isCutShort ? done : sets };
   }),
 });
 
