@@ -24,3 +24,10 @@ export function applyFilter<T extends Browsable>(items: readonly T[], { typeId, 
     (item) => (!typeId || item.typeId === typeId) && (!categoryId || item.categoryId === categoryId),
   );
 }
+
+/** Without a type or category that no item has any longer, as after it was deleted. */
+export function stillIn(items: readonly Browsable[], filter: Filter): Filter {
+  const kept = (field: keyof Filter): string | null =>
+    filter[field] !== null && items.some((item) => item[field] === filter[field]) ? filter[field] : null;
+  return { typeId: kept('typeId'), categoryId: kept('categoryId') };
+}

@@ -2,7 +2,7 @@ import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FlatList, View } from 'react-native';
 import { once } from 'remeda';
-import { applyFilter, isFiltering, NO_FILTER } from '@/domain/library/browse';
+import { applyFilter, isFiltering, NO_FILTER, stillIn } from '@/domain/library/browse';
 import type { Browsable, Filter, Section } from '@/domain/library/browse';
 import type { Preferred, Search } from '@/domain/library/search';
 import { Button } from '@/ui/Button';
@@ -59,7 +59,8 @@ export function Browser<T extends Browsable>(props: BrowserProps<T>): ReactEleme
   const styles = useStyles();
   const list = useRef<FlatList<Line<T>>>(null);
   const [text, setText] = useState('');
-  const [filter, setFilter] = useState(NO_FILTER);
+  const [chosenFilter, setFilter] = useState(NO_FILTER);
+  const filter = useMemo(() => stillIn(items, chosenFilter), [items, chosenFilter]);
   const search = useMemo(() => once(() => createSearch(items)), [createSearch, items]);
   useEffect(() => {
     const timer = setTimeout(search, INDEX_AFTER_MS);

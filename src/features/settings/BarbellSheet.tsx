@@ -25,6 +25,8 @@ export const BarbellSheet = observer(function BarbellSheet() {
   const { settings } = useStores();
   const offerUndo = useUndo();
   const [unit, setUnit] = useState<WeightUnit>(settings.units.weight);
+  // A reset also clears a weight that was refused, which only its field holds.
+  const [resets, setResets] = useState(0);
   const { barbells = {} } = settings.current;
   const barbell = barbellFor(settings.current, unit);
   const save = (changed: Barbell): void =>
@@ -34,7 +36,7 @@ export const BarbellSheet = observer(function BarbellSheet() {
     <Sheet title="Bar and plates" subtitle="For plates per side and warm-ups">
       <Segmented tabs label="Plates" options={UNITS} value={unit} onChange={setUnit} />
       <NumberField
-        key={unit}
+        key={`${unit} ${resets}`}
         required
         label="Bar"
         unit={unit}
@@ -58,9 +60,10 @@ export const BarbellSheet = observer(function BarbellSheet() {
       <Button
         label="Use a standard gym’s"
         disabled={!barbells[unit]}
-        onPress={() =>
-          offerUndo('Bar and plates reset', settings.update({ barbells: omit(barbells, [unit]) }))
-        }
+        onPress={() => {
+          setResets(resets + 1);
+          offerUndo('Bar and plates reset', settings.update({ barbells: omit(barbells, [unit]) }));
+        }}
       />
     </Sheet>
   );
