@@ -17,6 +17,6 @@ export function focusOf(entries: readonly Entry[], pickedId: string | undefined,
   const picked = entries.find(({ id }) => id === pickedId);
   if (picked && picked !== next?.entry)
     return { entryId: picked.id, setId: nextStep([picked])?.set.id, isAllDone };
-  const step = next ?? firstBy(stepsOf(entries).reverse(), [({ set }) => set.doneAt ?? '', 'desc']);
+  const step = next ?? firstBy(stepsOf(entries).toReversed(), [({ set }) => set.doneAt ?? '', 'desc']);
   return { entryId: (step?.entry ?? entries[0])?.id, setId: next?.set.id, isAllDone };
 }

@@ -11,6 +11,8 @@ export interface Step {
   endsRound: boolean;
 }
 
+type Round = Omit<Step, 'endsRound'>[];
+
 export function blocksOf(entries: readonly Entry[]): Block[] {
   const blocks: Block[] = [];
   for (const entry of entries) {
@@ -32,9 +34,9 @@ function efforts(sets: readonly SetRecord[]): SetRecord[][] {
   return result;
 }
 
-function roundsOf(block: Block): Omit<Step, 'endsRound'>[][] {
-  const warmUps: Omit<Step, 'endsRound'>[][] = [];
-  const rounds: Omit<Step, 'endsRound'>[][] = [];
+function roundsOf(block: Block): Round[] {
+  const warmUps: Round[] = [];
+  const rounds: Round[] = [];
   for (const entry of block) {
     // In a group, each exercise warms up alone before the rounds begin.
     const inRounds = entry.sets.filter((set) => block.length === 1 || isWorkingSet(set));
@@ -46,11 +48,18 @@ function roundsOf(block: Block): Omit<Step, 'endsRound'>[][] {
   return [...warmUps, ...rounds];
 }
 
+function stepsIn(round: Round): Step[] {
+  return round.map(({ entry, set }, index) => ({ entry, set, endsRound: index === round.length - 1 }));
+}
+
+/** Entries are immutable, and the player asks for their order again for each cue that is still to come. */
+const knownSteps = new WeakMap<readonly Entry[], readonly Step[]>();
+
 /** Every set, in the order in which it is meant to be done. */
-export function stepsOf(entries: readonly Entry[]): Step[] {
-  return blocksOf(entries)
-    .flatMap(roundsOf)
-    .flatMap((round) => round.map((step, index) => ({ ...step, endsRound: index === round.length - 1 })));
+export function stepsOf(entries: readonly Entry[]): readonly Step[] {
+  const steps = knownSteps.get(entries) ?? blocksOf(entries).flatMap(roundsOf).flatMap(stepsIn);
+  knownSteps.set(entries, steps);
+  return steps;
 }
 
 /**
