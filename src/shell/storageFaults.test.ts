@@ -7,14 +7,8 @@ import { backupFile } from '@/state/transfer/backups';
 import { summarise } from '@/storage/summaries';
 import { FakeDevice, fakeServices } from '@/testing/fakeServices';
 import { FAULTS, FaultyFiles, SIDES } from '@/testing/FaultyFiles';
-import {
-  ACTIONS,
-  DATES,
-  prepare,
-  type ActionName,
-  type KeptBackup,
-  type Move,
-} from '@/testing/model/actions';
+import { DATES, type KeptBackup } from '@/testing/model/action';
+import { ACTIONS, prepare, type ActionName, type Move } from '@/testing/model/moves';
 import { EMPTY_MODEL, modelOf, volumeOf, type Model } from '@/testing/model/plainModel';
 import { atOnce } from '@/testing/transferFixtures';
 import { openStores } from './openStores';
