@@ -40,8 +40,13 @@ const GoalCard = memo(function GoalCard({ charted, ...summary }: GoalCardProps) 
   );
 });
 
+const EXAMPLES = {
+  metric: '100 km in a month, a 120 kg squat',
+  imperial: '60 mi in a month, a 275 lb squat',
+};
+
 export const GoalList = observer(function GoalList() {
-  const { goals, clock } = useStores();
+  const { goals, clock, settings } = useStores();
   const editor = useGoalEditor();
   useMonths(goals.span);
   if (goals.all.length === 0) {
@@ -49,7 +54,7 @@ export const GoalList = observer(function GoalList() {
       <EmptyState
         icon={Target}
         title="Set your first goal."
-        message="100 km in a month, a 120 kg squat, yoga twice a week. Every workout you finish counts by itself."
+        message={`${EXAMPLES[settings.current.unitSystem]}, yoga twice a week. Every workout you finish counts by itself.`}
       >
         <Button look="primary" label="Set a goal" onPress={editor.create} />
       </EmptyState>
