@@ -1,5 +1,5 @@
 import { collectionsSchema, workoutSchema } from '@/domain/model';
-import type { CollectionName, Collections, Days, Workout } from '@/domain/model';
+import type { CollectionName, Collections, Days, Entry, Workout } from '@/domain/model';
 import { dayKey, INDEX_KEY, META_KEY, monthKey } from './keys';
 import { currentMeta } from './meta';
 import type { PreparedDays } from './preparedDays';
@@ -18,10 +18,18 @@ export function collectionsIn({
   return Object.entries(collections) as [CollectionName, Collections[CollectionName]][];
 }
 
-/**
- * Throws unless the change is valid. Values are immutable, so workouts and entries that are already stored
- * need no second look, and a tick validates one exercise.
- */
+/** Values are immutable, so entries and sets that are already stored need no second look: a tick validates one set. */
+function withoutStoredParts(workout: Workout, storedEntries: readonly Entry[] = []): Workout {
+  const entries = workout.entries
+    .filter((entry) => !storedEntries.includes(entry))
+    .map((entry) => {
+      const storedSets = new Set(storedEntries.find(({ id }) => id === entry.id)?.sets);
+      return { ...entry, sets: entry.sets.filter((set) => !storedSets.has(set)) };
+    });
+  return { ...workout, entries };
+}
+
+/** Throws unless the change is valid. */
 export function validateChange(
   change: Change,
   storedWorkout: (id: string) => Workout | undefined,
@@ -33,10 +41,7 @@ export function validateChange(
       if (workout.date !== date) throw new Error(`A workout of ${workout.date} cannot be stored on ${date}.`);
       const stored = storedWorkout(workout.id);
       if (stored === workout || prepared?.has(date)) continue;
-      workoutSchema.parse({
-        ...workout,
-        entries: workout.entries.filter((entry) => !stored?.entries.includes(entry)),
-      });
+      workoutSchema.parse(withoutStoredParts(workout, stored?.entries));
     }
   }
 }
