@@ -5,10 +5,19 @@ import type { Column, Table } from '../table/Table';
 export const WEIGHT = ['weight', 'kg', 'lbs', 'lb'];
 const DISTANCE = ['distance', 'km', 'mi'];
 
+/** FitNotes 2 has a column for kilograms and one for pounds, and a row may fill only one. */
+function weightColumn(table: Table): Column<number | null> {
+  const first = table.quantity('weight', WEIGHT, 'weight unit');
+  const lastAt = table.header.findLastIndex(({ name, unit }) => name === 'weight' && unit);
+  if (lastAt <= table.indexOf(WEIGHT)) return first;
+  const last = table.quantity('weight', lastAt);
+  return (row) => first(row) || last(row);
+}
+
 /** A set's four amounts. Gym apps agree on the names of their columns, but for the time's. */
 export function amountsColumn(table: Table, timeName: string): Column<Amounts> {
   const reps = table.number('reps');
-  const weight = table.quantity('weight', WEIGHT, 'weight unit');
+  const weight = weightColumn(table);
   const distance = table.quantity('distance', DISTANCE, 'distance unit');
   const time = table.duration(timeName);
   return (row) => ({

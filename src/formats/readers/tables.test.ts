@@ -105,6 +105,19 @@ describe('FitNotes', () => {
     expect(totals.distanceM).toBeCloseTo(5230.368);
   });
 
+  test('FitNotes 2: takes whichever weight is filled in, and heights in centimetres or inches', async () => {
+    const { workouts, questions } = await read(
+      `Date,Exercise,Category,Weight (kg),Weight (lbs),Reps,Distance,Distance Unit,Time,Notes,Kind
+2026-03-05,Step Up,Legs,20,44.09,5,60,cm,,,wrd
+2026-03-05,Step Up,Legs,,50,5,24,in,,,wrd`,
+    );
+    expect(workouts[0]!.entries[0]!.sets).toMatchObject([
+      { weightKg: 20, distanceM: expect.closeTo(0.6) },
+      { weightKg: expect.closeTo(22.68), distanceM: expect.closeTo(0.6096, 4) },
+    ]);
+    expect(questions).toEqual({});
+  });
+
   test('iOS: lists the sets that were not done', async () => {
     const { workouts, leftOut } = await read(
       `Name,StartTime,EndTime,BodyWeight,Exercise,Equipment,Reps,Weight,Time,Distance,Status,IsWarmup,RPE,RIR,Categories,Note
@@ -162,6 +175,23 @@ describe('Garmin Connect', () => {
     expect(run!.entries[0]!.sets[0]!.distanceM).toBeCloseTo(16125.627);
     expect(run!.climbM).toBeCloseTo(330.403);
     expect(swim!.entries[0]!.sets[0]).toMatchObject({ distanceM: 1371.6, durationSec: 1930.5 });
+  });
+
+  test('keeps an activity whose time is dashes', async () => {
+    const { workouts } = await read(
+      `${GARMIN.split('\n')[0]}\nRunning,2026-12-19 09:00:00,false,"A","5.10","300","--:--:--","--","--","--"`,
+    );
+    expect(workouts[0]!.entries[0]!.sets).toMatchObject([{ distanceM: 5100, durationSec: null }]);
+  });
+
+  test('lists a row whose columns a stray quote has shifted, and reads one that it has not', async () => {
+    const { workouts, leftOut } = await read(
+      `${GARMIN.split('\n')[0]}
+Running,2026-12-19 09:00:00,false,"10 x 30"","5.10","300","00:30:00","150","170","12"
+Running,2026-12-20 09:00:00,false,"30" strides","6.20","300","00:30:00","150","170","12"`,
+    );
+    expect(workouts).toMatchObject([{ name: '30" strides', entries: [{ sets: [{ distanceM: 6200 }] }] }]);
+    expect(leftOut).toMatchObject([{ line: 2, cause: expect.stringContaining('stray quotation mark') }]);
   });
 
   test('reads a translation with decimal commas, and a sport that it does not know', async () => {

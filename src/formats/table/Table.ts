@@ -14,6 +14,11 @@ type Place = number | string | readonly string[];
 export type Column<T> = (row: Row) => T;
 
 const UNITS_OF = { weight: ['kg', 'lb'], distance: ['km', 'mi', 'm', 'yd', 'ft'] };
+/** Units for the height of a jump, which a row may name but the app does not show. */
+const METRES_IN = new Map([
+  ['cm', 0.01],
+  ['in', 0.0254],
+]);
 const WITH_UNIT = /^([\d.,]{1,20}) ?([a-z]+\.?)$/i;
 const ROWS_TO_FIND_MARK = 2000;
 
@@ -103,7 +108,10 @@ export class Table {
       const value = suffix && !unitOf(suffix) ? NaN : parseNumber(figure, decimalMark);
       if (Number.isNaN(value)) throw this.unreadable(place, row, 'a number');
       if (!value) return value;
-      return toStored(value, unitOf(suffix || unitText(row)) ?? headingUnit ?? this.ask(kind, String(value)));
+      const spelling = suffix || unitText(row);
+      const metres = kind === 'distance' && METRES_IN.get(spelling);
+      if (metres) return value * metres;
+      return toStored(value, unitOf(spelling) ?? headingUnit ?? this.ask(kind, String(value)));
     };
   }
 

@@ -7,7 +7,7 @@ const PLAIN = /^-?\d+(\.(\d\d?|\d{4,}))?$/;
 const AMBIGUOUS = /^-?[1-9]\d{0,2}[.,]\d{3}$/;
 const GROUPED = /^-?[1-9]\d{0,2}([.,])\d{3}(?:\1\d{3})*(?:(?!\1)[.,](\d+))?$/;
 const DECIMAL = /^[+-]?(\d+[.,]?\d*|[.,]\d+)(e[+-]?\d+)?$/i;
-const NO_VALUE = /^[-–—]*$/;
+const NO_VALUE = /^[-–—:]*$/;
 const LONGEST_NUMBER = 40;
 
 /** The decimal mark that a cell proves, if it proves one. */

@@ -12,6 +12,11 @@ function checkShape(row: Row, width: number, rows: readonly Row[]): void {
   if (row.isUnclosed) {
     throw new RowProblem('A quotation mark never closes, so nothing from here to the end could be read.');
   }
+  if (row.hasStrayQuote && row.cells.length < width) {
+    throw new RowProblem(
+      'A stray quotation mark has joined two cells, so the columns after it are out of place.',
+    );
+  }
   if (row.cells.length > width && row.cells.slice(width).some((cell) => cell.trim() !== '')) {
     throw new RowProblem('The row has more cells than the header has columns.');
   }

@@ -10,6 +10,8 @@ export interface Row {
   cells: string[];
   /** A quotation mark that never closes has swallowed the rest of the file. */
   isUnclosed?: boolean;
+  /** A quotation mark within a cell is not doubled, so the cell may have swallowed its neighbours. */
+  hasStrayQuote?: boolean;
 }
 
 function parseWindow(window: string, delimiter: string, isLast: boolean): Papa.ParseResult<string[]> {
@@ -25,11 +27,18 @@ function unwrapped(cells: string[], delimiter: string): string[] {
 }
 
 /** Adds the rows that hold anything, and returns the line after them. */
-function addRows(rows: Row[], data: readonly string[][], firstLine: number, delimiter: string): number {
+function addRows(
+  rows: Row[],
+  { data, errors }: Papa.ParseResult<string[]>,
+  firstLine: number,
+  delimiter: string,
+): number {
+  const strays = new Set(errors.map(({ row = -1 }) => data[row]));
   let line = firstLine;
   for (const cells of data) {
     const content = cells.join('');
-    if (content.trim() !== '') rows.push({ line, cells: unwrapped(cells, delimiter) });
+    if (content.trim() !== '')
+      rows.push({ line, cells: unwrapped(cells, delimiter), hasStrayQuote: strays.has(cells) });
     line += content.includes('\n') ? content.split('\n').length : 1;
   }
   return line;
@@ -39,7 +48,7 @@ function addRows(rows: Row[], data: readonly string[][], firstLine: number, deli
 export function firstRows(text: string, delimiter: string, count: number): Row[] {
   const rows: Row[] = [];
   const window = text.slice(0, WINDOW_LENGTH);
-  addRows(rows, parseWindow(window, delimiter, window.length === text.length).data, 1, delimiter);
+  addRows(rows, parseWindow(window, delimiter, window.length === text.length), 1, delimiter);
   return rows.slice(0, count).map(({ line, cells }) => ({ line, cells: cells.map((cell) => cell.trim()) }));
 }
 
@@ -50,8 +59,9 @@ export async function allRows(text: string, delimiter: string, job: Job): Promis
   for (let from = 0; from < text.length;) {
     await job.step(from / text.length);
     const isLast = from + length >= text.length;
-    const { data, errors, meta } = parseWindow(text.slice(from, from + length), delimiter, isLast);
-    line = addRows(rows, data, line, delimiter);
+    const parsed = parseWindow(text.slice(from, from + length), delimiter, isLast);
+    const { errors, meta } = parsed;
+    line = addRows(rows, parsed, line, delimiter);
     if (isLast) {
       const last = rows.at(-1);
       if (last) last.isUnclosed = errors.some(({ code }) => code === 'MissingQuotes');
