@@ -42,6 +42,15 @@ test.each([
   ['Peso Muerto Rumano (Barra)', 'romanian-deadlift'],
   ['Elevação Lateral (Cabo)', 'cable-lateral-raise'],
   ['Développé Couché (Barre)', 'bench-press'],
+  ['Panca Inclinata (Manubrio)', 'incline-dumbbell-bench-press'],
+  ['Rematore Inclinato (Manubrio)', 'bent-over-dumbbell-row'],
+  ['Trizepsdrücken mit dem Seil', 'rope-pushdown'],
+  ['Extension Triceps Poulie Haute', 'triceps-pushdown'],
+  ['Rowing Assis (Machine)', 'machine-row'],
+  ['Rowing (Machine)', 'indoor-row'],
+  ['Jalón de tríceps con cuerda', 'rope-pushdown'],
+  ['Rosca Scott (Máquina)', 'machine-preacher-curl'],
+  ['Extensão de Tríceps na Polia (Máquina)', 'cable-triceps-extension'],
 ])('%s is %s', (name, id) => {
   expect(match(name)?.id).toBe(id);
 });
@@ -55,6 +64,8 @@ test.each([
   ['a floor exercise done standing', 'Standing Leg Raise'],
   ['a seated machine done standing', 'Standing Hip Abduction'],
   ['a weight that its twin could not log', 'Weighted Run'],
+  ['a plank in French that is another exercise in English', 'Planche'],
+  ['a sport that only resembles one', 'Racquetball'],
   ['equipment alone', 'Barbell'],
   ['no name', ' '],
 ])('finds nothing for %s', (_, name) => {

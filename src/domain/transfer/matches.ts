@@ -72,10 +72,11 @@ function measureOf({ isActivity, withReps, withDistance, withTime }: Usage): Mea
   return withDistance > 0 ? 'endurance' : 'time';
 }
 
-/** "Row" with weights and reps is not the boat, whatever the names say. */
+/** "Row" with weights and reps is not the boat, and one with only a distance is not the lift, whatever the names say. */
 function contradicts(usage: Usage, exercise: Exercise): boolean {
   const isLifted = usage.withReps > 0 && usage.withWeight > 0 && usage.withDistance + usage.withTime === 0;
-  if (usage.isActivity) return exercise.measure === 'strength';
+  const isTravelled = usage.withDistance > 0 && usage.withReps + usage.withWeight === 0;
+  if (usage.isActivity || isTravelled) return exercise.measure === 'strength';
   return isLifted && exercise.measure === 'endurance' && !exercise.loading;
 }
 
