@@ -47,3 +47,8 @@ export function maskClock(text: string): string {
   const digits = text.replace(/\D/g, '').replace(/^0+/, '').padStart(3, '0');
   return [digits.slice(0, -4), digits.slice(-4, -2), digits.slice(-2)].filter(Boolean).join(':');
 }
+
+/** For a time that is too short. The usual cause is minutes typed as seconds, or hours as minutes. */
+export function adviceOnMinutes(typedSec: number): string {
+  return `For ${formatDuration(typedSec * 60)}, type ${formatClock(typedSec * 60)}.`;
+}

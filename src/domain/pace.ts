@@ -1,4 +1,4 @@
-import { formatClock, formatDuration } from './duration';
+import { adviceOnMinutes, formatClock } from './duration';
 import type { Amounts, Exercise, PaceStyle, UnitSystem } from './model';
 import { roundTo, systemUnits, toStored } from './units';
 
@@ -47,11 +47,9 @@ export function isTooFast({ distanceM, durationSec }: Effort, typeId = ''): bool
   return Boolean(distanceM && durationSec && distanceM / durationSec > (TOP_SPEEDS[typeId] ?? TOP_SPEED));
 }
 
-/** The usual cause is minutes typed as seconds, or hours as minutes. */
 export function problemWithPace(effort: Effort, typeId: string | undefined): string | null {
   if (!isTooFast(effort, typeId)) return null;
-  const meantSec = (effort.durationSec ?? 0) * 60;
-  return `That is too fast for the distance. For ${formatDuration(meantSec)}, type ${formatClock(meantSec)}.`;
+  return `That is too fast for the distance. ${adviceOnMinutes(effort.durationSec ?? 0)}`;
 }
 
 /** The stretch that a pace is quoted over, and how its unit is written. */

@@ -9,9 +9,10 @@ import { withRound } from '@/domain/player/rounds';
 import {
   catchUpOrAsk,
   countUnseen,
-  isFinalStopwatch,
   logUnseen,
+  runningSet,
   unwatchedBetween,
+  type RunningSet,
 } from '@/domain/player/unattended';
 import type { Step } from '@/domain/session/order';
 import { restSecondsOf } from '@/domain/session/rest';
@@ -19,6 +20,7 @@ import { allSets } from '@/domain/workout/entries';
 import type { Cue } from '@/platform/types';
 import type { Core } from './Core';
 import type { CueSource } from './CueStore';
+import type { Commit } from './data/Database';
 import type { RestStore } from './RestStore';
 
 /** The last seconds of a countdown are sounded, this long before its end. */
@@ -124,8 +126,8 @@ export class PlayerStore implements CueSource {
   }
 
   /** What is logged stays, and the set being played stays unticked. */
-  stop(): void {
-    this.move((_player, entries) => ({ player: null, entries }));
+  stop(): Commit | null {
+    return this.move((_player, entries) => ({ player: null, entries }));
   }
 
   /** The ticked sets that nobody saw end. Someone who comes back only to stop may not have done them. */
@@ -145,12 +147,9 @@ export class PlayerStore implements CueSource {
     this.move((player, entries) => ({ player, entries: withRound(entries, group.id, clock.now(), newId) }));
   }
 
-  /** Before Finish: someone who timed their run and went straight for Finish keeps the time. */
-  logStopwatch(): void {
-    const { current } = this;
-    if (current && isFinalStopwatch(current.player, current.workout.entries, this.core.device.now())) {
-      this.complete();
-    }
+  runningSetIn(workoutId: string): RunningSet | null {
+    if (this.current?.workout.id !== workoutId) return null;
+    return runningSet(this.current.player, this.current.workout.entries, this.core.device.now());
   }
 
   settle(): void {
@@ -158,8 +157,8 @@ export class PlayerStore implements CueSource {
   }
 
   /** Catches up with the clock, makes the move, and saves the player together with what it logged. */
-  private move(move: Move): void {
-    if (!this.current) return;
+  private move(move: Move): Commit | null {
+    if (!this.current) return null;
     const { db, device, workouts } = this.core;
     const { player, workout } = this.current;
     const now = device.now();
@@ -169,10 +168,11 @@ export class PlayerStore implements CueSource {
     const isNewlyAsked = due.player?.askedAt !== player.askedAt;
     const next = due.player && !isNewlyAsked ? move(due.player, due.entries, now, this.rules) : due;
     if (next.entries !== workout.entries) {
-      workouts.update(workout.id, () => ({ ...workout, entries: next.entries }), { player: next.player });
-    } else if (next.player !== player) {
-      db.commit({ player: next.player });
+      return workouts.update(workout.id, () => ({ ...workout, entries: next.entries }), {
+        player: next.player,
+      });
     }
+    return next.player === player ? null : db.commit({ player: next.player });
   }
 
   private countInTo(end: number | null): void {

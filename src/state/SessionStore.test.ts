@@ -104,3 +104,30 @@ test('a run that is added after a race starts from one of its legs, not from all
   await workouts.add([aCompletedWorkout('2027-01-04', legs)]);
   expect(await workouts.newEntries(['run'])).toMatchObject([{ sets: [{ distanceM: 1000 }] }]);
 });
+
+test('the second half of a double tap does not untick a set of the exercise that opens next', async () => {
+  const row = anEntry('barbell-row', twoSets);
+  const { app, id, tick } = await training(anEntry('bench-press', twoSets), row);
+  const untickRow = () => {
+    app.session.untick(id, row.id, row.sets[0]!.id);
+    return app.workouts.get(id)?.entries[1]?.sets[0]?.done;
+  };
+  tick(1, 0);
+  await pass(90);
+  tick(0, 0);
+  await pass(0.15);
+  expect(untickRow()).toBe(true);
+  await pass(1);
+  expect(untickRow()).toBe(false);
+});
+
+test('an exercise that is now timed logs none of the weight and reps that it was planned with', async () => {
+  const app = await openTestApp();
+  const exercise = { ...app.library.newExercise({ name: 'Hold' }), measure: 'time' as const };
+  app.db.commit({ exercises: [exercise] });
+  await app.workouts.add([
+    aWorkout(TODAY, [anEntry(exercise.id, [{ weightKg: 50, reps: 10 }])], { id: 'workout' }),
+  ]);
+  app.session.start('workout');
+  expect(app.session.current?.entries[0]?.sets).toMatchObject([{ weightKg: null, reps: null }]);
+});

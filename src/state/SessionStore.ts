@@ -1,15 +1,19 @@
 import { computed, makeObservable, runInAction } from 'mobx';
 import { firstBy } from 'remeda';
-import { updateById } from '@/domain/lists';
+import { removeById, updateById } from '@/domain/lists';
 import type { Workout } from '@/domain/model';
-import { withBlanksFilled, withLoadsResolved } from '@/domain/session/loads';
+import { withLoadsResolved } from '@/domain/session/loads';
 import { stepsOf } from '@/domain/session/order';
 import { restSecondsOf } from '@/domain/session/rest';
-import { updateSet } from '@/domain/workout/entries';
+import { withWarmUpsLoaded } from '@/domain/session/warmUps';
+import { allSets, updateSet, withoutHiddenAmounts } from '@/domain/workout/entries';
+import { withBlanksFilled } from '@/domain/workout/lastTime';
 import { finish, hasBegun, start, tickRemaining } from '@/domain/workout/status';
 import type { Core } from './Core';
 import type { Commit } from './data/Database';
 import type { RestStore } from './RestStore';
+
+const DOUBLE_TAP_MS = 500;
 
 /** Training a workout: Start, ticking sets, Finish. */
 export class SessionStore {
@@ -42,9 +46,12 @@ export class SessionStore {
 
   /** The workout as it is to be done: loads resolved, and blanks filled from whichever last times are loaded. */
   readied(workout: Workout): Workout {
-    const entries = this.withLoads(workout).entries.map((entry) =>
-      withBlanksFilled(entry, this.core.workouts.lastTime(entry.exerciseId)),
-    );
+    const { workouts, catalog, settings } = this.core;
+    const entries = this.withLoads(workout).entries.map((entry) => {
+      const filled = withBlanksFilled(entry, workouts.lastTimeOf(entry, workout.entries));
+      const exercise = catalog.exercise(entry.exerciseId);
+      return withWarmUpsLoaded(withoutHiddenAmounts(filled, exercise), exercise, settings.current);
+    });
     return { ...workout, entries };
   }
 
@@ -84,7 +91,13 @@ export class SessionStore {
   }
 
   untick(workoutId: string, entryId: string, setId: string): void {
-    this.core.workouts.updateEntries(workoutId, (entries) =>
+    const { workouts, device } = this.core;
+    // A tick can open the next exercise under the thumb, where the second half of a double tap then lands.
+    const isSlip = allSets(removeById(workouts.get(workoutId)?.entries ?? [], entryId)).some(
+      ({ doneAt }) => doneAt && Math.abs(device.now() - Date.parse(doneAt)) < DOUBLE_TAP_MS,
+    );
+    if (isSlip) return;
+    workouts.updateEntries(workoutId, (entries) =>
       updateById(entries, entryId, (entry) =>
         updateSet(entry, setId, (set) => ({ ...set, done: false, doneAt: null })),
       ),

@@ -3,7 +3,7 @@ import type { NewId } from '@/domain/lists';
 import type { Days, Entry, IsoDate, SetRecord, Workout } from '@/domain/model';
 import { doneSets } from '@/domain/summary/lines';
 import { moveWorkout, putWorkouts, removeWorkouts } from '@/domain/workout/days';
-import { newEntry } from '@/domain/workout/entries';
+import { newEntry, withoutHiddenAmounts } from '@/domain/workout/entries';
 import { returnToPlanned, skip } from '@/domain/workout/status';
 import { plannedCopy, withEntries } from '@/domain/workout/workouts';
 import type { Catalog } from './Catalog';
@@ -90,13 +90,23 @@ export class WorkoutStore {
     return this.lastTimeByEntry(exerciseId).flat();
   }
 
+  /** Where an exercise comes several times, as a race's runs do, the third is compared with last time's third. */
+  lastTimeOf({ id, exerciseId }: Entry, entries: readonly Entry[]): SetRecord[] {
+    const alike = entries.filter((entry) => entry.exerciseId === exerciseId);
+    if (alike.length <= 1) return this.lastTime(exerciseId);
+    const byEntry = this.lastTimeByEntry(exerciseId);
+    return byEntry[alike.findIndex((entry) => entry.id === id)] ?? byEntry.at(-1) ?? [];
+  }
+
   /** An entry for each exercise, starting from last time's sets. */
   async newEntries(exerciseIds: readonly string[]): Promise<Entry[]> {
     await this.loadLastTimes(exerciseIds);
     // The eight runs of a race are eight entries, and one of them is enough to start from.
     const fullest = (id: string): SetRecord[] | undefined =>
       firstBy(this.lastTimeByEntry(id), (sets) => -sets.length);
-    return exerciseIds.map((id) => newEntry(id, this.newId, fullest(id)));
+    return exerciseIds.map((id) =>
+      withoutHiddenAmounts(newEntry(id, this.newId, fullest(id)), this.catalog.exercise(id)),
+    );
   }
 
   private lastTimeByEntry(exerciseId: string): SetRecord[][] {

@@ -37,10 +37,11 @@ export interface GroupRecipe {
 
 export type Recipe = EntryRecipe | GroupRecipe;
 
+/** They get their weights from the first working set's. */
 const WARM_UP: SetRecipe[] = [
-  { reps: 8, share: 0.4, kind: 'warmup' },
-  { reps: 5, share: 0.55, kind: 'warmup' },
-  { reps: 3, share: 0.7, kind: 'warmup' },
+  { reps: 8, kind: 'warmup' },
+  { reps: 5, kind: 'warmup' },
+  { reps: 3, kind: 'warmup' },
 ];
 
 function expandSet({ reps, kg, m, sec, share, effort, kind }: SetRecipe, newId: NewId): SetRecord {

@@ -70,6 +70,8 @@ export const entrySchema = z.object({
   restSec: restSchema.nullable(),
   sets: z.array(setSchema),
   group: groupSchema.optional(),
+  /** The rounds of its group that were done before it was swapped in. */
+  roundsMissed: z.int().min(0).max(10_000).optional(),
 });
 export type Entry = z.infer<typeof entrySchema>;
 

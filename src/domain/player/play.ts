@@ -6,6 +6,9 @@ import { elapsedSeconds, endOf, SLIP_SEC } from './clock';
 import { currentStep, phaseAfter, workPhase } from './phases';
 import { stepAfter, timingOf, type PlayRules } from './programme';
 
+/** On the way to 1:30 a field passes 0:01 and 0:13, which must not end the countdown. */
+const TYPING_SEC = 3;
+
 /** The player, null once it is through, and the entries that it writes into. */
 export interface Playing {
   player: PlayerState | null;
@@ -39,7 +42,7 @@ function dueChange(player: PlayerState, entries: Entry[], now: number, rules: Pl
   const step = currentStep(player, entries);
   if (!step) return { player: null, entries };
 
-  const { mode } = timingOf(step);
+  const { mode, seconds } = timingOf(step);
   if (step.set.done && (mode === 'countdown' || mode === 'stopwatch')) {
     // Ticked in the list: what was shown is logged, and the clock fills in only a blank time.
     const at = step.set.doneAt ? Date.parse(step.set.doneAt) : now;
@@ -48,6 +51,12 @@ function dueChange(player: PlayerState, entries: Entry[], now: number, rules: Pl
       player: phaseAfter(player, entries, at, rules),
       entries: withSet(entries, step, { durationSec }),
     };
+  }
+
+  const isRetimed =
+    player.phase === 'work' && mode === 'countdown' && player.seconds !== null && seconds !== player.seconds;
+  if (isRetimed && (seconds ?? 0) > elapsedSeconds(player, now) + TYPING_SEC) {
+    return { player: { ...player, seconds }, entries };
   }
 
   const end = endOf(player);

@@ -1,3 +1,4 @@
+import { times } from 'remeda';
 import { secondsBetween } from '../calendar';
 import { upsert, type NewId } from '../lists';
 import type { Entry, Instant } from '../model';
@@ -30,5 +31,21 @@ export function withRound(
     const next =
       entry.sets.find((set) => !set.done) ?? (last ? freshSet(last, newId, 'done') : newSet(newId));
     return { ...entry, sets: upsert(entry.sets, { ...next, done: true, doneAt }) };
+  });
+}
+
+/** An AMRAP as done in this many rounds. A planned set beyond them stays, unticked. */
+export function withRounds(
+  entries: readonly Entry[],
+  groupId: string,
+  rounds: number,
+  newId: NewId,
+): Entry[] {
+  return entries.map((entry) => {
+    const last = entry.sets.at(-1);
+    if (entry.group?.id !== groupId || !last) return entry;
+    const added = times(rounds - entry.sets.length, () => freshSet(last, newId, 'done'));
+    const sets = [...entry.sets, ...added].map((set, round) => ({ ...set, done: round < rounds }));
+    return { ...entry, sets: sets.filter((set) => set.done || set.planned) };
   });
 }

@@ -1,11 +1,13 @@
 import { omit } from 'remeda';
 import { instantOf } from '../calendar';
 import type { Entry, PlayerState } from '../model';
+import type { Step } from '../session/order';
 import { allSets } from '../workout/entries';
+import { isPaced } from '../workout/groups';
 import { elapsedSeconds } from './clock';
 import { currentStep } from './phases';
 import { catchUp, type Playing } from './play';
-import { timingOf, type PlayRules } from './programme';
+import type { PlayRules } from './programme';
 
 // A phone that is locked through a workout looks the same as one that was walked away from, until it is picked up.
 
@@ -67,10 +69,19 @@ export function countUnseen(player: PlayerState, entries: Entry[], now: number, 
   return tickedBetween(entries, logUnseen(player, entries, now, rules).entries, now).length;
 }
 
-/** Whether Finish means "stop the watch": it is timing the one set that is left, and was not forgotten. */
-export function isFinalStopwatch(player: PlayerState, entries: readonly Entry[], now: number): boolean {
+/** A set whose time is being taken, and would be lost by a Finish. */
+export interface RunningSet {
+  step: Step;
+  seconds: number;
+  /** No other set is left, so Finish means "stop the clock". */
+  isLast: boolean;
+}
+
+/** Null for a clock that was forgotten, and for an EMOM's or AMRAP's, which is no set's time. */
+export function runningSet(player: PlayerState, entries: readonly Entry[], now: number): RunningSet | null {
   const step = currentStep(player, entries);
-  if (!step || player.phase !== 'work' || timingOf(step).mode !== 'stopwatch') return false;
+  if (!step || player.phase !== 'work' || isPaced(step.entry.group)) return null;
+  if (player.askedAt || isForgotten(player, entries, now)) return null;
   const isLast = allSets(entries).every((set) => set.done || set.id === step.set.id);
-  return isLast && !isForgotten(player, entries, now);
+  return { step, seconds: Math.round(elapsedSeconds(player, now)), isLast };
 }

@@ -1,3 +1,4 @@
+import { adviceOnMinutes } from '../duration';
 import type { NewId } from '../lists';
 import type {
   Amounts,
@@ -58,6 +59,13 @@ export function problemWithSets(entries: readonly Entry[], exerciseOf: ExerciseL
   const sets = allSets(entries);
   const isUnticked = sets.length > 0 && !sets.some((set) => set.done);
   return isUnticked ? 'Tick at least one set.' : problemWithPaces(entries, exerciseOf);
+}
+
+/** Two digits in the field are seconds, where a whole workout's were surely meant as minutes. */
+export function problemWithTotalTime(durationSec: number | undefined): string | null {
+  return durationSec && durationSec < 100
+    ? `That is too short for a workout. ${adviceOnMinutes(durationSec)}`
+    : null;
 }
 
 export function problemWithDate(date: IsoDate, today: IsoDate): string | null {

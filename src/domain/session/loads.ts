@@ -1,10 +1,8 @@
-import type { Entry, Exercise, SetRecord, Settings } from '../model';
+import type { Entry, Exercise, Settings } from '../model';
 import { LIMITS } from '../model';
 import { barbellFor, nearestLoadable, platesPerSide } from '../plates';
 import type { ExerciseSummary } from '../summary/exerciseSummaries';
 import { fieldValue, fromStored, roundTo, toStored, unitsFor } from '../units';
-import { isWorkingSet } from '../workout/sets';
-import { setRows } from '../workout/setRows';
 
 /** The usual jump between dumbbells, or on a machine's stack. */
 const STEPS = { kg: 2.5, lb: 5 };
@@ -34,19 +32,6 @@ export function withLoadsResolved(
       ? { ...set, weightKg: liftableKg(oneRepMaxKg * set.shareOfMax, exercise, settings) }
       : set,
   );
-  return { ...entry, sets };
-}
-
-/** Fills what a template leaves open, so that one tap can log it: last time's weight, and the low end of a rep range. */
-export function withBlanksFilled(entry: Entry, lastTime: readonly SetRecord[]): Entry {
-  const sets = setRows(entry.sets, lastTime).map(({ set, last }) => {
-    const model = last ?? (isWorkingSet(set) ? lastTime.findLast(isWorkingSet) : undefined);
-    return {
-      ...set,
-      weightKg: set.weightKg ?? model?.weightKg ?? null,
-      reps: set.reps ?? set.repRange?.min ?? null,
-    };
-  });
   return { ...entry, sets };
 }
 

@@ -36,16 +36,16 @@ function efforts(sets: readonly SetRecord[]): SetRecord[][] {
 
 function roundsOf(block: Block): Round[] {
   const warmUps: Round[] = [];
-  const rounds: Round[] = [];
+  const rounds: Record<number, Round> = {};
   for (const entry of block) {
     // In a group, each exercise warms up alone before the rounds begin.
     const inRounds = entry.sets.filter((set) => block.length === 1 || isWorkingSet(set));
     warmUps.push(...entry.sets.filter((set) => !inRounds.includes(set)).map((set) => [{ entry, set }]));
     efforts(inRounds).forEach((sets, round) =>
-      (rounds[round] ??= []).push(...sets.map((set) => ({ entry, set }))),
+      (rounds[round + (entry.roundsMissed ?? 0)] ??= []).push(...sets.map((set) => ({ entry, set }))),
     );
   }
-  return [...warmUps, ...rounds];
+  return [...warmUps, ...Object.values(rounds)];
 }
 
 function stepsIn(round: Round): Step[] {

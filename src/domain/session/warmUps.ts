@@ -12,13 +12,17 @@ const RAMP = [
   { share: 0.85, reps: 2 },
 ];
 
+function workKgOf({ sets }: Entry): number {
+  return sets.find(isWorkingSet)?.weightKg ?? 0;
+}
+
 /** The weights and reps that lead up to the first working set. None if it has no weight, or a light one. */
 export function warmUpRamp(
   entry: Entry,
   exercise: Exercise,
   settings: Settings,
 ): { weightKg: number; reps: number }[] {
-  const workKg = entry.sets.find(isWorkingSet)?.weightKg ?? 0;
+  const workKg = workKgOf(entry);
   if (exercise.measure !== 'strength' || exercise.loading === 'assisted') return [];
   const ramp = RAMP.map(({ share, reps }) => ({
     weightKg: liftableKg(workKg * share, exercise, settings),
@@ -34,4 +38,26 @@ export function withWarmUps(entry: Entry, exercise: Exercise, settings: Settings
     newSet(newId, { ...step, kind: 'warmup' }),
   );
   return { ...entry, sets: [...warmUps, ...entry.sets] };
+}
+
+/** Puts warm-ups on the ramp to the first working set: the blank ones, and those that were on the ramp `before`. */
+export function withWarmUpsLoaded(
+  entry: Entry,
+  exercise: Exercise,
+  settings: Settings,
+  before: Entry = entry,
+): Entry {
+  if (exercise.measure !== 'strength' || exercise.loading) return entry;
+  const warmUps = entry.sets.filter((set) => !isWorkingSet(set));
+  // Only a full ramp has a set to spare for the empty bar.
+  const ramp = warmUps.length < RAMP.length ? RAMP.slice(1) : RAMP;
+  const sets = entry.sets.map((set) => {
+    const step = ramp[warmUps.indexOf(set)];
+    if (!step || set.done) return set;
+    const leadingTo = (workKg: number): number | null =>
+      Math.min(liftableKg(workKg * step.share, exercise, settings), workKg) || null;
+    const isOnRamp = set.weightKg === null || set.weightKg === leadingTo(workKgOf(before));
+    return isOnRamp ? { ...set, weightKg: leadingTo(workKgOf(entry)) } : set;
+  });
+  return { ...entry, sets };
 }

@@ -48,6 +48,7 @@ function describeLengths(sets: readonly SetRecord[], units: Units, restSec: numb
   const totalSec = sumBy(sets, (set) => set.durationSec ?? 0);
   return (
     joinDetails(
+      totalM === 0 && sets.length > 1 && countOf(sets.length, 'set'),
       totalM > 0 && formatQuantity(totalM, units.distance),
       totalSec > 0 && formatDuration(totalSec),
     ) || null

@@ -1,8 +1,9 @@
 import { omit, omitBy, times } from 'remeda';
 import type { NewId } from '../lists';
-import type { AmountField, Entry, Exercise, SetRecord } from '../model';
+import type { Entry, Exercise, SetRecord } from '../model';
 import { newEntry } from './entries';
-import { amountsOf, fieldsOf, freshSet, isWorkingSet, newSet } from './sets';
+import { withBlanksFilled } from './lastTime';
+import { amountsOf, fieldsOf, freshSet, isWorkingSet, newSet, roleOf } from './sets';
 
 /** Values to give some sets. Undefined takes an optional one away. */
 export type SetValues = Partial<Omit<SetRecord, 'id'>>;
@@ -13,11 +14,6 @@ export function editSets(entry: Entry, setIds: readonly string[], values: SetVal
   return { ...entry, sets: entry.sets.map((set) => (setIds.includes(set.id) ? edited(set) : set)) };
 }
 
-/** A typed amount. A typed weight takes over from a share of the 1RM. */
-export function typedAmount(field: AmountField, value: number | null): SetValues {
-  return field === 'weightKg' ? { weightKg: value, shareOfMax: undefined } : { [field]: value };
-}
-
 /**
  * The sets that an edit goes to: the set itself, and the later undone ones of its kind that still show what it
  * shows. A pyramid, or a set that was given its own value, keeps it.
@@ -26,11 +22,12 @@ export function setAndFollowers(sets: readonly SetRecord[], setId: string, field
   const index = sets.findIndex(({ id }) => id === setId);
   const source = sets[index];
   if (!source) return [];
-  const kindOf = ({ kind }: SetRecord): string | undefined => (kind === 'failure' ? undefined : kind);
-  const isSame = (set: SetRecord): boolean => JSON.stringify(set[field]) === JSON.stringify(source[field]);
+  // Two blank weights are not the same when they stand for different shares.
+  const shown = (set: SetRecord): string =>
+    JSON.stringify(field === 'weightKg' ? (set.weightKg ?? [set.shareOfMax]) : set[field]);
   const followers = sets
     .slice(index + 1)
-    .filter((set) => !set.done && kindOf(set) === kindOf(source) && isSame(set));
+    .filter((set) => !set.done && roleOf(set) === roleOf(source) && shown(set) === shown(source));
   return [setId, ...followers.map(({ id }) => id)];
 }
 
@@ -68,15 +65,18 @@ export function swapExercise(entry: Entry, { from, to, lastTime }: Swap, newId: 
   const done = entry.sets.filter((set) => set.done);
   const left = entry.sets.filter((set) => !set.done);
   const isAlike = left.length > 0 && fieldsOf(from).join() === fieldsOf(to).join();
-  const reweighed = left.map(({ shareOfMax: _share, ...set }) => ({
+  const unweighed = left.map(({ shareOfMax: _share, ...set }) => ({
     ...set,
     ...(set.planned && { planned: omit(set.planned, ['weightKg']) }),
-    weightKg: lastTime.findLast((last) => isWorkingSet(last) === isWorkingSet(set))?.weightKg ?? null,
+    weightKg: null,
   }));
-  const sets = isAlike ? reweighed : newEntry(to.id, newId, lastTime).sets;
+  const { sets } = isAlike
+    ? withBlanksFilled({ ...entry, sets: unweighed }, lastTime)
+    : newEntry(to.id, newId, lastTime);
   if (done.length === 0) return [{ ...entry, exerciseId: to.id, sets }];
+  const roundsMissed = (entry.roundsMissed ?? 0) + done.filter((set) => roleOf(set) === 'work').length;
   return [
     { ...entry, sets: done },
-    { ...entry, id: newId(), exerciseId: to.id, notes: '', sets },
+    { ...entry, id: newId(), exerciseId: to.id, notes: '', sets, ...(entry.group && { roundsMissed }) },
   ];
 }

@@ -3,7 +3,7 @@ import fc from 'fast-check';
 import { anEntry } from '@/testing/builders';
 import { builtInExercises } from '../library/builtIn';
 import type { Entry } from '../model';
-import { blocksOf } from '../session/order';
+import { blocksOf, stepsOf } from '../session/order';
 import { describeEntry, describeWorkout } from './describe';
 import { addSet, setAndFollowers, swapExercise, withIntervals } from './editSets';
 import { joinWithNext, nudgeEntry, removeEntry, reorderEntry } from './groups';
@@ -78,6 +78,7 @@ test.each([
   ],
   [anEntry('run', [{ distanceM: 8000, durationSec: 2700 }]), '8 km · 45 min'],
   [anEntry('squat', [{}, {}, {}]), '3 sets'],
+  [anEntry('plank', [{ durationSec: 60 }, { durationSec: 120 }]), '2 sets · 3 min'],
 ])('an entry reads as one line (%#)', (entry, text) => expect(inWords(entry)).toBe(text));
 
 test('a swap leaves done sets with their exercise, and gives the rest the new one’s weight', () => {
@@ -91,6 +92,21 @@ test('a swap leaves done sets with their exercise, and gives the rest the new on
   ).toMatchObject([
     { exerciseId: 'squat', sets: [{ weightKg: 100, done: true }] },
     { exerciseId: 'deadlift', sets: [{ weightKg: 140, reps: 5, done: false, planned: { reps: 5 } }] },
+  ]);
+});
+
+test('an exercise that is swapped into a superset takes up the rounds that are left', () => {
+  const group = { id: 'pair', kind: 'superset' as const };
+  const [bench, row] = ['bench-press', 'barbell-row'].map((id) =>
+    anEntry(id, [{ done: true }, {}, {}], { group }),
+  );
+  const swap = { from: exercise('barbell-row'), to: exercise('deadlift'), lastTime: [] };
+  const left = stepsOf([bench!, ...swapExercise(row!, swap, randomUUID)]).filter(({ set }) => !set.done);
+  expect(left.map(({ entry, endsRound }) => entry.exerciseId + (endsRound ? ', rest' : ''))).toEqual([
+    'bench-press',
+    'deadlift, rest',
+    'bench-press',
+    'deadlift, rest',
   ]);
 });
 

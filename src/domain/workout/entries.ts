@@ -1,6 +1,7 @@
+import { omit } from 'remeda';
 import { updateById, type NewId } from '../lists';
-import type { Entry, SetRecord } from '../model';
-import { freshSet, newSet, type CopyBasis } from './sets';
+import type { Entry, Exercise, SetRecord } from '../model';
+import { fieldsOf, freshSet, newSet, NO_AMOUNTS, type CopyBasis } from './sets';
 
 /** An entry that starts from copies of the given sets, or from one blank set. */
 export function newEntry(exerciseId: string, newId: NewId, startFrom: readonly SetRecord[] = []): Entry {
@@ -15,6 +16,13 @@ export function freshEntries(entries: readonly Entry[], newId: NewId, basis: Cop
     id: newId(),
     sets: entry.sets.map((set) => freshSet(set, newId, basis)),
   }));
+}
+
+/** After its measure was changed, an exercise must not log amounts that no field shows. A time shows as a split. */
+export function withoutHiddenAmounts(entry: Entry, exercise: Exercise): Entry {
+  if (exercise.isBuiltIn) return entry;
+  const hidden = omit(NO_AMOUNTS, [...fieldsOf(exercise), 'durationSec']);
+  return { ...entry, sets: entry.sets.map((set) => ({ ...set, ...hidden })) };
 }
 
 export function mapSets(entries: readonly Entry[], update: (set: SetRecord) => SetRecord): Entry[] {

@@ -20,7 +20,7 @@ export function isPaced(group: Group | undefined): boolean {
   return group?.kind === 'emom' || group?.kind === 'amrap';
 }
 
-function withoutGroup({ group: _group, ...entry }: Entry): Entry {
+function withoutGroup({ group: _group, roundsMissed: _roundsMissed, ...entry }: Entry): Entry {
   return entry;
 }
 

@@ -3,6 +3,7 @@ import type { Exercise, SetRecord } from '../model';
 import { formatPace, paceOf, paceStyleOf } from '../pace';
 import { joinDetails } from '../text';
 import type { Units } from '../units';
+import { counterpartOf } from './lastTime';
 import { fieldsOf, isWorkingSet } from './sets';
 
 const MARKS = { warmup: 'W', drop: 'D', failure: 'F' };
@@ -25,7 +26,7 @@ export function setRows(sets: readonly SetRecord[], lastTime: readonly SetRecord
       set,
       name: `${isWorkingSet(set) ? 'Set' : 'Warm-up'} ${place + 1}`,
       mark: set.kind ? MARKS[set.kind] : String(place + 1),
-      last: lastTime.filter(isAlike)[place],
+      last: counterpartOf(set, sets, lastTime),
     };
   });
 }

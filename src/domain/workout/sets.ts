@@ -23,6 +23,11 @@ export function isWorkingSet(set: SetRecord): boolean {
   return set.kind !== 'warmup';
 }
 
+/** Sets are compared only with others of their role. One taken to failure is an ordinary set in that. */
+export function roleOf({ kind }: SetRecord): 'warmup' | 'drop' | 'work' {
+  return kind === 'warmup' || kind === 'drop' ? kind : 'work';
+}
+
 /** Keeps the set's amounts as its plan, before logging begins to overwrite them. */
 export function withPlanKept(set: SetRecord): SetRecord {
   return set.planned ? set : { ...set, planned: pickBy(amountsOf(set), (value) => value !== null) };

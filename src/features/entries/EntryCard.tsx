@@ -143,7 +143,14 @@ export const EntryCard = observer(function EntryCard(props: EntryCardProps) {
           onSave={(notes) => changeEntry(editor, entry.id, (current) => ({ ...current, notes }))}
         />
       )}
-      <SetTable editor={editor} entry={entry} exercise={exercise} nextSetId={nextSetId} records={records} />
+      <SetTable
+        editor={editor}
+        entry={entry}
+        exercise={exercise}
+        nextSetId={nextSetId}
+        records={records}
+        isCompleted={isCompleted}
+      />
     </Card>
   );
 });

@@ -1,11 +1,9 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
-import { memo, useRef, useState } from 'react';
+import { memo } from 'react';
 import { Keyboard, View } from 'react-native';
-import type { AmountField } from '@/domain/model';
 import { problemWithPace } from '@/domain/pace';
 import { describeSet } from '@/domain/workout/describe';
-import { editSets, setAndFollowers, typedAmount } from '@/domain/workout/editSets';
 import { describeSetExtras, type SetRow } from '@/domain/workout/setRows';
 import { haptics } from '@/platform/haptics';
 import { IconButton } from '@/ui/Button';
@@ -19,9 +17,10 @@ import { Text, textStyles } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
 import { radius, space } from '@/ui/tokens';
 import { columnStyles, type Columns } from './columns';
-import { changeEntry, currentEntry, type EntriesEditor } from './editor';
+import type { EntriesEditor } from './editor';
 import { RecordMark } from './RecordMark';
 import { openSetSheet, useRemoveSet } from './SetSheet';
+import { useTyping } from './useTyping';
 
 interface SetLineProps extends SetRow {
   editor: EntriesEditor;
@@ -35,34 +34,14 @@ interface SetLineProps extends SetRow {
 
 export const SetLine = memo(function SetLine(props: SetLineProps) {
   const { editor, entryId, columns, set, name, mark, last, isNext, record } = props;
-  const { exercise, units, fields, hasLastColumn } = columns;
+  const { exercise, units, fields, hasLastColumn, isTight } = columns;
   const styles = useStyles();
   const problems = useProblems();
   const line = useReveal(isNext);
   const removeSet = useRemoveSet(editor, entryId);
-  // Chosen as typing begins, so that a value passed on the way cannot pick up a set that happens to equal it.
-  const typingInto = useRef<{ field: AmountField; setIds: string[] } | null>(null);
-
-  // Every time is too fast until its last digit, so the pace is not judged during typing.
-  const [isTyping, setIsTyping] = useState(false);
+  const { isTyping, type, endTyping } = useTyping(editor, entryId, set.id);
+  // Every time is too fast until its last digit, so this is not shown during typing.
   const paceProblem = problemWithPace(set, exercise.typeId);
-
-  function endTyping(): void {
-    typingInto.current = null;
-    setIsTyping(false);
-  }
-
-  function type(field: AmountField, value: number | null): void {
-    setIsTyping(true);
-    if (typingInto.current?.field !== field) {
-      typingInto.current = {
-        field,
-        setIds: setAndFollowers(currentEntry(editor, entryId)?.sets ?? [], set.id, field),
-      };
-    }
-    const { setIds } = typingInto.current;
-    changeEntry(editor, entryId, (entry) => editSets(entry, setIds, typedAmount(field, value)));
-  }
 
   function toggleDone(): void {
     if (set.done) return editor.log?.untick(entryId, set.id);
@@ -115,6 +94,7 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
               textStyles.figure,
               styles.field,
               size,
+              isTight && styles.tightField,
               set.done && styles.doneField,
               isNext && styles.nextField,
             ]}
@@ -178,6 +158,7 @@ const useStyles = themedStyles(({ colors }) => ({
   line: { paddingVertical: space.xs, gap: space.xxs },
   tall: { minHeight: 48 },
   field: { paddingHorizontal: 0, textAlign: 'center' },
+  tightField: { fontSize: 14 },
   doneField: { backgroundColor: 'transparent' },
   nextField: { borderColor: colors.outline },
   tick: {

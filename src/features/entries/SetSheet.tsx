@@ -2,12 +2,14 @@ import Trash from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { fromKeys, range } from 'remeda';
 import { removeById } from '@/domain/lists';
-import type { SetRecord } from '@/domain/model';
+import { durationSchema, type SetRecord } from '@/domain/model';
 import { withLoadsResolved } from '@/domain/session/loads';
 import { editSets, setAndFollowers, type SetValues } from '@/domain/workout/editSets';
 import { Button } from '@/ui/Button';
 import { Chip } from '@/ui/fields/Chip';
 import { Field } from '@/ui/fields/Input';
+import { NumberField } from '@/ui/fields/NumberField';
+import { clockFormat } from '@/ui/fields/numberFormats';
 import { Segmented } from '@/ui/fields/Segmented';
 import { Row } from '@/ui/layout';
 import { openOverlay, useDismiss } from '@/ui/overlay/overlays';
@@ -98,6 +100,16 @@ function SetSheet({ editor, entryId, columns, set: opened, name }: SetSheetProps
             ))}
           </Row>
         </Field>
+      )}
+      {isLift && opened.durationSec !== null && (
+        <NumberField
+          label="Split"
+          placeholder="0:00"
+          value={set.durationSec}
+          schema={durationSchema}
+          format={clockFormat}
+          onChange={(durationSec) => edit({ durationSec })}
+        />
       )}
       {!set.done && (
         <TargetFields

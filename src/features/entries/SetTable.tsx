@@ -26,6 +26,7 @@ interface SetTableProps {
   exercise: Exercise;
   nextSetId: string | undefined;
   records: ReadonlyMap<string, NewRecord> | undefined;
+  isCompleted?: boolean;
 }
 
 const Headings = memo(function Headings({ columns, hasTicks }: { columns: Columns; hasTicks: boolean }) {
@@ -57,6 +58,7 @@ export const SetTable = observer(function SetTable({
   exercise,
   nextSetId,
   records,
+  isCompleted,
 }: SetTableProps) {
   const { db, workouts, settings, newId } = useStores();
   const columns = useColumns(exercise);
@@ -65,9 +67,8 @@ export const SetTable = observer(function SetTable({
     () => void workouts.loadLastTimes([exercise.id]).catch(showError),
     [workouts, exercise.id, lastDate],
   );
-  // A finished workout that is being corrected would be its own last time.
-  const latest = workouts.lastTime(exercise.id);
-  const lastTime = latest.some((set) => entry.sets.includes(set)) ? [] : latest;
+  // For a finished workout that is being corrected, the last time would be itself or a later one.
+  const lastTime = isCompleted ? [] : workouts.lastTimeOf(entry, editor.entries());
   const isUntouched = entry.sets.every((set) => isWorkingSet(set) && !set.done);
   const canWarmUp = isUntouched && warmUpRamp(entry, exercise, settings.current).length > 0;
   const change = (update: (current: Entry) => Entry): unknown => changeEntry(editor, entry.id, update);

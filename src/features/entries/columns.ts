@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
+import { sumBy } from 'remeda';
 import type { AmountField, Exercise } from '@/domain/model';
 import type { Units } from '@/domain/units';
 import { fieldsOf } from '@/domain/workout/sets';
@@ -11,6 +12,8 @@ const FIELD_WIDTHS: Record<AmountField, number> = { weightKg: 76, reps: 56, dist
 
 /** What a row needs beside its fields: the margins, the set's mark, last time's figures and the tick. */
 const OTHER_WIDTH = 232;
+/** With less than this beside them, the fields shrink past what their figures need. */
+const LEAST_OTHER_WIDTH = 130;
 
 export interface Columns {
   exercise: Exercise;
@@ -21,6 +24,8 @@ export interface Columns {
   })[];
   /** Where there is no room for its column, last time goes under the row. */
   hasLastColumn: boolean;
+  /** Three fields on a small phone take smaller figures. */
+  isTight: boolean;
 }
 
 /** How an exercise's sets are laid out. Call it in an observer. */
@@ -32,11 +37,13 @@ export function useColumns(exercise: Exercise): Columns {
     const units = { system, weight, distance };
     const fields = fieldsOf(exercise);
     const widthOf = (field: AmountField): number => FIELD_WIDTHS[field] * Math.max(1, fontScale);
-    const hasLastColumn = fields.reduce((total, field) => total + widthOf(field), OTHER_WIDTH) <= width;
+    const spareWidth = width - sumBy(fields, widthOf);
+    const hasLastColumn = spareWidth >= OTHER_WIDTH;
     return {
       exercise,
       units,
       hasLastColumn,
+      isTight: spareWidth < LEAST_OTHER_WIDTH,
       fields: fields.map((field) => ({
         field,
         ...amountSpec(field, exercise, units),

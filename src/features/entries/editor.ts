@@ -10,6 +10,8 @@ export interface EntriesEditor {
   entries: () => readonly Entry[];
   /** Returns the commit where there is one to undo. */
   change: (update: (entries: Entry[]) => Entry[]) => Commit | undefined;
+  /** In Log as done, where the sets are ticked before they are logged. */
+  isPreTicked?: boolean;
   /** Present once the workout has begun. */
   log?: { tick: (setId: string) => void; untick: (entryId: string, setId: string) => void };
 }

@@ -3,3 +3,4 @@ export { AddExerciseButton } from './AddExerciseButton';
 export { useWorkoutEditor, type EntriesEditor } from './editor';
 export { EntryCard } from './EntryCard';
 export { SetTable } from './SetTable';
+export { useTyping } from './useTyping';

@@ -71,7 +71,7 @@ function ExerciseEditor({ initial, onSaved }: ExerciseEditorProps): ReactElement
           </Row>
           <Field
             label="Measured as"
-            hint={`${MEASURE_LABELS[draft.measure]}.${hidesLogged ? ' Past sets keep their values, but show only these.' : ''}`}
+            hint={`${MEASURE_LABELS[draft.measure]}.${hidesLogged ? ' Past sets keep their values, but only these can be edited.' : ''}`}
           >
             <Segmented
               label="Measured as"

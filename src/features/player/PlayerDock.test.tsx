@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { times } from 'remeda';
 import { anEntry, aWorkout } from '@/testing/builders';
-import { renderApp, settle, tap } from '@/testing/renderApp';
+import { renderApp, settle, tap, type } from '@/testing/renderApp';
 import { openTestApp } from '@/testing/testApp';
 
 test('a hold counts down and logs itself, and Finish leads to a summary that takes the effort', async () => {
@@ -37,4 +37,29 @@ test('stopping after a time away offers to untick the sets that nobody saw end',
   await tap('Untick');
   const sets = app.db.day('2027-01-06')?.[0]?.entries[0]?.sets;
   expect(sets?.map((set) => set.done)).toEqual([true, false, false, false, false]);
+});
+
+async function holdingForAMinute() {
+  const app = await openTestApp();
+  await app.workouts.add([aWorkout('2027-01-06', [anEntry('plank', [{ durationSec: 60 }])])]);
+  await renderApp(app);
+  await tap('Start');
+  await tap('Start timer');
+  await settle(25_000);
+  return app;
+}
+
+test('a stop can be undone, and the clock has kept running', async () => {
+  const { player } = await holdingForAMinute();
+  const running = player.current?.player;
+  await tap('Stop');
+  expect(player.current).toBeNull();
+  await tap('Undo');
+  expect(player.current?.player).toEqual(running);
+});
+
+test('a running countdown takes a newly typed length, and is not ended by the digits on the way', async () => {
+  const { player } = await holdingForAMinute();
+  for (const text of ['1', '13', '130']) await type('Set 1 duration', text);
+  expect(player.current?.player).toMatchObject({ phase: 'work', seconds: 90 });
 });

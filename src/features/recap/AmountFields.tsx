@@ -1,7 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { StyleSheet } from 'react-native';
 import { capitalize } from 'remeda';
-import type { Amounts, Exercise } from '@/domain/model';
+import { formatDuration } from '@/domain/duration';
+import type { AmountField, Amounts, Exercise } from '@/domain/model';
 import { formatPace, paceOf, paceStyleOf } from '@/domain/pace';
 import { fieldsOf } from '@/domain/workout/sets';
 import { NumberField } from '@/ui/fields/NumberField';
@@ -12,15 +13,16 @@ import { useStores } from '../useStores';
 interface AmountFieldsProps {
   exercise: Exercise;
   amounts: Amounts;
-  onChange: (values: Partial<Amounts>) => void;
+  onChange: (field: AmountField, value: number | null) => void;
 }
 
-/** The amounts of one set, side by side. The pace shows as soon as there is one, to catch a slip in either. */
+/** The amounts of one set, side by side. The pace shows below, or else the time in words, to catch a slip. */
 export const AmountFields = observer(function AmountFields(props: AmountFieldsProps) {
   const { exercise, amounts, onChange } = props;
   const units = useStores().settings.unitsFor(exercise);
   const pace = paceOf(amounts);
-  const durationHint = pace ? formatPace(pace, paceStyleOf(exercise), units.system) : undefined;
+  const inWords = amounts.durationSec ? formatDuration(amounts.durationSec) : undefined;
+  const durationHint = pace ? formatPace(pace, paceStyleOf(exercise), units.system) : inWords;
   return (
     <Row top wrap>
       {fieldsOf(exercise).map((field) => {
@@ -36,7 +38,7 @@ export const AmountFields = observer(function AmountFields(props: AmountFieldsPr
               schema={schema}
               format={format}
               value={amounts[field]}
-              onChange={(value) => onChange({ [field]: value })}
+              onChange={(value) => onChange(field, value)}
             />
           </Stack>
         );

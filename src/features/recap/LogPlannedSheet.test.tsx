@@ -1,17 +1,22 @@
 import { screen } from '@testing-library/react-native';
 import { times } from 'remeda';
+import type { Entry } from '@/domain/model';
 import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
-import { renderApp, tap } from '@/testing/renderApp';
+import { renderApp, tap, type } from '@/testing/renderApp';
 import { openTestApp } from '@/testing/testApp';
 
-async function logging() {
+const lifts = () =>
+  ['squat', 'deadlift'].map((id) =>
+    anEntry(
+      id,
+      times(3, () => ({ reps: 5 })),
+    ),
+  );
+
+async function logging(entries: Entry[] = lifts()) {
   const app = await openTestApp();
-  const sets = times(3, () => ({ reps: 5 }));
   const lastTime = ['squat', 'deadlift'].map((id) => anEntry(id, [{ weightKg: 100, reps: 5 }]));
-  await app.workouts.add([
-    aCompletedWorkout('2026-11-02', lastTime),
-    aWorkout('2027-01-06', [anEntry('squat', sets), anEntry('deadlift', sets)]),
-  ]);
+  await app.workouts.add([aCompletedWorkout('2026-11-02', lastTime), aWorkout('2027-01-06', entries)]);
   await renderApp(app);
   await tap('Actions for Workout');
   await tap('Log as done');
@@ -48,4 +53,37 @@ test('a workout with nothing ticked is not logged', async () => {
   await tap('Save');
   expect(screen.getByText('Tick at least one set.')).toBeOnTheScreen();
   expect(app.db.day('2027-01-06')).toMatchObject([{ status: 'planned' }]);
+});
+
+test('a corrected weight carries down to the sets below', async () => {
+  await logging();
+  await tap(/^Squat/);
+  await type('Set 1 weight', '105');
+  expect(screen.getByText('3 × 5 · 105 kg')).toBeOnTheScreen();
+});
+
+test('a run of another distance is not logged in the planned time', async () => {
+  const app = await logging([anEntry('run', [{ distanceM: 5000, durationSec: 1500 }])]);
+  await type('Distance', '10');
+  await tap('Save');
+  expect(app.db.day('2027-01-06')?.[0]?.entries[0]?.sets).toMatchObject([
+    { distanceM: 10_000, durationSec: null, done: true },
+  ]);
+});
+
+test('an AMRAP is logged by its rounds', async () => {
+  const group = { id: 'amrap', kind: 'amrap' as const, seconds: 1200 };
+  const app = await logging(['pull-up', 'push-up'].map((id) => anEntry(id, [{ reps: 5 }], { group })));
+  for (const text of ['1', '15', '12']) await type('Rounds', text);
+  await tap('Save');
+  expect(app.db.day('2027-01-06')?.[0]?.entries.map(({ sets }) => sets)).toMatchObject(
+    times(2, () => times(12, () => ({ reps: 5, done: true }))),
+  );
+});
+
+test('a total time of minutes typed as seconds is refused', async () => {
+  await logging();
+  await type('Total time', '45');
+  await tap('Save');
+  expect(screen.getByText('That is too short for a workout. For 45 min, type 45:00.')).toBeOnTheScreen();
 });

@@ -2,20 +2,22 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { durationSchema, type Workout } from '@/domain/model';
-import { canClimb, problemWithDate, problemWithSets } from '@/domain/recap/logDone';
+import { canClimb, problemWithDate, problemWithSets, problemWithTotalTime } from '@/domain/recap/logDone';
 import { stepsOf } from '@/domain/session/order';
-import { allSets, mapSets } from '@/domain/workout/entries';
+import { allSets } from '@/domain/workout/entries';
 import { logAsDone } from '@/domain/workout/status';
 import { NumberField } from '@/ui/fields/NumberField';
 import { clockFormat } from '@/ui/fields/numberFormats';
 import { Row, Stack } from '@/ui/layout';
 import { Divided } from '@/ui/ListRow';
 import { DateField } from '../dates';
+import { useTyping } from '../entries';
 import { ExtraFields } from '../ExtraFields';
 import { useStores } from '../useStores';
 import { AmountFields } from './AmountFields';
 import { LoggedEntry } from './LoggedEntry';
 import { LogSheet } from './LogSheet';
+import { RoundsFields } from './RoundsFields';
 import { useLogDraft } from './useLogDraft';
 
 /** A planned workout with every set ticked. Save takes it as it is, and any set can be unticked or put right first. */
@@ -29,25 +31,31 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
   const draft = get();
   const { entries } = draft;
   // A run is one set, whose fields are the whole form.
-  const [only] = allSets(planned.entries).length === 1 ? stepsOf(entries) : [];
+  const [only] =
+    allSets(planned.entries).length === 1
+      ? stepsOf(entries).filter(({ entry }) => entry.group?.kind !== 'amrap')
+      : [];
   const isTimedBySet = only !== undefined && catalog.exercise(only.entry.exerciseId).measure !== 'strength';
   const dateProblem = problemWithDate(draft.date, clock.today);
-  const setsProblem = problemWithSets(entries, catalog.exercise);
+  const timeProblem = isTimedBySet ? null : problemWithTotalTime(draft.durationSec);
+  const refusal = problemWithSets(entries, catalog.exercise) ?? timeProblem;
+  const typing = useTyping(editor, only?.entry.id ?? '', only?.set.id ?? '');
 
   return (
     <LogSheet
       title="Log as done"
       subtitle={planned.name}
       isChanged={draft !== untouched}
-      problem={dateProblem ?? setsProblem}
-      refusal={setsProblem}
+      problem={dateProblem ?? refusal}
+      refusal={refusal}
       build={get}
     >
+      <RoundsFields editor={editor} entries={entries} />
       {only ? (
         <AmountFields
           exercise={catalog.exercise(only.entry.exerciseId)}
           amounts={only.set}
-          onChange={(values) => change({ entries: mapSets(entries, (set) => ({ ...set, ...values })) })}
+          onChange={typing.type}
         />
       ) : (
         <Divided>

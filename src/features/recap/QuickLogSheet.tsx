@@ -49,7 +49,7 @@ export const QuickLogSheet = observer(function QuickLogSheet({ firstDate }: { fi
       <AmountFields
         exercise={exercise}
         amounts={amounts}
-        onChange={(values) => setAmounts({ ...amounts, ...values })}
+        onChange={(field, value) => setAmounts({ ...amounts, [field]: value })}
       />
       <ExtraFields
         extras={extras}

@@ -23,6 +23,7 @@ function createDraft(initial: Workout): LogDraft {
     editor: {
       entries: () => draft.get().entries,
       change: (update) => change({ entries: update(draft.get().entries) }),
+      isPreTicked: true,
       log: { tick: (setId) => mark(setId, true), untick: (_entryId, setId) => mark(setId, false) },
     },
   };

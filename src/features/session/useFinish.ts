@@ -1,3 +1,4 @@
+import { formatClock } from '@/domain/duration';
 import { problemWithPaces } from '@/domain/recap/logDone';
 import { countOf } from '@/domain/text';
 import { allSets } from '@/domain/workout/entries';
@@ -6,6 +7,20 @@ import { haptics } from '@/platform/haptics';
 import { ask, confirm } from '@/ui/overlay/dialogs';
 import { useShowInWeek } from '../useShowInWeek';
 import { useStores } from '../useStores';
+
+/** A clock that has run for less was most likely started by the player, after the last set that was done. */
+const WORTH_ASKING_SEC = 60;
+
+function askToLogTime(name: string, seconds: number): Promise<boolean | undefined> {
+  return ask({
+    title: `${name} is still on the clock`,
+    message: `It has run for ${formatClock(seconds)}.`,
+    answers: [
+      { label: 'Log it with this time', value: true, look: 'primary' },
+      { label: 'Drop the time', value: false },
+    ],
+  });
+}
 
 function askToTickRest(count: number): Promise<boolean | undefined> {
   return ask({
@@ -28,12 +43,24 @@ function confirmPace(message: string): Promise<boolean> {
   });
 }
 
-/** Finishes a workout and returns to Week. It asks only about sets that are unticked, or impossibly fast. */
+/** Finishes a workout and returns to Week. It asks only about sets that are on the clock, unticked or impossibly fast. */
 export function useFinish(id: string): () => Promise<void> {
   const { workouts, catalog, player, recap } = useStores();
   const showInWeek = useShowInWeek();
+
+  /** False if the user backs out. */
+  async function settleClock(): Promise<boolean> {
+    const running = player.runningSetIn(id);
+    if (!running || (!running.isLast && running.seconds < WORTH_ASKING_SEC)) return true;
+    const { name } = catalog.exercise(running.step.entry.exerciseId);
+    const logs = running.isLast || (await askToLogTime(name, running.seconds));
+    // A countdown may have ended by itself while the question was open.
+    if (logs && player.runningSetIn(id)?.step.set.id === running.step.set.id) player.complete();
+    return logs !== undefined;
+  }
+
   return async () => {
-    player.logStopwatch();
+    if (!(await settleClock())) return;
     const workout = workouts.get(id);
     if (workout?.status !== 'in_progress') return;
     const untickedCount = allSets(workout.entries).filter((set) => !set.done).length;

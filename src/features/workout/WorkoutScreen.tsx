@@ -34,7 +34,7 @@ const STATUSES: Record<WorkoutStatus, { label: string; start: string }> = {
 };
 
 export const WorkoutScreen = observer(function WorkoutScreen({ navigation, route }: ScreenProps<'Workout'>) {
-  const { newId } = useStores();
+  const { session, newId } = useStores();
   const { workout, isStored, isDeleted, isNamed, editor, save, rename, moveTo } = useWorkoutDraft(
     route.params,
   );
@@ -54,7 +54,7 @@ export const WorkoutScreen = observer(function WorkoutScreen({ navigation, route
     if (!template) return;
     if (!isNamed) rename(template.name);
     save(({ id, date, name, notes }) => ({
-      ...workoutFromTemplate(template, date, newId),
+      ...session.withLoads(workoutFromTemplate(template, date, newId)),
       id,
       name,
       notes: notes || template.notes,
