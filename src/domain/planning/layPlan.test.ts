@@ -13,6 +13,7 @@ import { problemWithWeekdays, usualWeekdays } from './planDays';
 import type { TrainingPlan } from './planFormat';
 import { builtInPlans } from './plans';
 import { halfMarathon } from './plans/halfMarathon';
+import { sprintTriathlon } from './plans/sprintTriathlon';
 import { strengthFirst } from './plans/strengthFirst';
 import { runningIn } from './planWorkout';
 import { sessionsOf, withRunsAround } from './sessions';
@@ -109,6 +110,33 @@ test('a newer runner’s easy weeks are easier than the week before', () => {
   const rises = weeks.flatMap(({ isEasy }, index) => (isEasy ? longest[index]! >= longest[index - 1]! : []));
   expect(rises).toEqual([false, false, false]);
 });
+
+test.each([
+  [50, 25],
+  [100, 25],
+  [400, 100],
+  [800, 200],
+  [3000, 200],
+])(
+  'after a longest swim of %i m, the first week has no longer one, and warms up over %i m',
+  (swimming, warmUpM) => {
+    const athlete = { longest: { ...sprintTriathlon.writtenFor, swimming }, oneRepMaxKg: {} };
+    const weekdays = allowedDays(sprintTriathlon).find(({ length }) => length === 6)!;
+    const { weeks } = layPlan(
+      sprintTriathlon,
+      { ...usualChoices(sprintTriathlon), weekdays, athlete },
+      MONDAY,
+      tools,
+    );
+    const swims = weeks[0]!.workouts
+      .flatMap(({ entries }) => entries)
+      .flatMap((each) => (exerciseOf(each.exerciseId).typeId === 'swimming' ? each.sets : []));
+    expect(Math.max(...swims.map(({ distanceM }) => distanceM!))).toBeLessThanOrEqual(swimming);
+    expect(swims.filter(({ kind }) => kind === 'warmup')).toMatchObject(
+      Array(3).fill({ distanceM: warmUpM }),
+    );
+  },
+);
 
 test('lifts come from the maximum where it is known, and are a share of it where not', () => {
   const athlete = {

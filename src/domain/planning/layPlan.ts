@@ -1,15 +1,18 @@
 import { clamp, sortBy } from 'remeda';
 import { addDays, dateInWeek, dayNumber } from '../calendar';
-import type { IsoDate, Workout } from '../model';
+import type { IsoDate, LaidPlan, Workout } from '../model';
 import { sportsOf, type Athlete } from './athlete';
 import { farthestAfter, longestRunBefore } from './hints';
 import { arrangeDays, type ArrangedDay } from './planDays';
 import type { TrainingPlan } from './planFormat';
 import { runningIn, withRunningUpTo, workoutOf, type WeekOfPlan } from './planWorkout';
+import { RACE_CATEGORY_ID } from './races';
 import type { PlannedWeek, PlanningTools } from './repeat';
 
 /** Beyond these, a plan would no longer be the one that was written. */
 const SCALES = { min: 0.3, max: 1.5 };
+/** A runner can walk and a rider can coast, but a swimmer cannot, so swims start smaller. */
+const SWIM_SCALES = { ...SCALES, min: 0.125 };
 /** By this share of a plan with a race, everyone has met the distances that the race asks for. */
 const SCALES_MEET_AT = 0.6;
 /** No run of an easy week or a taper is more than this share of the longest before it. */
@@ -43,7 +46,7 @@ function weekOf(plan: TrainingPlan, index: number, { longest, oneRepMaxKg }: Ath
   const scales: Record<string, number> = {};
   for (const sport of sportsOf(plan)) {
     const written = plan.writtenFor[sport] ?? 1;
-    const own = clamp((longest[sport] ?? written) / written, SCALES);
+    const own = clamp((longest[sport] ?? written) / written, sport === 'swimming' ? SWIM_SCALES : SCALES);
     scales[sport] = own + (1 - own) * met;
   }
   return { index, phase, weeksIntoPhase, scales, oneRepMaxKg };
@@ -102,8 +105,12 @@ export function layPlan(
   });
 
   const raceWeek = { ...weekOf(plan, plan.phases.length - 1, choices.athlete), scales: null };
-  const unpinned = plan.race && raceDate ? workoutOf(plan.race, raceDate, raceWeek, tools) : null;
-  const race = unpinned && choices.anchor.kind === 'race' ? { ...unpinned, pinned: true as const } : unpinned;
+  const written = plan.race && raceDate ? workoutOf(plan.race, raceDate, raceWeek, tools) : null;
+  const race: Workout | null = written && {
+    ...written,
+    categoryId: RACE_CATEGORY_ID,
+    ...(choices.anchor.kind === 'race' && { pinned: true }),
+  };
   if (race) weeks.at(-1)?.workouts.push(race);
   const isShort = race && runningIn(race, tools) > farthestAfter(longestBefore(race.date));
   const weeksLeftOut = weeks.filter((week) => addDays(week.firstDay, 6) < startDate).length;
@@ -114,4 +121,13 @@ export function layPlan(
     race,
     fallsShortAtM: isShort ? longestBefore(race.date) : null,
   };
+}
+
+/** What is stored of a plan beside its workouts. */
+export function recordOf(
+  { name }: TrainingPlan,
+  { athlete }: PlanChoices,
+  { startDate, race }: PlanLayout,
+): Omit<LaidPlan, 'id'> {
+  return { name, startDate, longestRunM: athlete.longest.running, ...(race?.pinned && { raceId: race.id }) };
 }

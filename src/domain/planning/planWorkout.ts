@@ -38,7 +38,14 @@ function loadOf(
   return { weightKg: roundToGymWeight(weightKg, exercise, settings) };
 }
 
-/** An unbroken effort is scaled in length, and repeats in number. Warm-ups and circuits stay as written. */
+/** Circuits and warm-ups stay as written, but for a warm-up swim, which may be more than a new swimmer can do. */
+function scaleOf(step: PlanStep, group: Group | null, { typeId }: Exercise, week: WeekOfPlan): number {
+  const scale = week.scales?.[typeId] ?? 1;
+  if (step.isWarmUp) return typeId === 'swimming' ? Math.min(scale, 1) : 1;
+  return group ? 1 : scale;
+}
+
+/** An unbroken effort is scaled in length, and repeats in number. */
 function entryOf(step: PlanStep, group: Group | null, week: WeekOfPlan, tools: PlanningTools): Entry | null {
   const { exerciseOf, settings, newId } = tools;
   const exercise = exerciseOf(step.exerciseId);
@@ -51,7 +58,7 @@ function entryOf(step: PlanStep, group: Group | null, week: WeekOfPlan, tools: P
   ];
   if (repeats === 0 || distanceM === 0 || durationSec === 0) return null;
 
-  const scale = step.isWarmUp || group ? 1 : (week.scales?.[exercise.typeId] ?? 1);
+  const scale = scaleOf(step, group, exercise, week);
   const lengthScale = repeats === null ? scale : 1;
   // A race and a repeat on the road keep their distance in any units. A pool has whole lengths.
   const isExact = !week.scales || (repeats !== null && exercise.typeId !== 'swimming');

@@ -1,7 +1,8 @@
 import type { NewId } from '../lists';
-import type { Entry, Exercise, SetRecord } from '../model';
+import type { Entry, Exercise, SetRecord, Workout } from '../model';
 import { isWarmUp } from '../summary/bests';
 import { isWorkingSet } from '../workout/sets';
+import { isRace } from './races';
 import { roundDistance, roundDuration, roundWeight, type GymSettings } from './rounding';
 
 const BARS: readonly Exercise['equipment'][] = ['barbell', 'ezBar', 'trapBar'];
@@ -10,7 +11,7 @@ const BARS: readonly Exercise['equipment'][] = ['barbell', 'ezBar', 'trapBar'];
 export type Growth = 'weight' | 'length' | 'repeats';
 
 /** Null where there is nothing to add to, as for a lift with no weight yet. */
-export function growthOf(entry: Entry, exercise: Exercise): Growth | null {
+export function growthOf(entry: Entry, exercise: Exercise, { entries }: Workout): Growth | null {
   if (isWarmUp(exercise)) return null;
   const sets = entry.sets.filter(isWorkingSet);
   if (exercise.measure === 'strength' || exercise.loading === 'carried') {
@@ -18,12 +19,22 @@ export function growthOf(entry: Entry, exercise: Exercise): Growth | null {
     return takesWeight ? 'weight' : null;
   }
   if (!sets.some((set) => set.distanceM || set.durationSec)) return null;
-  return sets.length > 1 || entry.group || exercise.distanceScale === 'track' ? 'repeats' : 'length';
+  // Runs with stations between them are repeats, though each is an entry of its own.
+  const efforts = entries.flatMap((each) =>
+    each.exerciseId === entry.exerciseId ? each.sets.filter(isWorkingSet) : [],
+  );
+  return efforts.length > 1 || entry.group || exercise.distanceScale === 'track' ? 'repeats' : 'length';
+}
+
+/** A race has set lengths, and with others it would be another race. */
+export function isRaced(exercise: Exercise, workout: Workout): boolean {
+  return isRace(exercise) || isRace(workout);
 }
 
 /** Barbell lifts and continuous endurance work, but for a race. */
-export function growsByDefault(growth: Growth, { equipment, measure, categoryId }: Exercise): boolean {
-  if (categoryId === 'race') return false;
+export function growsByDefault(growth: Growth, exercise: Exercise, workout: Workout): boolean {
+  if (isRaced(exercise, workout)) return false;
+  const { equipment, measure } = exercise;
   return growth === 'weight' ? BARS.includes(equipment) : growth === 'length' && measure === 'endurance';
 }
 

@@ -2,10 +2,15 @@ import fc from 'fast-check';
 import { tools } from '@/testing/planningFixtures';
 import { day, entry, legDay, run, sets, workout } from '@/testing/workoutFixtures';
 import { weekdayOf } from '../calendar';
+import { builtInTemplates } from '../library/builtInTemplates';
 import { workoutSchema, type Entry, type Workout } from '../model';
 import { barbellFor, platesPerSide } from '../plates';
 import { fromStored, labelValue, toStored } from '../units';
 import { allSets } from '../workout/entries';
+import { workoutFromTemplate } from '../workout/workouts';
+import { layPlan } from './layPlan';
+import { usualWeekdays } from './planDays';
+import { builtInPlans } from './plans';
 import { firstRepeatedDay, progressionsOf, repeatWeek, type RepeatOptions } from './repeat';
 
 const options: RepeatOptions = {
@@ -56,6 +61,50 @@ test('warm-ups and the length of intervals never change, and an easy week has fe
   const lengths = weekly(track).map((each) => each.map(({ distanceM }) => distanceM));
   expect(lengths[2]).toEqual([2000, 800, 800, 800, 800, 800, 800]);
   expect(lengths[3]).toEqual([2000, 800, 800, 800, 800]);
+});
+
+/** The exercises of a workout that have a distance or a time in that week that they did not have before. */
+function resizedIn(weekNumber: number, source: Workout): string[] {
+  const lengthsOf = (each: Entry) => each.sets.map((set) => `${set.distanceM} ${set.durationSec}`);
+  return repeatWeek([source], options, tools)
+    [weekNumber - 1]!.workouts[0]!.entries.filter((each, index) =>
+      lengthsOf(each).some((length) => !lengthsOf(source.entries[index]!).includes(length)),
+    )
+    .map(({ exerciseId }) => exerciseId);
+}
+
+const CONTINUOUS: Record<string, string[]> = {
+  'easy-run-with-strides': ['easy-run'],
+  'steady-long-run': ['long-run'],
+  'long-run-fast-finish': ['long-run', 'tempo-run'],
+  '20-minute-tempo': ['tempo-run'],
+  'two-hour-endurance-ride': ['long-ride'],
+  'bike-run-brick': ['ride', 'brick-run'],
+};
+
+test.each(builtInTemplates())('only continuous work changes length in $name', (template) => {
+  const source = workoutFromTemplate(template, day(0), tools.newId);
+  const eased = resizedIn(8, source).filter((id) => tools.exerciseOf(id).measure === 'endurance');
+  expect(resizedIn(7, source)).toEqual(CONTINUOUS[template.id] ?? []);
+  expect(eased).toEqual(CONTINUOUS[template.id] ?? []);
+});
+
+test.each(builtInPlans.filter(({ race }) => race))('the race of $name keeps its lengths', (plan) => {
+  const athlete = { longest: plan.writtenFor, oneRepMaxKg: {} };
+  const anchor = { kind: 'start', date: day(0) } as const;
+  const { race } = layPlan(plan, { weekdays: usualWeekdays(plan), anchor, athlete }, day(0), tools);
+  expect([resizedIn(7, race!), resizedIn(8, race!)]).toEqual([[], []]);
+});
+
+test('runs with stations between them are intervals, outside a race too', () => {
+  const lap = () => [sets('run', 1, { distanceM: 1000 }), sets('burpee', 1, { reps: 20 })];
+  expect(resizedIn(7, workout('Stations', day(0), { entries: [...lap(), ...lap()] }))).toEqual([]);
+});
+
+test('a race grows once it is switched in', () => {
+  const race = run(6, 16, { categoryId: 'race' });
+  expect(progressionsOf([race], options, tools)).toMatchObject([{ isOn: false }]);
+  expect(weekly(race, { switched: { run: true } })[6]).toMatchObject([{ distanceM: 21_400 }]);
 });
 
 test('any exercise can be switched in or out', () => {

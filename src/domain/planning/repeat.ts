@@ -7,6 +7,7 @@ import { plannedCopy } from '../workout/workouts';
 import {
   growsByDefault,
   growthOf,
+  isRaced,
   mapWorkingSets,
   withLengthScaled,
   withWeightAdded,
@@ -29,7 +30,7 @@ export interface RepeatOptions {
   easyEvery: number;
   basis: CopyBasis;
   /** By exercise id, where the user overruled whether it takes the steps. */
-  switched: Readonly<Record<string, boolean>>;
+  switched: Readonly<Record<string, boolean | undefined>>;
 }
 
 export interface PlanningTools {
@@ -56,11 +57,18 @@ function stageOf(weekNumber: number, easyEvery: number): Stage {
   return { steps: weekNumber - easyWeeks, isEasy: easyEvery > 0 && weekNumber % easyEvery === 0 };
 }
 
-function entryAt(stage: Stage, entry: Entry, options: RepeatOptions, tools: PlanningTools): Entry {
+function entryAt(
+  stage: Stage,
+  entry: Entry,
+  workout: Workout,
+  options: RepeatOptions,
+  tools: PlanningTools,
+): Entry {
   const { settings, newId } = tools;
   const exercise = tools.exerciseOf(entry.exerciseId);
-  const growth = growthOf(entry, exercise);
-  const grows = growth && (options.switched[exercise.id] ?? growsByDefault(growth, exercise));
+  const growth = growthOf(entry, exercise, workout);
+  const grows = growth && (options.switched[exercise.id] ?? growsByDefault(growth, exercise, workout));
+  if (!grows && isRaced(exercise, workout)) return entry;
   const steps = grows ? stage.steps : 0;
   const factor = (1 + options.addPercent / 100) ** steps;
 
@@ -101,7 +109,7 @@ export function repeatWeek(
         tools.newId,
         options.basis,
       );
-      return { ...copy, entries: copy.entries.map((entry) => entryAt(stage, entry, options, tools)) };
+      return { ...copy, entries: copy.entries.map((entry) => entryAt(stage, entry, copy, options, tools)) };
     });
     return { firstDay, isEasy: stage.isEasy, workouts: workouts.filter(({ date }) => date >= options.today) };
   });
@@ -112,6 +120,7 @@ export interface Progression {
   exercise: Exercise;
   growth: Growth;
   isOn: boolean;
+  isOnByDefault: boolean;
   from: Entry;
   to: Entry;
 }
@@ -121,7 +130,7 @@ function sizeOf({ from }: Progression): number {
   return Math.max(...sets.map((set) => set.weightKg || set.distanceM || set.durationSec || 0));
 }
 
-const isDefault = ({ growth, exercise }: Progression): boolean => growsByDefault(growth, exercise);
+const isDefault = ({ isOnByDefault }: Progression): boolean => isOnByDefault;
 
 /** Of each group, the biggest that grows by default. The order is kept. */
 function biggestBy(all: readonly Progression[], keyOf: (each: Progression) => string): Progression[] {
@@ -138,14 +147,18 @@ export function progressionsOf(
 ): Progression[] {
   const peak = { steps: stageOf(options.weeks, options.easyEvery).steps, isEasy: false };
   const all = source
-    .flatMap((workout) => plannedCopy(workout, workout.date, tools.newId, options.basis).entries)
-    .flatMap((from) => {
-      const exercise = tools.exerciseOf(from.exerciseId);
-      const growth = growthOf(from, exercise);
-      if (!growth) return [];
-      const isOn = options.switched[exercise.id] ?? growsByDefault(growth, exercise);
-      return { exercise, growth, isOn, from, to: entryAt(peak, from, options, tools) };
-    });
+    .map((workout) => plannedCopy(workout, workout.date, tools.newId, options.basis))
+    .flatMap((workout) =>
+      workout.entries.flatMap((from) => {
+        const exercise = tools.exerciseOf(from.exerciseId);
+        const growth = growthOf(from, exercise, workout);
+        if (!growth) return [];
+        const isOnByDefault = growsByDefault(growth, exercise, workout);
+        const isOn = options.switched[exercise.id] ?? isOnByDefault;
+        const to = entryAt(peak, from, workout, options, tools);
+        return { exercise, growth, isOn, isOnByDefault, from, to };
+      }),
+    );
   return sortBy(
     biggestBy(all, ({ exercise }) => exercise.id),
     [isDefault, 'desc'],

@@ -3,6 +3,7 @@ import { addDays, dayNumber, weekDates } from '../calendar';
 import type { IsoDate, LaidPlan, Workout } from '../model';
 import { hintsIfMoved } from './hints';
 import type { Move } from './moves';
+import { isRaceOfPlan } from './races';
 import { areTooMuchForOneDay, busynessFor, movedTo, type Session } from './sessions';
 
 /** Older ones are shown only in their own week. */
@@ -68,10 +69,9 @@ export function shiftWorkouts(
   plans: readonly LaidPlan[],
 ): Shift {
   const planned = workouts.filter(({ status }) => status === 'planned');
-  const raceIds = new Set(plans.map(({ raceId }) => raceId));
   const raceWeekStarts = new Map(
     planned
-      .filter(({ id, pinned }) => pinned && raceIds.has(id))
+      .filter((workout) => workout.pinned && isRaceOfPlan(workout, plans))
       .map((race) => [race.planId, addDays(race.date, -6)]),
   );
   const shift: Shift = { moves: [], staying: [], skipped: [] };
@@ -84,4 +84,10 @@ export function shiftWorkouts(
     else shift.moves.push({ id, name, date, to });
   }
   return shift;
+}
+
+/** How many workouts a shift puts, or leaves, on days that have passed. */
+export function countMissedAfter({ moves, staying }: Shift, today: IsoDate): number {
+  const dates = [...moves.map(({ to }) => to), ...staying.map(({ date }) => date)];
+  return dates.filter((date) => date < today).length;
 }

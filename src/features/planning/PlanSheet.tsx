@@ -3,11 +3,18 @@ import { useMemo, useState } from 'react';
 import { addDays, formatNearDate } from '@/domain/calendar';
 import type { IsoDate } from '@/domain/model';
 import { startingPoint } from '@/domain/planning/athlete';
-import { layPlan, problemWithAnchor, type PlanChoices, type PlanLayout } from '@/domain/planning/layPlan';
+import {
+  layPlan,
+  problemWithAnchor,
+  recordOf,
+  type PlanChoices,
+  type PlanLayout,
+} from '@/domain/planning/layPlan';
 import { problemWithWeekdays, usualWeekdays } from '@/domain/planning/planDays';
 import type { TrainingPlan } from '@/domain/planning/planFormat';
 import { countOf } from '@/domain/text';
 import { formatQuantity } from '@/domain/units';
+import { isMissed } from '@/domain/week/missed';
 import { describeWorkout } from '@/domain/workout/describe';
 import type { PlanningStore } from '@/state/planning/PlanningStore';
 import { Segmented } from '@/ui/fields/Segmented';
@@ -17,6 +24,7 @@ import { Heading } from '@/ui/Text';
 import { DateField } from '../dates';
 import { FormSheet } from '../FormSheet';
 import { useStores } from '../useStores';
+import { MissedWarning } from './MissedWarning';
 import { StartingPoint } from './StartingPoint';
 import { useApply } from './useApply';
 import { useReplacing } from './useReplacing';
@@ -88,19 +96,14 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
   );
   const workouts = layout?.weeks.flatMap((each) => each.workouts) ?? [];
   const [from, to] = [layout?.startDate ?? today, workouts.at(-1)?.date ?? today];
-  const { replacing, replaceSwitch } = useReplacing(planning, from, to);
+  const { replacing, replaceSwitch } = useReplacing(planning, { from, to, racePlan: plan.race && plan.name });
+  const missed = workouts.filter((workout) => isMissed(workout, today));
   const weeks = countOf(layout?.weeks.length ?? plan.phases.length, 'week');
 
   async function lay(): Promise<void> {
-    const { race, weeks: laidWeeks } = layPlan(plan, choices, today, planning.tools);
-    const record = {
-      name: plan.name,
-      startDate: from,
-      longestRunM: athlete.longest.running,
-      raceId: race?.id,
-    };
-    const laid = laidWeeks.flatMap((each) => each.workouts);
-    await apply(`Planned ${weeks}`, planning.lay(record, laid, replacing));
+    const final = layPlan(plan, choices, today, planning.tools);
+    const laid = final.weeks.flatMap((each) => each.workouts);
+    await apply(`Planned ${weeks}`, planning.lay(recordOf(plan, choices, final), laid, replacing));
     week.select(laid[0]?.date ?? from);
   }
 
@@ -145,6 +148,7 @@ export const PlanSheet = observer(function PlanSheet({ planning, plan, startDate
           change({ anchor: { ...anchor, date } });
         }}
       />
+      <MissedWarning count={missed.length} />
       <StartingPoint
         plan={plan}
         logged={logged}

@@ -62,16 +62,18 @@ const RepeatSheet = observer(function RepeatSheet({
   const [showsExercises, setShowsExercises] = useState(false);
   const change = (values: Partial<RepeatOptions>): void => setOptions({ ...options, ...values });
   const from = options.firstDay < options.today ? options.today : options.firstDay;
-  const { replacing, replaceSwitch } = useReplacing(
-    planning,
-    from,
-    addDays(options.firstDay, options.weeks * 7 - 1),
-  );
+  const to = addDays(options.firstDay, options.weeks * 7 - 1);
+  const { replacing, replaceSwitch } = useReplacing(planning, { from, to });
 
   const progressions = progressionsOf(source, options, planning.previewTools);
   const describe = (each: Progression): string => describeProgression(each, system);
   const headlines = headlinesOf(progressions).map((each) => `${each.exercise.name} ${describe(each)}`);
   const weeks = countOf(options.weeks, 'week');
+
+  /** Switching back overrules nothing, or a run switched out and in again would lengthen the week's race too. */
+  function toggle({ exercise, isOnByDefault }: Progression, isOn: boolean): void {
+    change({ switched: { ...options.switched, [exercise.id]: isOn === isOnByDefault ? undefined : isOn } });
+  }
 
   function plan(): Promise<void> {
     const workouts = repeatWeek(source, options, planning.tools).flatMap((week) => week.workouts);
@@ -149,7 +151,7 @@ const RepeatSheet = observer(function RepeatSheet({
                 label={each.exercise.name}
                 detail={describe(each)}
                 value={each.isOn}
-                onChange={(isOn) => change({ switched: { ...options.switched, [each.exercise.id]: isOn } })}
+                onChange={(isOn) => toggle(each, isOn)}
               />
             ))}
         </Divided>

@@ -1,10 +1,10 @@
 import { observer } from 'mobx-react-lite';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
-import { clamp } from 'remeda';
 import { daysBetween } from '@/domain/calendar';
 import type { IsoDate } from '@/domain/model';
+import type { MissedAdvice } from '@/domain/planning/missedAdvice';
 import type { Move } from '@/domain/planning/moves';
-import type { Shift } from '@/domain/planning/reschedule';
+import { countMissedAfter, type Shift } from '@/domain/planning/reschedule';
 import type { WorkoutLine } from '@/domain/summary/lines';
 import { countOf } from '@/domain/text';
 import { PlanningStore } from '@/state/planning/PlanningStore';
@@ -17,6 +17,8 @@ import { Sheet } from '@/ui/overlay/Sheet';
 import { Text } from '@/ui/Text';
 import { showError } from '@/ui/toast';
 import { DateField } from '../dates';
+import { useStores } from '../useStores';
+import { MissedWarning } from './MissedWarning';
 import { useApply } from './useApply';
 import { WorkoutList } from './WorkoutList';
 
@@ -48,8 +50,9 @@ function describeExceptions({ staying, skipped }: Shift): string {
 
 function useShift(planning: PlanningStore, firstFrom: IsoDate, firstDays: number): Proposal {
   const apply = useApply();
+  const { today } = useStores().clock;
   const [from, setFrom] = useState(firstFrom);
-  const [days, setDays] = useState(clamp(firstDays, SHIFT_DAYS));
+  const [days, setDays] = useState(firstDays);
   const [shift, setShift] = useState<Shift | null>(null);
   useEffect(() => {
     let isCurrent = true;
@@ -70,11 +73,14 @@ function useShift(planning: PlanningStore, firstFrom: IsoDate, firstDays: number
         <DateField label="Everything planned from" value={from} onChange={setFrom} />
         <Stepper
           label="Shift by"
-          {...SHIFT_DAYS}
+          min={SHIFT_DAYS.min}
+          // However long a break was, it can end today.
+          max={Math.max(SHIFT_DAYS.max, firstDays)}
           value={days}
           show={describeDays}
           onChange={(next) => setDays(next === 0 ? -days : next)}
         />
+        {shift && <MissedWarning count={countMissedAfter(shift, today)} />}
         {shift && <WorkoutList items={shift.moves} most={4} />}
         {shift && isIdle && !exceptions && <Note>Nothing is planned from that day on.</Note>}
         {exceptions ? <Note>{exceptions}</Note> : null}
@@ -111,19 +117,21 @@ interface MissedSheetProps {
   planning: PlanningStore;
   missed: readonly WorkoutLine[];
   moves: readonly Move[];
+  advice: MissedAdvice;
   today: IsoDate;
 }
 
-const MissedSheet = observer(function MissedSheet({ planning, missed, moves, today }: MissedSheetProps) {
+const MissedSheet = observer(function MissedSheet({
+  planning,
+  missed,
+  moves,
+  advice,
+  today,
+}: MissedSheetProps) {
   const apply = useApply();
-  const breakBegan = planning.breakBegan(missed);
-  const from = breakBegan ?? missed[0]?.date ?? today;
-  // After a break, cramming everything into one week is the wrong default.
-  const isBreak = missed.filter(({ date }) => breakBegan && date >= breakBegan).length > 1;
-  // In a race's week, nothing is made up for.
-  const [way, setWay] = useState<(typeof WAYS)[number]['value']>(
-    planning.isRaceWeek ? 'skip' : isBreak ? 'shift' : 'move',
-  );
+  const [way, setWay] = useState(advice.way);
+  const ways = WAYS.filter(({ value }) => value !== 'shift' || advice.shiftFrom);
+  const from = advice.shiftFrom ?? today;
   const count = countOf(missed.length, 'workout');
   const proposals: Record<typeof way, Proposal> = {
     shift: useShift(planning, from, daysBetween(from, today)),
@@ -166,7 +174,7 @@ const MissedSheet = observer(function MissedSheet({ planning, missed, moves, tod
       subtitle="Life happens. Pick up from today."
       footer={proposals[way].button}
     >
-      <Segmented label="What to do" options={WAYS} value={way} onChange={setWay} />
+      <Segmented label="What to do" options={ways} value={way} onChange={setWay} />
       {proposals[way].preview}
     </Sheet>
   );
@@ -174,9 +182,15 @@ const MissedSheet = observer(function MissedSheet({ planning, missed, moves, tod
 
 export async function openMissed(stores: Stores, missed: readonly WorkoutLine[]): Promise<void> {
   const planning = new PlanningStore(stores);
-  const [moves] = await Promise.all([planning.catchUp(missed), planning.loadRecent()]);
+  const [moves, advice] = await Promise.all([planning.catchUp(missed), planning.adviseOn(missed)]);
   await openOverlay(() => (
-    <MissedSheet planning={planning} missed={missed} moves={moves} today={stores.clock.today} />
+    <MissedSheet
+      planning={planning}
+      missed={missed}
+      moves={moves}
+      advice={advice}
+      today={stores.clock.today}
+    />
   ));
 }
 

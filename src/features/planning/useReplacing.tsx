@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import type { IsoDate, WorkoutRef } from '@/domain/model';
+import type { WorkoutRef } from '@/domain/model';
+import { includingPinned, type Cover } from '@/domain/planning/replacing';
 import { countOf } from '@/domain/text';
 import type { PlanningStore } from '@/state/planning/PlanningStore';
 import { SwitchRow } from '@/ui/fields/SwitchRow';
@@ -8,19 +9,24 @@ import { showError } from '@/ui/toast';
 /** Offers to clear what is already planned on the days that a plan would cover. Call it from an observer. */
 export function useReplacing(
   planning: PlanningStore,
-  from: IsoDate,
-  to: IsoDate,
+  { from, to, racePlan }: Cover,
 ): { replacing: readonly WorkoutRef[]; replaceSwitch: ReactNode } {
   const [replaces, setReplaces] = useState(false);
-  useEffect(() => void planning.loadPlannedBetween(from, to).catch(showError), [planning, from, to]);
-  const planned = planning.replaceableBetween(from, to);
+  useEffect(
+    () => void planning.loadReplaceable({ from, to, racePlan }).catch(showError),
+    [planning, from, to, racePlan],
+  );
+  const planned = planning.replaceable({ from, to, racePlan });
   const count = countOf(planned.length, 'planned workout');
+  const where = planned.some(({ date }) => date > to)
+    ? 'these weeks and the rest of the earlier plan'
+    : 'these weeks';
   return {
     replacing: replaces ? planned : [],
     replaceSwitch: planned.length > 0 && (
       <SwitchRow
         label="Replace what is planned"
-        detail={replaces ? `Deletes ${count}` : `${count} in these weeks`}
+        detail={replaces ? `Deletes ${count}${includingPinned(planned)}` : `${count} in ${where}`}
         value={replaces}
         onChange={setReplaces}
       />

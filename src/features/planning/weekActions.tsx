@@ -5,13 +5,20 @@ import Repeat from 'lucide-react-native/icons/repeat';
 import WandSparkles from 'lucide-react-native/icons/wand-sparkles';
 import type { ReactElement } from 'react';
 import { weekDates } from '@/domain/calendar';
-import type { IsoDate } from '@/domain/model';
+import type { IsoDate, LaidPlan } from '@/domain/model';
 import { workoutsIn } from '@/domain/workout/days';
 import type { Stores } from '@/state/Stores';
 import { Button } from '@/ui/Button';
 import type { MenuItem } from '@/ui/overlay/dialogs';
 import { useStores } from '../useStores';
 import { loadSheets } from './loadSheets';
+
+/** Plans of one name are numbered in the order that they were laid. */
+function removeLabel(plan: LaidPlan, plans: readonly LaidPlan[]): string {
+  const same = plans.filter(({ name }) => name === plan.name);
+  const place = same.length > 1 ? ` (${same.indexOf(plan) + 1} of ${same.length})` : '';
+  return `Remove “${plan.name}”${place}`;
+}
 
 function planningMenu(stores: Stores, firstDay: IsoDate): MenuItem[] {
   const workouts = workoutsIn(stores.workouts.days(weekDates(firstDay)));
@@ -41,7 +48,7 @@ function planningMenu(stores: Stores, firstDay: IsoDate): MenuItem[] {
         onPress: async () => (await loadSheets()).openHints(stores, firstDay),
       },
     ...plans.map((plan) => ({
-      label: `Remove “${plan.name}”`,
+      label: removeLabel(plan, plans),
       icon: CalendarX,
       destructive: true,
       onPress: async () => (await loadSheets()).openRemovePlan(stores, plan),

@@ -3,6 +3,9 @@ import { monthOf } from '@/domain/calendar';
 import { day, legDay, MONDAY, run, workout } from '@/testing/workoutFixtures';
 import { openTestApp, type TestApp } from '@/testing/testApp';
 import type { Workout } from '@/domain/model';
+import { layPlan, recordOf, type PlanChoices } from '@/domain/planning/layPlan';
+import { usualWeekdays } from '@/domain/planning/planDays';
+import { tenKilometres } from '@/domain/planning/plans/tenKilometres';
 import { PlanningStore } from './PlanningStore';
 
 async function openWith(...workouts: Workout[]) {
@@ -52,8 +55,8 @@ test('a plan replaces only planned workouts that are not pinned, and one undo br
     run(72, 7, { status: 'skipped' }),
   );
   const before = await calendarOf(app);
-  await planning.loadPlannedBetween(day(60), day(80));
-  const replacing = planning.replaceableBetween(day(60), day(80));
+  await planning.loadReplaceable({ from: day(60), to: day(80) });
+  const replacing = planning.replaceable({ from: day(60), to: day(80) });
   const commit = await planning.lay({ name: 'Plan', startDate: day(60) }, [legDay(60)], replacing);
   expect(await calendarOf(app)).toEqual([`${day(60)} Leg day planned`, ...before.slice(1)]);
   app.db.undo(commit);
@@ -94,10 +97,11 @@ test('this week shows the recent missed workouts, a past week its own, and a lat
     run(1, 6),
     run(2, 7),
   );
-  await Promise.all([app.hints.load(day(-63)), planning.loadRecent()]);
+  await app.hints.load(day(-63));
   const namesIn = (firstDay: string) => app.hints.missed(firstDay).map(({ name }) => name);
   expect([MONDAY, day(-63), day(7)].map(namesIn)).toEqual([['Run 4', 'Run 5', 'Run 6'], ['Run 3'], []]);
-  expect(planning.breakBegan(app.hints.missed(MONDAY))).toBe(day(-1));
+  expect(await planning.adviseOn(app.hints.missed(MONDAY))).toEqual({ way: 'shift', shiftFrom: day(-1) });
+  expect(await planning.adviseOn(app.hints.missed(day(-63)))).toEqual({ way: 'move', shiftFrom: day(-60) });
   await planning.skip(app.hints.missed(MONDAY));
   expect(namesIn(MONDAY)).toEqual([]);
 });
@@ -131,4 +135,64 @@ test('a tick in a live workout leaves the hints as they are', async () => {
     entries.map((entry) => ({ ...entry, sets: entry.sets.map((set) => ({ ...set, done: true })) })),
   );
   expect(seen).toEqual([1]);
+});
+
+/** Lays the 10 km plan in place of what is planned, and gives its workouts. */
+async function layTenKm(app: TestApp, anchor: PlanChoices['anchor']): Promise<Workout[]> {
+  const planning = new PlanningStore(app);
+  const athlete = { longest: tenKilometres.writtenFor, oneRepMaxKg: {} };
+  const choices = { weekdays: usualWeekdays(tenKilometres), anchor, athlete };
+  const layout = layPlan(tenKilometres, choices, app.clock.today, planning.tools);
+  const laid = layout.weeks.flatMap(({ workouts }) => workouts);
+  const cover = { from: layout.startDate, to: layout.race!.date, racePlan: tenKilometres.name };
+  await planning.loadReplaceable(cover);
+  await planning.lay(recordOf(tenKilometres, choices, layout), laid, planning.replaceable(cover));
+  return laid;
+}
+
+const idsOf = (workouts: readonly Workout[]) => new Set(workouts.map(({ id }) => id));
+
+test.each([69, 76, 41])(
+  'a race plan laid again up to day %i leaves one race, and what the user pinned',
+  async (offset) => {
+    const own = [run(20, 5, { pinned: true }), run(80, 5)];
+    const { app: first } = await openWith(...own);
+    await layTenKm(first, { kind: 'race', date: day(69) });
+    const app = await first.restart();
+    const laid = await layTenKm(app, { kind: 'race', date: day(offset) });
+    expect(idsOf((await app.db.readAll()).workouts)).toEqual(idsOf([...own, ...laid]));
+  },
+);
+
+test('a plan’s race that the user pinned outlasts a new plan, and keeps its week in a shift', async () => {
+  const { app, planning } = await openWith();
+  const race = (await layTenKm(app, { kind: 'start', date: day(2) })).at(-1)!;
+  app.workouts.update(race.id, (current) => ({ ...current, pinned: true }));
+  expect((await planning.previewShift(day(2), 3)).staying.length).toBeGreaterThan(1);
+  const laid = await layTenKm(app, { kind: 'start', date: day(2) });
+  expect(idsOf((await app.db.readAll()).workouts)).toEqual(idsOf([race, ...laid]));
+});
+
+test('a repeat spares a plan’s pinned race, and a plan spares the same plan in another season', async () => {
+  const { app, planning } = await openWith();
+  const autumn = await layTenKm(app, { kind: 'race', date: day(300) });
+  expect(planning.replaceable({ from: day(0), to: day(300) })).toHaveLength(autumn.length - 1);
+  const spring = await layTenKm(app, { kind: 'race', date: day(90) });
+  expect(idsOf((await app.db.readAll()).workouts)).toEqual(idsOf([...spring, ...autumn]));
+});
+
+test('a break begins neither with a pinned workout nor with a stray one from long before', async () => {
+  const { app, planning } = await openWith(
+    run(-100, 3),
+    run(-50, 4, { pinned: true }),
+    run(-40, 5),
+    run(-20, 6),
+  );
+  expect(await planning.adviseOn(app.hints.missed(MONDAY))).toEqual({ way: 'shift', shiftFrom: day(-40) });
+});
+
+test('in the week of a plan’s race, pinned or not, missed workouts are best skipped', async () => {
+  const { app, planning } = await openWith();
+  await layTenKm(app, { kind: 'start', date: day(-77) });
+  expect(await planning.adviseOn(app.hints.missed(MONDAY))).toMatchObject({ way: 'skip' });
 });

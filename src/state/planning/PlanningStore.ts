@@ -3,15 +3,19 @@ import { removeById } from '@/domain/lists';
 import type { IsoDate, LaidPlan, Workout, WorkoutRef } from '@/domain/model';
 import { LIFTS_OVER_DAYS, longestIn, oneRepMaxesIn, type Athlete } from '@/domain/planning/athlete';
 import { findHints, JUMP_WINDOW_DAYS } from '@/domain/planning/hints';
+import { adviseOnMissed, type MissedAdvice } from '@/domain/planning/missedAdvice';
 import { applyMoves, datesOfMoves, type Move } from '@/domain/planning/moves';
 import type { Longest } from '@/domain/planning/planFormat';
+import { isRaceOfPlan } from '@/domain/planning/races';
 import type { PlanningTools } from '@/domain/planning/repeat';
-import { catchUp, shiftWorkouts, type Shift } from '@/domain/planning/reschedule';
+import { replaceableAmong, type Cover } from '@/domain/planning/replacing';
+import { catchUp, MISSED_OVER_DAYS, shiftWorkouts, type Shift } from '@/domain/planning/reschedule';
 import { movedTo, sessionOf } from '@/domain/planning/sessions';
 import { tidyWeek } from '@/domain/planning/tidy';
 import { habitsOf, type LoadContext } from '@/domain/progress/load';
 import type { WorkoutLine } from '@/domain/summary/lines';
 import type { PlannedMonth } from '@/domain/summary/plannedMonths';
+import { isMissed } from '@/domain/week/missed';
 import { putWorkouts, removeWorkouts, workoutsIn } from '@/domain/workout/days';
 import { skip } from '@/domain/workout/status';
 import type { Core } from '../Core';
@@ -20,6 +24,8 @@ import type { HintStore } from '../HintStore';
 import { linesBetween, loadLines } from './lines';
 
 const datesOf = (items: readonly { date: IsoDate }[]): IsoDate[] => items.map(({ date }) => date);
+
+type MonthFilter = (month: PlannedMonth) => boolean;
 
 export interface Tidying {
   moves: Move[];
@@ -69,14 +75,14 @@ export class PlanningStore {
     return workoutsIn(this.stores.workouts.days(weekDates(firstDay)));
   }
 
-  async loadPlannedBetween(from: IsoDate, to: IsoDate): Promise<void> {
-    await loadLines(this.stores.db, from, to);
-    await this.stores.db.loadDays(datesOf(this.plannedBetween(from, to)));
+  async loadReplaceable(cover: Cover): Promise<void> {
+    await this.stores.db.loadDays(datesOf(await this.loadPlannedIn(this.monthsUnder(cover))));
   }
 
-  /** What a new plan could replace, after `loadPlannedBetween`. Pinned workouts are kept. */
-  replaceableBetween(from: IsoDate, to: IsoDate): Workout[] {
-    return this.loaded(this.plannedBetween(from, to)).filter(({ pinned }) => !pinned);
+  /** What a new plan or a repeat could replace, after `loadReplaceable`. */
+  replaceable(cover: Cover): Workout[] {
+    const planned = this.loaded(this.plannedIn(this.monthsUnder(cover)));
+    return replaceableAmong(planned, cover, this.stores.db.get('plans'));
   }
 
   lay(
@@ -95,7 +101,7 @@ export class PlanningStore {
   }
 
   async remainingOf({ id }: LaidPlan): Promise<WorkoutLine[]> {
-    const planned = await this.plannedIn(({ planIds }) => planIds.includes(id));
+    const planned = await this.loadPlannedIn(({ planIds }) => planIds.includes(id));
     return planned.filter(({ planId }) => planId === id);
   }
 
@@ -143,7 +149,7 @@ export class PlanningStore {
 
   async previewShift(from: IsoDate, byDays: number): Promise<Shift> {
     const { db } = this.stores;
-    const lines = await this.plannedIn(({ month }) => month >= monthOf(from));
+    const lines = await this.loadPlannedIn(({ month }) => month >= monthOf(from));
     const planned = lines.filter(({ date }) => date >= from);
     await db.loadDays(datesOf(planned));
     return shiftWorkouts(this.loaded(planned), byDays, db.get('plans'));
@@ -163,21 +169,37 @@ export class PlanningStore {
     );
   }
 
-  /** Whether a plan's race is in the coming seven days, after `catchUp`. */
-  get isRaceWeek(): boolean {
-    return this.workoutsInWeek(this.stores.clock.today).some(
+  /** `missed` is oldest first. */
+  async adviseOn(missed: readonly WorkoutRef[]): Promise<MissedAdvice> {
+    const { db, clock } = this.stores;
+    const first = missed[0]?.date ?? clock.today;
+    const [sinceTraining] = await Promise.all([
+      this.missedSinceTraining(first),
+      db.loadDays(weekDates(clock.today)),
+    ]);
+    const began = sinceTraining[0]?.date ?? first;
+    const { staying } = await this.previewShift(began < first ? began : first, 0);
+    const isRaceWeek = this.workoutsInWeek(clock.today).some(
       (each) => each.status === 'planned' && this.isRace(each),
     );
+    return adviseOnMissed(missed, { sinceTraining, staying, isRaceWeek });
   }
 
-  /** The first missed workout since the athlete last trained: where a break began. Null if they have trained since. */
-  breakBegan(missed: readonly WorkoutLine[]): IsoDate | null {
-    const trained = this.recentLines(LIFTS_OVER_DAYS).findLast(({ status }) => status === 'completed');
-    return missed.find(({ date }) => date > (trained?.date ?? ''))?.date ?? null;
+  /** Follows a break back from a day in it, until the athlete trained or had nothing to miss for four weeks. */
+  private async missedSinceTraining(date: IsoDate): Promise<WorkoutLine[]> {
+    const { db, clock } = this.stores;
+    const from = addDays(date, -MISSED_OVER_DAYS);
+    await loadLines(db, from, clock.today);
+    const lines = linesBetween(db, from, clock.today) ?? [];
+    const trainedOn = lines.findLast(({ status }) => status === 'completed')?.date ?? '';
+    const missed = lines.filter((line) => line.date > trainedOn && isMissed(line, clock.today));
+    return missed[0] && missed[0].date < date ? this.missedSinceTraining(missed[0].date) : missed;
   }
 
   private isRace({ id }: { id: string }): boolean {
-    return this.stores.db.get('plans').some(({ raceId }) => raceId === id);
+    const { db } = this.stores;
+    const workout = db.workout(id);
+    return workout !== undefined && isRaceOfPlan(workout, db.get('plans'));
   }
 
   private recentLines(days: number): WorkoutLine[] {
@@ -185,16 +207,24 @@ export class PlanningStore {
     return linesBetween(db, addDays(clock.today, -days), clock.today) ?? [];
   }
 
-  private plannedBetween(from: IsoDate, to: IsoDate): WorkoutLine[] {
-    return linesBetween(this.stores.db, from, to)?.filter(({ status }) => status === 'planned') ?? [];
+  /** The months that it covers, and the later ones of the same race plan. */
+  private monthsUnder({ from, to, racePlan }: Cover): MonthFilter {
+    const same = this.stores.db.get('plans').filter(({ name }) => name === racePlan);
+    return ({ month, planIds }) =>
+      month >= monthOf(from) && (month <= monthOf(to) || same.some(({ id }) => planIds.includes(id)));
   }
 
   /** Reads only the months that are wanted and hold planned workouts, however long the history. */
-  private async plannedIn(isWanted: (month: PlannedMonth) => boolean): Promise<WorkoutLine[]> {
+  private async loadPlannedIn(isWanted: MonthFilter): Promise<WorkoutLine[]> {
     const { db } = this.stores;
-    const months = db.plannedMonths.filter(isWanted).map(({ month }) => month);
-    await db.loadMonths(months);
-    return months.flatMap((month) => db.month(month)?.filter(({ status }) => status === 'planned') ?? []);
+    await db.loadMonths(db.plannedMonths.filter(isWanted).map(({ month }) => month));
+    return this.plannedIn(isWanted);
+  }
+
+  private plannedIn(isWanted: MonthFilter): WorkoutLine[] {
+    const { db } = this.stores;
+    const lines = db.plannedMonths.filter(isWanted).flatMap(({ month }) => db.month(month) ?? []);
+    return lines.filter(({ status }) => status === 'planned');
   }
 
   private loaded(refs: readonly WorkoutRef[]): Workout[] {

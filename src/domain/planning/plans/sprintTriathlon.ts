@@ -94,7 +94,7 @@ export const sprintTriathlon: TrainingPlan = {
             { exerciseId: 'swim', distanceM: 200, isWarmUp: true },
             { exerciseId: 'side-kick-drill', sets: 4, distanceM: 50, restSec: 20 },
             { exerciseId: 'single-arm-drill', sets: 4, distanceM: 50, restSec: 20 },
-            { exerciseId: 'pull-set', sets: 3, distanceM: 100, effort: 4, restSec: 20 },
+            { exerciseId: 'pull-set', sets: 6, distanceM: 50, effort: 4, restSec: 20 },
           ],
         },
       ],
