@@ -17,6 +17,12 @@ test.each([
   ['bench db', 'Dumbbell Bench Press'],
   ['kb swing', 'Kettlebell Swing'],
   ['pullup', 'Pull-Up'],
+  ['legpress', 'Leg Press'],
+  ['legpr', 'Leg Press'],
+  ['boxjumps', 'Box Jump'],
+  ['wallball', 'Wall Ball'],
+  ['downdog', 'Downward Dog'],
+  ['squatt', 'Squat'],
   ['dead lift', 'Deadlift'],
   ['bicep curls', 'Dumbbell Curl'],
   ['sqaut', 'Squat'],
@@ -32,6 +38,14 @@ test.each([
 test('every exercise is the first result for its own name', () => {
   const misplaced = builtInExercises().filter(({ name }) => found(name)[0] !== name);
   expect(misplaced.map(({ name }) => name)).toEqual([]);
+});
+
+test('every name of up to four words is found without its spaces', () => {
+  const lost = builtInExercises().filter(({ name }) => {
+    const words = name.split(/[ -]/);
+    return words.length <= 4 && !found(words.join('')).includes(name);
+  });
+  expect(lost.map(({ name }) => name)).toEqual([]);
 });
 
 test('recently used exercises lead, after the one with just that name', () => {

@@ -1,6 +1,6 @@
 import MiniSearch, { type MatchInfo, type Query, type SearchResult } from 'minisearch';
 import { sortBy } from 'remeda';
-import { plainWords, standardWords, wordsKey } from './words';
+import { plainWords, singular, standardWords, wordsKey } from './words';
 
 interface Named {
   id: string;
@@ -19,12 +19,14 @@ export type Search<T> = (query: string, preferred?: Preferred) => T[];
 /** A query longer than any name only costs time. */
 const LONGEST_QUERY = 80;
 const MOST_TYPOS = 2;
+const MOST_JOINED_WORDS = 4;
 
 const all = (queries: Query[]): Query => ({ combineWith: 'AND', queries });
 const any = (queries: Query[]): Query => ({ combineWith: 'OR', queries });
 
 /** Each word as typed or as what it stands for ("db"), or else the phrase in the library's wording ("dead lift"). */
-function queryOf(words: string[], standard: string[]): Query {
+function queryOf(words: string[]): Query {
+  const standard = standardWords(words);
   const wordByWord = all(
     words.map((word) => {
       const meaning = standardWords([word]);
@@ -46,6 +48,28 @@ function find(index: MiniSearch, query: Query, typos = 0): SearchResult[] {
     filter: (result) => typos < MOST_TYPOS || keepsInitials(result),
   });
   return results.length > 0 || typos === MOST_TYPOS ? results : find(index, query, typos + 1);
+}
+
+/** Parts "legpress" into words that one item has. The last may be unfinished, from two letters on. */
+function takeApart(index: MiniSearch, joined: string, before: string[] = []): string[] | null {
+  if (index.search(all([...before, joined]), { prefix: joined.length > 1 }).length > 0)
+    return [...before, joined];
+  if (before.length + 1 === MOST_JOINED_WORDS) return null;
+  for (let at = 1; at < joined.length; at += 1) {
+    const whole = [...before, singular(joined.slice(0, at))];
+    const isKnown = index.search(all(whole), { prefix: false }).length > 0;
+    const words = isKnown && takeApart(index, joined.slice(at), whole);
+    if (words) return words;
+  }
+  return null;
+}
+
+/** Only a query that finds nothing as typed is taken apart, so joined words cost the index nothing. */
+function lookUp(index: MiniSearch, typed: string[]): { words: string[]; results: SearchResult[] } {
+  const results = index.search(queryOf(typed));
+  if (results.length > 0) return { words: typed, results };
+  const words = typed.flatMap((word) => takeApart(index, word) ?? word);
+  return { words, results: find(index, queryOf(words)) };
 }
 
 function countIn(match: MatchInfo, field: string): number {
@@ -85,10 +109,9 @@ export function createSearch<T extends Named>(
   }
 
   return (query, { recent = [], common = [] } = {}) => {
-    const words = plainWords(query.slice(0, LONGEST_QUERY));
-    const standard = standardWords(words);
-    const [typedKey, standardKey] = [wordsKey(words), wordsKey(standard)];
-    const hits = find(index, queryOf(words, standard)).flatMap(({ id, match }) => {
+    const { words, results } = lookUp(index, plainWords(query.slice(0, LONGEST_QUERY)));
+    const [typedKey, standardKey] = [wordsKey(words), wordsKey(standardWords(words))];
+    const hits = results.flatMap(({ id, match }) => {
       const found = byId.get(id);
       if (!found) return [];
       const inName = countIn(match, 'name');

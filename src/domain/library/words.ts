@@ -6,7 +6,7 @@ import translations from './data/translations.json';
 const LONGEST_PHRASE = 5;
 
 /** Crude, but applied to both sides of every comparison, so "biceps" may safely become "bicep". */
-function singular(word: string): string {
+export function singular(word: string): string {
   if (word.length < 3 || !word.endsWith('s') || word.endsWith('ss')) return word;
   return word.replace(/ies$/, 'y').replace(/(ch|sh|ss)es$|s$/, '$1');
 }

@@ -9,6 +9,10 @@ const months = monthsOf([
   aCompletedWorkout('2027-01-04', [anEntry('squat', [{}], { notes: 'Knee sleeves (new)' })], {
     name: 'Legs',
   }),
+  aCompletedWorkout('2027-01-05', [anEntry('pull-up', [{}])], {
+    name: 'Back',
+    notes: 'Cable for under a minute',
+  }),
   aPlannedRun('2027-01-09', 20),
 ]);
 const search = new WorkoutSearch({ exercise: (id) => id, type: (id) => id });
@@ -16,6 +20,13 @@ const search = new WorkoutSearch({ exercise: (id) => id, type: (id) => id });
 it.each([
   ['KNEE', ['Legs', 'Zürich loop']],
   ['knee squat', ['Legs']],
+  ['squats', ['Legs']],
+  ['pullup', ['Back']],
+  ['pullups', ['Back']],
+  ['pull ups', ['Back']],
+  ['run', ['Zürich loop']],
+  ['abs', []],
+  ['[*\\', []],
   ['zurich', ['Zürich loop']],
   ['running', ['Zürich loop']],
   ['(new', ['Legs']],

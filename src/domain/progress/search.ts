@@ -1,4 +1,5 @@
 import { sumBy } from 'remeda';
+import { singular } from '../library/words';
 import type { ExerciseLookup, IsoDate, UnitSystem } from '../model';
 import type { MonthLines, WorkoutLine } from '../summary/lines';
 import { foldText } from '../transfer/foldText';
@@ -10,11 +11,38 @@ export interface Names {
   type: (id: string) => string;
 }
 
+/** Keeps a pasted page from becoming a pattern. */
+const LONGEST_QUERY = 200;
 const EXCERPT_LEAD = 30;
 const EXCERPT_LENGTH = 110;
 
-function wordsOf(query: string): string[] {
-  return foldText(query).split(/\s+/).filter(Boolean);
+interface Word {
+  /** What every match holds once it is joined up. It rules most workouts out far faster than the pattern. */
+  stem: string;
+  pattern: RegExp;
+}
+
+interface Searchable {
+  line: WorkoutLine;
+  text: string;
+  joined: string;
+}
+
+const joinUp = (text: string): string => text.replace(/[ -]/g, '');
+const escaped = (text: string): string => text.replace(/[$()*+.?[\\\]^{|}]/g, '\\$&');
+const withGaps = (word: string): string => Array.from(word, escaped).join('[ -]?');
+
+/** Matches as typed anywhere; and from the start of a word, across gaps ("pullup") or in the singular ("squats"). */
+function wordOf(typed: string): Word {
+  const joined = joinUp(typed);
+  const one = singular(joined);
+  const forms = joined ? [`\\b${withGaps(joined)}`, `\\b${withGaps(one)}\\b`] : [];
+  // "Fly" and "flies" share no y.
+  return { stem: one.replace(/y$/, ''), pattern: new RegExp([escaped(typed), ...forms].join('|')) };
+}
+
+function wordsOf(query: string): Word[] {
+  return foldText(query.slice(0, LONGEST_QUERY)).split(/\s+/).filter(Boolean).map(wordOf);
 }
 
 /** The note that holds a word of the query, from just before that word. Null when no note does. */
@@ -22,7 +50,7 @@ export function excerptOf({ notes }: WorkoutLine, query: string): string | null 
   const words = wordsOf(query);
   for (const note of notes?.split('\n') ?? []) {
     const folded = foldText(note);
-    const at = words.map((word) => folded.indexOf(word)).find((index) => index >= 0);
+    const at = words.map(({ pattern }) => folded.search(pattern)).find((index) => index >= 0);
     if (at === undefined) continue;
     const start = at > EXCERPT_LEAD ? note.lastIndexOf(' ', at - EXCERPT_LEAD) + 1 : 0;
     const end = start + EXCERPT_LENGTH;
@@ -54,7 +82,7 @@ export function distanceOf(
  * of text, which takes less time to scan on each keystroke than to index once.
  */
 export class WorkoutSearch {
-  private readonly texts = new WeakMap<MonthLines, string[]>();
+  private readonly texts = new WeakMap<MonthLines, Searchable[]>();
 
   constructor(private readonly names: Names) {}
 
@@ -63,23 +91,25 @@ export class WorkoutSearch {
     const words = wordsOf(query);
     if (words.length === 0) return [];
     return months
-      .flatMap((month) => {
-        const texts = this.textsOf(month);
-        return month.filter(
-          (line, index) =>
+      .flatMap((month) =>
+        this.textsOf(month).filter(
+          ({ line, text, joined }) =>
             (line.date <= today || line.status === 'completed') &&
-            words.every((word) => texts[index]?.includes(word)),
-        );
-      })
+            words.every(({ stem, pattern }) => joined.includes(stem) && pattern.test(text)),
+        ),
+      )
+      .map(({ line }) => line)
       .reverse();
   }
 
-  private textsOf(month: MonthLines): string[] {
+  private textsOf(month: MonthLines): Searchable[] {
     let texts = this.texts.get(month);
     if (!texts) {
-      texts = month.map(({ name, typeId, notes, exercises }) => {
+      texts = month.map((line) => {
+        const { name, typeId, notes, exercises } = line;
         const exerciseNames = exercises.map(({ exerciseId }) => this.names.exercise(exerciseId));
-        return foldText([name, this.names.type(typeId), notes, ...exerciseNames].join('\n'));
+        const text = foldText([name, this.names.type(typeId), notes, ...exerciseNames].join('\n'));
+        return { line, text, joined: joinUp(text) };
       });
       this.texts.set(month, texts);
     }
