@@ -90,3 +90,8 @@ export function parseDecimal(text: string): number | null {
   if (trimmed === '') return null;
   return /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed) ? Number(trimmed.replace(',', '.')) : NaN;
 }
+
+/** The same where thousandths mean nothing, so that a separator before exactly three digits groups thousands. */
+export function parseGrouped(text: string): number | null {
+  return parseDecimal(text.replace(/(\d)[.,](?=\d{3}(?!\d))/g, '$1'));
+}

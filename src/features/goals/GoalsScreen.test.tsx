@@ -97,3 +97,13 @@ it("leads from Progress to a record's history, and to a search of the notes", as
   await type('Search workouts and notes', 'belt');
   expect(screen.getByText('1 workout')).toBeTruthy();
 });
+
+it('reads a comma in a volume target as thousands', async () => {
+  const app = await openGoals([], []);
+  await tap('Set a goal');
+  await type('Title', 'A hundred tonnes');
+  await tap('Volume', 'radio');
+  await type('Target', '100,000');
+  await tap('Save');
+  expect(app.goals.all[0]?.target).toBe(100_000);
+});

@@ -6,7 +6,13 @@ import { goalSchema } from '@/domain/model';
 import { nameOfDistance, STANDARD_DISTANCES } from '@/domain/summary/bests';
 import { Field } from '@/ui/fields/Input';
 import { NumberField } from '@/ui/fields/NumberField';
-import { clockFormat, decimalFormat, wholeFormat } from '@/ui/fields/numberFormats';
+import {
+  clockFormat,
+  thousandsFormat,
+  typedFormat,
+  wholeFormat,
+  type NumberFormat,
+} from '@/ui/fields/numberFormats';
 import { Segmented } from '@/ui/fields/Segmented';
 import { SelectField } from '@/ui/fields/SelectField';
 import { Row, Stack } from '@/ui/layout';
@@ -16,6 +22,12 @@ const DISTANCES = STANDARD_DISTANCES.map((value: number) => ({
   value,
   label: capitalize(nameOfDistance(value)),
 }));
+
+function targetFormat({ metric, unit }: GoalDraft): NumberFormat {
+  if (unit === 'clock') return clockFormat;
+  if (unit === 'sessions') return wholeFormat;
+  return metric === 'total_volume' ? thousandsFormat : typedFormat(unit);
+}
 
 interface TargetFieldsProps {
   draft: GoalDraft;
@@ -46,7 +58,7 @@ export function TargetFields({ draft, error, onChange }: TargetFieldsProps): Rea
           label="Target"
           unit={unit === 'sessions' ? unit : undefined}
           placeholder={isTime ? 'h:mm:ss' : undefined}
-          format={isTime ? clockFormat : unit === 'sessions' ? wholeFormat : decimalFormat}
+          format={targetFormat(draft)}
           schema={goalSchema.shape.target}
           value={typedTarget}
           error={error}

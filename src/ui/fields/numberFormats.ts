@@ -1,5 +1,6 @@
 import { formatClock, maskClock, parseClock } from '@/domain/duration';
-import { fieldValue, parseDecimal, roundTo, toStored, type Unit } from '@/domain/units';
+import type { GoalUnit } from '@/domain/model';
+import { fieldValue, parseDecimal, parseGrouped, roundTo, toStored, type Unit } from '@/domain/units';
 
 /** How a stored number is shown in a field, and read back. */
 export interface NumberFormat {
@@ -11,9 +12,23 @@ export interface NumberFormat {
   mask?: (text: string) => string;
 }
 
-export const wholeFormat: NumberFormat = { inputMode: 'numeric', show: String, read: parseDecimal };
+export const wholeFormat: NumberFormat = { inputMode: 'numeric', show: String, read: parseGrouped };
 
-export const decimalFormat: NumberFormat = { ...wholeFormat, inputMode: 'decimal' };
+export const decimalFormat: NumberFormat = { inputMode: 'decimal', show: String, read: parseDecimal };
+
+/** For amounts that run to thousands. It never shows three decimals, which it would read back as thousands. */
+export const thousandsFormat: NumberFormat = {
+  inputMode: 'decimal',
+  show: (value) => String(roundTo(value, 0.01)),
+  read: parseGrouped,
+};
+
+const SMALL_UNITS = new Set<Unit | GoalUnit>(['m', 'yd', 'ft', 'min']);
+
+/** "1,500" is thousands of metres, and "21,097" a half marathon in kilometres. */
+export function typedFormat(unit: Unit | GoalUnit): NumberFormat {
+  return SMALL_UNITS.has(unit) ? thousandsFormat : decimalFormat;
+}
 
 export const clockFormat: NumberFormat = {
   inputMode: 'numeric',
@@ -41,7 +56,7 @@ export function convertedFormat(
 /** Typed in `unit`, and stored in kilograms or metres. */
 export function unitFormat(unit: Unit): NumberFormat {
   return convertedFormat(
-    decimalFormat,
+    typedFormat(unit),
     (stored) => fieldValue(stored, unit),
     (typed) => toStored(typed, unit),
   );
