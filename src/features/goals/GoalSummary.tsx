@@ -29,7 +29,7 @@ export const GoalSummary = observer(function GoalSummary({ goal, value, detail }
             <Text variant="strong" style={styles.title}>
               {goal.title}
             </Text>
-            <Text variant="strong" tabular>
+            <Text variant="strong" tabular style={styles.figure}>
               {formatProgress(goal, value)}
             </Text>
           </Row>
@@ -45,5 +45,7 @@ export const GoalSummary = observer(function GoalSummary({ goal, value, detail }
 
 const styles = StyleSheet.create({
   titleAndFigure: { justifyContent: 'space-between' },
-  title: { flexShrink: 1, marginRight: space.sm },
+  // Without a least width, a browser keeps the text as wide as its longest word.
+  title: { flexShrink: 1, minWidth: 0, marginRight: space.sm },
+  figure: { flexShrink: 1 },
 });

@@ -72,6 +72,8 @@ test('deleting a type that is in use asks for its replacement', async () => {
 
   await app.workouts.add([aWorkout('2026-03-02', [], { typeId: parkour?.id })]);
   await tap('Delete Parkour');
+  // A long name must not push the question off the sheet.
+  expect(screen.getByRole('heading', { name: /Replace it with:/ })).not.toHaveProp('numberOfLines');
   await tap('Conditioning', 'radio');
   expect(app.db.get('types')).toEqual([]);
   expect(app.db.day('2026-03-02')).toMatchObject([{ typeId: 'conditioning' }]);

@@ -89,9 +89,7 @@ export function Sheet(props: SheetProps): ReactElement {
         >
           <Row gap="xxs" style={styles.header}>
             <Stack grow>
-              <Heading variant="heading" numberOfLines={2}>
-                {title}
-              </Heading>
+              <Heading variant="heading">{title}</Heading>
               {subtitle ? (
                 <Text variant="caption" tone="muted">
                   {subtitle}
