@@ -7,7 +7,7 @@ import { inListOrder, standingOn, type Standing } from '@/domain/goals/standing'
 import { recentPeriods, streakOf, type PeriodResult } from '@/domain/goals/streak';
 import { stretchesOf, type Stretch } from '@/domain/goals/stretches';
 import { removeById, upsert } from '@/domain/lists';
-import type { Goal, WorkoutRef } from '@/domain/model';
+import type { Exercise, Goal, WorkoutRef } from '@/domain/model';
 import type { Core } from './Core';
 import type { Commit } from './data/Database';
 import { MonthSpan } from './MonthSpan';
@@ -119,12 +119,12 @@ export class GoalStore {
     const { catalog, settings } = this.core;
     const { weekStart } = settings.current;
     // A plain map, since history is read through it tens of thousands of times.
-    const types = new Map(catalog.exercises.map(({ id, typeId }) => [id, typeId]));
-    const typeOf = (id: string): string => types.get(id) ?? catalog.exercise(id).typeId;
+    const exercises = new Map(catalog.exercises.map((exercise) => [exercise.id, exercise]));
+    const exerciseOf = (id: string): Exercise => exercises.get(id) ?? catalog.exercise(id);
     const ledgers = new WeakMap<Goal, Ledger>();
     return (goal) => {
       let ledger = ledgers.get(goal);
-      if (!ledger) ledgers.set(goal, (ledger = new Ledger(goal, weekStart, typeOf)));
+      if (!ledger) ledgers.set(goal, (ledger = new Ledger(goal, weekStart, exerciseOf)));
       return ledger;
     };
   }

@@ -1,7 +1,12 @@
 import { addDays } from '@/domain/calendar';
+import { describeStanding } from '@/domain/goals/describe';
+import { daysTrained } from '@/domain/progress/consistency';
 import type { Range } from '@/domain/progress/ranges';
 import { sportsIn } from '@/domain/progress/totals';
-import { aPlannedRun, aRun } from '@/testing/workoutFixtures';
+import { figuresOf } from '@/domain/recap/figures';
+import { aCompletedWorkout } from '@/testing/builders';
+import { aGoal } from '@/testing/goalFixtures';
+import { aPlannedRun, aRun, sets } from '@/testing/workoutFixtures';
 import { openTestApp } from '@/testing/testApp';
 import { ProgressStore } from './ProgressStore';
 
@@ -38,4 +43,44 @@ it('does not scale a first workout up to a weekly average', async () => {
   const progress = new ProgressStore(app);
   await progress.span.load();
   expect(progress.perWeek(10)).toBe(10);
+});
+
+it('counts a workout that is finished ahead of its day, as its goal does', async () => {
+  const app = await openTestApp();
+  const ahead = [aPlannedRun('2027-01-10', 16), aPlannedRun('2027-01-12', 4)];
+  await app.workouts.add(ahead);
+  app.goals.save(aGoal({ target: 16_000 }));
+  for (const { id } of ahead) {
+    app.session.start(id);
+    app.session.finish(id, { tickRest: true });
+  }
+  const progress = new ProgressStore(app);
+  await Promise.all([app.goals.load(), progress.span.load()]);
+
+  expect(progress.totals.buckets.slice(-2).map(({ distance }) => distance.running)).toEqual([16_000, 4000]);
+  expect(progress.load.past.at(-1)?.recent).toBeGreaterThan(0);
+  expect(daysTrained(progress.completed, app.clock.today)).toBe(1);
+  expect(describeStanding(app.goals.standings![0]!, 0, '2027-01-20')).toBe('Achieved 6 Jan');
+});
+
+it('takes assistance as no weight, as do goals and the finish summary', async () => {
+  const app = await openTestApp();
+  const workout = aCompletedWorkout('2027-01-05', [
+    sets('assisted-pull-up', 3, { reps: 10, weightKg: 55 }),
+    sets('squat', 1, { reps: 5, weightKg: 40 }),
+  ]);
+  await app.workouts.add([workout]);
+  app.goals.save(
+    aGoal({ id: 'a', title: 'Max', metric: 'max_weight', unit: 'kg', typeId: 'strength', target: 50 }),
+  );
+  app.goals.save(aGoal({ id: 'b', title: 'Volume', metric: 'total_volume', unit: 'kg', typeId: null }));
+  const progress = new ProgressStore(app);
+  await Promise.all([app.goals.load(), progress.span.load()]);
+
+  expect(sportsIn(progress.totals.buckets, 'volume')).toEqual([{ typeId: 'strength', total: 200 }]);
+  expect(app.goals.standings?.map(({ value }) => value)).toEqual([40, 200]);
+  expect(figuresOf(workout, app.catalog.exercise, 'metric')).toContainEqual({
+    label: 'Volume',
+    value: '200 kg',
+  });
 });

@@ -1,7 +1,7 @@
 import { action, computed, makeObservable, observableRef } from 'mobx';
 import { addDays, dayNumber, daysBetween, startOfWeek } from '@/domain/calendar';
 import type { IsoDate } from '@/domain/model';
-import { habitsOf, type LoadContext } from '@/domain/progress/load';
+import { habitsOf, LOOK_BACK_DAYS, type LoadContext } from '@/domain/progress/load';
 import { loadTrend, type LoadTrend } from '@/domain/progress/loadTrend';
 import { setsPerMuscle, type MuscleSets } from '@/domain/progress/muscles';
 import { rangeStart, type Range } from '@/domain/progress/ranges';
@@ -11,8 +11,6 @@ import type { WorkoutLine } from '@/domain/summary/lines';
 import type { Core } from './Core';
 import { MonthSpan } from './MonthSpan';
 
-/** Habits are taken from this many days. It is also long enough for usual load to forget what came before. */
-const LOOK_BACK_DAYS = 180;
 /** The longest of the built-in plans. */
 const LOOK_AHEAD_DAYS = 16 * 7;
 
@@ -73,14 +71,16 @@ export class ProgressStore {
     return total / Math.max(1, this.days / 7);
   }
 
+  /** Those finished ahead of their day included, as in Week and Goals. */
   get completed(): readonly WorkoutLine[] {
     const { from } = this;
-    const { today } = this.core.clock;
-    return this.lines.filter(({ status, date }) => status === 'completed' && date >= from && date <= today);
+    return this.lines.filter(({ status, date }) => status === 'completed' && date >= from);
   }
 
   get totals(): SportTotals {
-    return totalsBySport(this.completed, this.from, this.core.clock.today, this.context);
+    const { today } = this.core.clock;
+    const latest = this.completed.at(-1)?.date ?? today;
+    return totalsBySport(this.completed, this.from, latest > today ? latest : today, this.context);
   }
 
   get load(): LoadTrend {

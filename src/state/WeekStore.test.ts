@@ -2,10 +2,15 @@ import fc from 'fast-check';
 import { sortBy, sumBy } from 'remeda';
 import { addDays, datesBetween, weekNumber } from '@/domain/calendar';
 import type { Workout } from '@/domain/model';
+import { totalOf } from '@/domain/progress/totals';
 import { allSets } from '@/domain/workout/entries';
+import { hasBegun } from '@/domain/workout/status';
 import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
+import { aGoal } from '@/testing/goalFixtures';
 import { openTestApp, type TestApp } from '@/testing/testApp';
+import { aRun, aSquatDay } from '@/testing/workoutFixtures';
 import type { Commit } from './data/Database';
+import { ProgressStore } from './ProgressStore';
 
 const MONDAY = '2027-01-04';
 const run = (km: number) => anEntry('run', [{ distanceM: km * 1000 }]);
@@ -162,7 +167,7 @@ describe('any sequence of moves, pastes and undos', () => {
     return commit;
   }
 
-  test('loses and duplicates no set, and deletes no completed workout', async () => {
+  test('loses and duplicates no set, and deletes nothing that was done', async () => {
     const property = fc.asyncProperty(fc.array(step, { minLength: 8, maxLength: 25 }), async (steps) => {
       let app = await openTestApp();
       const completed = aCompletedWorkout(MONDAY, [squats(), run(2)]);
@@ -196,11 +201,66 @@ describe('any sequence of moves, pastes and undos', () => {
           if (commit) undoable.push({ commit, before });
           expect(logOf(await stored(app))).toEqual(logOf(before));
         }
-        expect(await stored(app)).toContainEqual(
-          expect.objectContaining({ id: completed.id, status: 'completed' }),
-        );
+        const begun = (await stored(app)).filter(hasBegun);
+        expect(logOf(begun).filter(({ done }) => done)).toEqual(logOf([completed]));
       }
     });
     await fc.assert(property, { numRuns: 40 });
+  });
+});
+
+describe('an exercise that leaves a completed workout', () => {
+  const TUESDAY = '2027-01-05';
+  const LOG = { durationSec: 3600, effort: 8, avgHeartRate: 150, climbM: 80, notes: 'Windy' };
+
+  async function moveFirst(from: Workout, to?: Workout) {
+    const first = await openTestApp();
+    await first.workouts.add(to ? [from, to] : [from]);
+    first.goals.save(aGoal({ metric: 'sessions_count', unit: 'sessions', target: 2 }));
+    const ref = { workout: from, entryId: from.entries[0]!.id };
+    const commit = await first.week.moveExercise(ref, to ? { workout: to } : { date: TUESDAY });
+    await commit?.saved;
+    const app = await first.restart();
+    const progress = new ProgressStore(app);
+    await Promise.all([app.goals.load(), progress.span.load()]);
+    return {
+      left: app.db.day(MONDAY)![0],
+      moved: app.db.day(TUESDAY)![0],
+      seconds: sumBy(progress.totals.buckets, ({ time }) => totalOf(time)),
+      runs: app.goals.standings![0]!.value,
+    };
+  }
+
+  test('takes the whole session if it is the only one', async () => {
+    expect(await moveFirst(aRun(MONDAY, 10, 3500, LOG))).toMatchObject({
+      left: { status: 'planned', name: 'Easy run', notes: 'Windy', entries: [] },
+      moved: { status: 'completed', ...LOG },
+      seconds: 3600,
+      runs: 1,
+    });
+  });
+
+  test('joins its figures with those of the workout that takes it', async () => {
+    const legs = aSquatDay(TUESDAY, 100, 5, {
+      durationSec: 1800,
+      effort: 5,
+      avgHeartRate: 120,
+      notes: 'Belt',
+    });
+    expect(await moveFirst(aRun(MONDAY, 10, 3600, LOG), legs)).toMatchObject({
+      left: { notes: 'Windy' },
+      moved: { effort: 7, avgHeartRate: 140, climbM: 80, notes: 'Belt\nWindy' },
+      seconds: 5400,
+      runs: 1,
+    });
+  });
+
+  test('takes only its own time while others stay', async () => {
+    const entries = [anEntry('run', [{ distanceM: 4000, durationSec: 1200 }]), squats()];
+    expect(await moveFirst(aCompletedWorkout(MONDAY, entries, LOG))).toMatchObject({
+      left: { status: 'completed', ...LOG, durationSec: 2400 },
+      moved: { status: 'completed', effort: 8 },
+      seconds: 3600,
+    });
   });
 });

@@ -11,11 +11,14 @@ import {
 import { sortBy } from 'remeda';
 import { addDays, dateInWeek, datesBetween, startOfWeek, weekDates, weekdayOf } from '@/domain/calendar';
 import type { Days, IsoDate, Workout } from '@/domain/model';
+import { habitsOf, LOOK_BACK_DAYS } from '@/domain/progress/load';
+import type { WorkoutLine } from '@/domain/summary/lines';
 import { moveExercise, type EntryDestination, type EntryRef } from '@/domain/week/moveExercise';
 import { sportTotals, type SportTotal } from '@/domain/week/sportTotals';
 import { moveWorkout } from '@/domain/workout/days';
 import type { Core } from './Core';
 import type { Commit } from './data/Database';
+import { MonthSpan } from './MonthSpan';
 
 /** The week on screen, and the moves that rearrange it. */
 export class WeekStore {
@@ -138,11 +141,26 @@ export class WeekStore {
   }
 
   /** Null when the exercise is there already, or is gone. */
-  moveExercise(from: EntryRef, to: EntryDestination): Promise<Commit | null> {
-    const { catalog, newId } = this.core;
+  async moveExercise(from: EntryRef, to: EntryDestination): Promise<Commit | null> {
+    const { catalog, newId, settings, workouts } = this.core;
+    // Only finished work has time to share out, so no other move waits for history.
+    const isFinished = workouts.get(from.workout.id)?.status === 'completed';
+    const context = {
+      exerciseOf: catalog.exercise,
+      defaultRestSec: settings.current.defaultRestSec,
+      habits: habitsOf(isFinished ? await this.recentLines() : []),
+    };
     return this.move(from.workout.date, 'date' in to ? to.date : to.workout.date, (days) =>
-      moveExercise(days, from, to, catalog.exercise, newId),
+      moveExercise(days, from, to, context, newId),
     );
+  }
+
+  private async recentLines(): Promise<WorkoutLine[]> {
+    const { clock, db } = this.core;
+    const from = addDays(clock.today, -LOOK_BACK_DAYS);
+    const span = new MonthSpan(db, { from, to: clock.today });
+    await span.load();
+    return span.months?.flat().filter(({ date }) => date >= from) ?? [];
   }
 
   /** Commits and selects the day that was moved to in one action, so that the screen is drawn once. */

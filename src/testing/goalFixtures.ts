@@ -19,5 +19,5 @@ export function aGoal(values: Partial<Goal> = {}): Goal {
 }
 
 export function ledgerOf(goal: Goal, weekStart = 1): Ledger {
-  return new Ledger(goal, weekStart, (id) => exerciseOf(id).typeId);
+  return new Ledger(goal, weekStart, exerciseOf);
 }

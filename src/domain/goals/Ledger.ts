@@ -1,6 +1,6 @@
-import type { Goal, IsoDate } from '../model';
+import type { ExerciseLookup, Goal, IsoDate } from '../model';
 import type { WorkoutLine } from '../summary/lines';
-import { amountReader, type TypeOfExercise } from './amounts';
+import { amountReader } from './amounts';
 import { combine, mergerOf } from './metrics';
 import { isWithin, periodIndexOf, type Period } from './periods';
 import type { Stretch } from './stretches';
@@ -47,9 +47,9 @@ export class Ledger {
   constructor(
     readonly goal: Goal,
     readonly weekStart: number,
-    typeOf: TypeOfExercise,
+    exerciseOf: ExerciseLookup,
   ) {
-    this.amountOf = amountReader(goal, typeOf);
+    this.amountOf = amountReader(goal, exerciseOf);
   }
 
   /** A period's tallies, one for each stretch that has any, in order of date. */

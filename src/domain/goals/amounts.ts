@@ -1,10 +1,7 @@
-import type { Goal, GoalMetric } from '../model';
+import type { ExerciseLookup, Goal, GoalMetric } from '../model';
 import { fastestAt } from '../summary/bests';
 import type { Totals, WorkoutLine } from '../summary/lines';
-import { mergerOf } from './metrics';
-
-/** Gives the id of an exercise's type. */
-export type TypeOfExercise = (exerciseId: string) => string;
+import { isByWeight, mergerOf } from './metrics';
 
 /** The amount of a workout that is planned at a best time's distance, with no time. It beats nothing. */
 export const UNTIMED = Infinity;
@@ -22,11 +19,15 @@ const FIELDS: Record<GoalMetric, keyof Totals | null> = {
 /**
  * Makes the function that gives a workout's amount toward a goal, or null when it brings nothing.
  * A type goes by each exercise's own, so that a run inside a conditioning workout counts as running.
+ * Assistance is no weight lifted.
  */
-export function amountReader(goal: Goal, typeOf: TypeOfExercise): (line: WorkoutLine) => number | null {
+export function amountReader(goal: Goal, exerciseOf: ExerciseLookup): (line: WorkoutLine) => number | null {
   const { exerciseId, typeId } = goal;
   const countsSessions = goal.metric === 'sessions_count';
   const byType = exerciseId === null && typeId !== null;
+  const byWeight = isByWeight(goal);
+  if (byWeight && exerciseId !== null && exerciseOf(exerciseId).loading === 'assisted') return () => null;
+  const needsExercise = byType || (byWeight && exerciseId === null);
   const merge = mergerOf(goal);
   const field = FIELDS[goal.metric];
   const fastest = fastestAt(goal.distanceM ?? 0);
@@ -39,7 +40,11 @@ export function amountReader(goal: Goal, typeOf: TypeOfExercise): (line: Workout
       if (exerciseId !== null && line.exerciseId !== exerciseId) continue;
       const read = field ? line[field] : (line.attempts ?? line.bests)?.[fastest];
       const figure = read === null ? UNTIMED : read;
-      if (!figure || (byType && typeOf(line.exerciseId) !== typeId)) continue;
+      if (!figure) continue;
+      if (needsExercise) {
+        const exercise = exerciseOf(line.exerciseId);
+        if ((byType && exercise.typeId !== typeId) || (byWeight && exercise.loading === 'assisted')) continue;
+      }
       if (countsSessions) return 1;
       amount = amount === null ? figure : merge(amount, figure);
     }

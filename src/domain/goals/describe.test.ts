@@ -14,6 +14,7 @@ it.each<[Partial<Goal>, number | null, string]>([
   [{}, 99_990, '99.9/100 km'],
   [KG, toStored(225, 'lb'), '102.1/120 kg'],
   [{ metric: 'total_volume', unit: 'lb', target: toStored(50_000, 'lb') }, 1000, '2204.6/50,000 lb'],
+  [{ metric: 'total_volume', unit: 'kg', target: 1e6 }, 258_812.5, '258,812.5 / 1,000,000 kg'],
   [{ metric: 'total_duration', unit: 'h', target: 36_000 }, 5400, '1.5/10 h'],
   [{ metric: 'sessions_count', unit: 'sessions', target: 2 }, 1, '1/2'],
   [CLOCK, null, '–/1:45:00'],

@@ -1,6 +1,7 @@
-import { formatNearDate } from '../calendar';
+import { formatNearDate, localDateOf } from '../calendar';
 import { formatClock } from '../duration';
 import type { Goal, IsoDate } from '../model';
+import type { WorkoutLine } from '../summary/lines';
 import { countOf, joinDetails } from '../text';
 import { formatNumber, roundTo } from '../units';
 import { fromGoalStored, isSum, leadOver, reaches } from './metrics';
@@ -11,6 +12,9 @@ const REPEAT_WORDS = {
   weekly: { every: 'Every week', noun: 'week' },
   monthly: { every: 'Every month', noun: 'month' },
 } as const;
+
+/** More characters than this may not fit a small phone's line, and would break inside a number. */
+const LONGEST_UNBROKEN = 14;
 
 const stepOf = ({ unit }: Goal): number => (unit === 'clock' ? 1 : 0.1);
 
@@ -47,10 +51,12 @@ export function formatValue(goal: Goal, value: number): string {
   return writeWithUnit(goal, figureOf(goal, value));
 }
 
-/** "101/100 km", "1/2", "1:48:12/1:45:00". */
+/** "101/100 km", "1/2", "1:48:12/1:45:00", "258,812.5 / 1,000,000 kg". */
 export function formatProgress(goal: Goal, value: number | null): string {
   const current = value === null && goal.unit === 'clock' ? '–' : write(goal, figureOf(goal, value ?? 0));
-  return withUnit(goal, `${current}/${write(goal, rounded(goal, goal.target))}`);
+  const target = write(goal, rounded(goal, goal.target));
+  const slash = current.length + target.length > LONGEST_UNBROKEN ? ' / ' : '/';
+  return withUnit(goal, current + slash + target);
 }
 
 /** "21 km ahead", "1 session behind", "On track". */
@@ -86,11 +92,17 @@ export function describeStreak({ repeat = 'weekly' }: Goal, streak: number): str
   return countOf(streak, REPEAT_WORDS[repeat].noun);
 }
 
+/** A workout's own day, unless it was finished ahead of it. */
+function dayDone({ date, finishedAt }: WorkoutLine, today: IsoDate): IsoDate {
+  const finishedOn = finishedAt ? localDateOf(finishedAt) : today;
+  return finishedOn < date ? finishedOn : date;
+}
+
 /** The line under a goal's title: "21 km ahead · until 31 Jan", "Every week · 7 in a row", "Achieved 29 Dec". */
 export function describeStanding(standing: Standing, streak: number, today: IsoDate): string {
   const { goal, achievedBy } = standing;
   const end = goal.endDate && formatNearDate(goal.endDate, today);
-  if (achievedBy && !goal.repeat) return `Achieved ${formatNearDate(achievedBy.date, today)}`;
+  if (achievedBy && !goal.repeat) return `Achieved ${formatNearDate(dayDone(achievedBy, today), today)}`;
   if (today < goal.startDate) return `Starts ${formatNearDate(goal.startDate, today)}`;
   if (hasEnded(goal, today)) return `${goal.repeat ? 'Ended' : 'Expired'} ${end}`;
   if (goal.repeat) {

@@ -48,9 +48,9 @@ it('does not take a half marathon in 1:45 for 105 seconds', () => {
   expect(problemsWithGoal({ ...goal, target: 6300 }, [], exerciseOf)).toEqual({});
 });
 
-it('refuses a max weight on an assisted lift, which would reward more help', () => {
+it.each(['max_weight', 'total_volume'] as const)('refuses %s on an assisted lift', (metric) => {
   const goal = aGoal({
-    metric: 'max_weight',
+    metric,
     unit: 'kg',
     target: 10,
     typeId: null,

@@ -56,6 +56,10 @@ export function isSum({ metric }: Pick<Goal, 'metric'>): boolean {
   return METRICS[metric].rule === 'sum';
 }
 
+export function isByWeight({ metric }: Pick<Goal, 'metric'>): boolean {
+  return metric === 'max_weight' || metric === 'total_volume';
+}
+
 const MERGERS = { sum: (a: number, b: number): number => a + b, highest: Math.max, lowest: Math.min };
 
 export function mergerOf({ metric }: Pick<Goal, 'metric'>): (a: number, b: number) => number {

@@ -92,15 +92,15 @@ describe('a move', () => {
 });
 
 it('reads only the month that changed', () => {
-  const typeOf = jest.fn((id: string) => exerciseOf(id).typeId);
-  const ledger = new Ledger(aGoal({ startDate: '2026-01-01' }), 1, typeOf);
+  const lookUp = jest.fn(exerciseOf);
+  const ledger = new Ledger(aGoal({ startDate: '2026-01-01' }), 1, lookUp);
   const earlier = monthsOf([aRun('2026-03-01', 5), aRun('2026-07-01', 5)]);
   standingOn(ledger, earlier, '2027-01-06');
-  typeOf.mockClear();
+  lookUp.mockClear();
   expect(standingOn(ledger, [...earlier, ...monthsOf([aRun('2027-01-06', 5)])], '2027-01-06').value).toBe(
     15_000,
   );
-  expect(typeOf).toHaveBeenCalledTimes(1);
+  expect(lookUp).toHaveBeenCalledTimes(1);
 });
 
 it('keeps an earlier year as one stretch until a month of it changes', () => {
@@ -186,6 +186,7 @@ describe('against the raw sets', () => {
       entries
         .filter(({ exerciseId }) => (goal.exerciseId ?? exerciseId) === exerciseId)
         .filter(({ exerciseId }) => !goal.typeId || exerciseOf(exerciseId).typeId === goal.typeId)
+        .filter(({ exerciseId }) => !/weight|volume/.test(goal.metric) || !exerciseId.startsWith('assisted'))
         .flatMap(({ sets }) => sets.filter(({ done }) => done));
     const sets = counted.flatMap(setsOf);
     const total = (values: (number | null)[]) => values.reduce<number>((sum, value) => sum + (value ?? 0), 0);

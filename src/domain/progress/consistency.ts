@@ -30,6 +30,7 @@ export function calendarOf(lines: readonly WorkoutLine[], date: IsoDate, weekSta
   );
 }
 
-export function daysTrained(completed: readonly WorkoutLine[]): number {
-  return new Set(completed.map((line) => line.date)).size;
+/** A workout that was finished ahead of its day counts as today's. */
+export function daysTrained(completed: readonly WorkoutLine[], today: IsoDate): number {
+  return new Set(completed.map(({ date }) => (date > today ? today : date))).size;
 }

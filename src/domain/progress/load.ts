@@ -3,6 +3,8 @@ import type { ExerciseLookup } from '../model';
 import { easySecPerKm } from '../pace';
 import type { ExerciseLine, WorkoutLine } from '../summary/lines';
 
+/** Habits are taken from this many days. It is also long enough for usual load to forget what came before. */
+export const LOOK_BACK_DAYS = 180;
 const DEFAULT_EFFORT = 5;
 /** The time under load of a set that is counted in reps. */
 const SET_SEC = 40;

@@ -49,7 +49,7 @@ function curve(loads: ReadonlyMap<number, number>, before: LoadPoint, lastDay: n
 
 function endOfPlan(days: Iterable<number>, today: number): number {
   let end = today;
-  for (const day of days) if (day - end <= LONGEST_REST_DAYS) end = day;
+  for (const day of days) if (day - end <= LONGEST_REST_DAYS) end = Math.max(end, day);
   return end;
 }
 
@@ -66,7 +66,8 @@ export function loadTrend(lines: readonly WorkoutLine[], today: IsoDate, context
   for (const line of lines) {
     const isDone = line.status === 'completed';
     if (!isDone && !isAhead(line, today)) continue;
-    const day = dayNumber(line.date);
+    // A workout that was finished ahead of its day is already in the legs.
+    const day = isDone && line.date > today ? now : dayNumber(line.date);
     const { load } = loadOf(line, context);
     if (isDone) done.set(day, (done.get(day) ?? 0) + load);
     if (day >= now) expected.set(day, (expected.get(day) ?? 0) + load);

@@ -53,9 +53,9 @@ export function totalsBySport(
     addTo(bucket.time, line.typeId, minutes * 60);
     addTo(bucket.load, line.typeId, load);
     for (const { exerciseId, distanceM, volumeKg } of line.exercises) {
-      const { typeId } = context.exerciseOf(exerciseId);
+      const { typeId, loading } = context.exerciseOf(exerciseId);
       addTo(bucket.distance, typeId, distanceM);
-      addTo(bucket.volume, typeId, volumeKg);
+      if (loading !== 'assisted') addTo(bucket.volume, typeId, volumeKg);
     }
   }
   return { size, buckets, isLoadEstimated };

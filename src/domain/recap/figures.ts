@@ -52,6 +52,9 @@ export function figuresOf(workout: Workout, exerciseOf: ExerciseLookup, appSyste
   const sets = workout.entries.flatMap((entry) => doneSets(entry, workout));
   const done = totalsOf(sets);
   const planned = totalsOf(workout.entries.flatMap((entry) => plannedSets(entry, workout)));
+  const lifted = workout.entries.filter(({ exerciseId }) => exerciseOf(exerciseId).loading !== 'assisted');
+  const volumeOf = (setsOf: typeof doneSets): number =>
+    totalsOf(lifted.flatMap((entry) => setsOf(entry, workout))).volumeKg;
   const { weight } = systemUnits(appSystem);
   const byDistance = workout.entries.filter((entry) => entry.sets.some((set) => set.distanceM));
   const distance = sharedDistanceUnit(
@@ -64,7 +67,7 @@ export function figuresOf(workout: Workout, exerciseOf: ExerciseLookup, appSyste
   const setsSec = sets.every((set) => set.durationSec) ? done.durationSec : 0;
   return [
     ...figure('Time', workout.durationSec ?? setsSec, 0, formatTime),
-    ...figure('Volume', done.volumeKg, planned.volumeKg, formatVolume),
+    ...figure('Volume', volumeOf(doneSets), volumeOf(plannedSets), formatVolume),
     ...figure('Distance', done.distanceM, planned.distanceM, (metres) => formatQuantity(metres, distance)),
     ...paceFigure(workout, sets, exerciseOf, appSystem),
     ...countFigures(workout, done.sets, planned.sets),

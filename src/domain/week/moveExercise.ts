@@ -1,10 +1,12 @@
 import { removeById, type NewId } from '../lists';
-import type { Days, Entry, ExerciseLookup, IsoDate, SetRecord, Workout, WorkoutRef } from '../model';
+import type { Days, Entry, IsoDate, SetRecord, Workout, WorkoutRef } from '../model';
+import type { LoadContext } from '../progress/load';
 import { findWorkout, putWorkouts } from '../workout/days';
 import { detached, dissolveLoneGroups, insertOutsideGroups, reorderEntry } from '../workout/groups';
 import { withPlanKept } from '../workout/sets';
 import { asBegun, hasBegun } from '../workout/status';
 import { newWorkout, withEntries } from '../workout/workouts';
+import { handOver } from './handOver';
 
 export interface EntryRef {
   workout: WorkoutRef;
@@ -24,8 +26,9 @@ function setFor(set: SetRecord, source: Workout, target: Workout): SetRecord {
 
 /** Finished work stays finished on its new day, so that it goes on counting. */
 function workoutFor(entry: Entry, source: Workout, values: Pick<Workout, 'id' | 'date' | 'name'>): Workout {
-  const wasDone = source.status === 'completed' && entry.sets.some((set) => set.done);
-  return newWorkout({ ...values, ...(wasDone && { status: 'completed', finishedAt: source.finishedAt }) });
+  const { status, startedAt, finishedAt, effort } = source;
+  const wasDone = status === 'completed' && entry.sets.some((set) => set.done);
+  return newWorkout({ ...values, ...(wasDone && { status, startedAt, finishedAt, effort }) });
 }
 
 /** Moves an exercise with its sets and notes. A workout that is left empty stays, with its name and notes. */
@@ -33,9 +36,10 @@ export function moveExercise(
   days: Days,
   from: EntryRef,
   to: EntryDestination,
-  exerciseOf: ExerciseLookup,
+  context: LoadContext,
   newId: NewId,
 ): Days {
+  const { exerciseOf } = context;
   const source = findWorkout(days, from.workout);
   const entry = source?.entries.find(({ id }) => id === from.entryId);
   if (!source || !entry) return days;
@@ -54,11 +58,15 @@ export function moveExercise(
     ]);
   }
 
-  const target = entry.sets.some((set) => set.done) ? asBegun(destination) : destination;
+  const isLogged = entry.sets.some((set) => set.done);
+  const target = isLogged ? asBegun(destination) : destination;
   const sets = entry.sets.map((set) => setFor(set, source, target));
   const moved = { ...detached(entry, others, newId), sets };
-  return putWorkouts(days, [
-    withEntries(source, dissolveLoneGroups(others), exerciseOf),
-    withEntries(target, insertOutsideGroups(target.entries, index, moved), exerciseOf),
-  ]);
+  const left = withEntries(source, dissolveLoneGroups(others), exerciseOf);
+  const joined = withEntries(target, insertOutsideGroups(target.entries, index, moved), exerciseOf);
+  if (!isLogged) return putWorkouts(days, [left, joined]);
+  return putWorkouts(
+    days,
+    handOver({ before: source, after: left }, { before: target, after: joined }, context),
+  );
 }

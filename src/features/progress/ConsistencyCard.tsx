@@ -102,7 +102,7 @@ const Month = observer(function Month({ progress }: { progress: ProgressStore })
 });
 
 export const ConsistencyCard = observer(function ConsistencyCard({ progress }: { progress: ProgressStore }) {
-  const trained = formatNumber(daysTrained(progress.completed));
+  const trained = formatNumber(daysTrained(progress.completed, useStores().clock.today));
   return (
     <Card gap="xs">
       <Stack>

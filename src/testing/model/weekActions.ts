@@ -30,6 +30,14 @@ function receive(workout: PlainWorkout, entry: PlainEntry) {
   if (hasDoneSets(entry) && workout.status !== 'completed') workout.status = 'in_progress';
 }
 
+/** A completed workout that gives up the last of its ticked sets is planned again. */
+function giveUpFirst(workout: PlainWorkout): PlainEntry {
+  const entry = workout.entries.shift()!;
+  const wasLast = hasDoneSets(entry) && !workout.entries.some(hasDoneSets);
+  if (wasLast && workout.status === 'completed') workout.status = 'planned';
+  return entry;
+}
+
 const firstEntryOf = (workout: Workout) => ({ workout, entryId: workout.entries[0]!.id });
 
 export const WEEK_ACTIONS = {
@@ -46,19 +54,20 @@ export const WEEK_ACTIONS = {
       await db.loadDays([date]);
       return week.moveExercise(firstEntryOf(workout), { workout: db.day(date)![0]!, index: 0 });
     },
-    expect: ({ workouts }, { date }, { entries }) =>
+    expect: ({ workouts }, { date }, source) =>
       receive(
         workouts.find((workout) => workout.date === date)!,
-        entries.shift()!,
+        giveUpFirst(source),
       ),
   },
   dragExerciseToDay: {
     needs: ({ entries }) => entries.length > 0,
     run: (app, { date }, workout) => app.week.moveExercise(firstEntryOf(workout), { date }),
     expect(model, { date }, source) {
-      const entry = source.entries.shift()!;
+      const wasCompleted = source.status === 'completed';
+      const entry = giveUpFirst(source);
       const name = entry.exerciseId === 'squat' ? 'Squat' : 'Plank';
-      const status = source.status === 'completed' && hasDoneSets(entry) ? 'completed' : 'planned';
+      const status = wasCompleted && hasDoneSets(entry) ? 'completed' : 'planned';
       model.workouts.push({ date, name, status, origin: 'user', entries: [] });
       receive(last(model.workouts)!, entry);
     },

@@ -1,0 +1,67 @@
+import { unique } from 'remeda';
+import { LIMITS, type Entry, type Workout } from '../model';
+import { minutesOf, type LoadContext } from '../progress/load';
+import { lineOf } from '../summary/lines';
+import { allSets } from '../workout/entries';
+import { returnToPlanned } from '../workout/status';
+
+const ROUNDING_SEC = 1;
+
+/** A workout before and after an exercise left it or joined it. */
+interface Change {
+  before: Workout;
+  after: Workout;
+}
+
+/** The time that Progress gives the workout once it is completed. */
+function secondsOf(workout: Workout, context: LoadContext): number {
+  return Math.round(minutesOf(lineOf({ ...workout, status: 'completed' }), context) * 60);
+}
+
+/** What the sets that left took, scaled down where the workout was shorter than its sets suggest. */
+function secondsLeaving({ before, after }: Change, context: LoadContext): number {
+  const ofSets = (entries: Entry[]): number =>
+    secondsOf({ ...before, entries, durationSec: undefined }, context);
+  const leaving = ofSets(before.entries.filter(({ id }) => !after.entries.some((kept) => kept.id === id)));
+  return leaving && leaving * Math.min(1, secondsOf(before, context) / (leaving + ofSets(after.entries)));
+}
+
+/** Sets that add up to the time by themselves need no duration beside them. */
+function lasting(workout: Workout, seconds: number, context: LoadContext): Workout {
+  if (Math.abs(secondsOf(workout, context) - seconds) <= ROUNDING_SEC) return workout;
+  return { ...workout, durationSec: Math.min(Math.round(seconds), LIMITS.durationSec) };
+}
+
+/** The figures of two sessions as one. `share` is the part of their time that is the source's. */
+function joinedFigures(source: Workout, target: Workout, share: number): Partial<Workout> {
+  const mean = (moved?: number, own?: number): number | undefined =>
+    moved && own ? Math.round(moved * share + own * (1 - share)) : (own ?? moved);
+  const notes = unique([target.notes, source.notes]).filter(Boolean).join('\n');
+  return {
+    notes: notes.length > LIMITS.notesLength ? target.notes : notes,
+    effort: mean(source.effort, target.effort),
+    avgHeartRate: mean(source.avgHeartRate, target.avgHeartRate),
+    climbM: source.climbM ? source.climbM + (target.climbM ?? 0) : target.climbM,
+  };
+}
+
+/**
+ * Ticked sets take their time from one workout to the other, so that it never counts twice. The last of them
+ * take the whole session, and the workout that they leave is a plan again.
+ */
+export function handOver(source: Change, target: Change, context: LoadContext): [Workout, Workout] {
+  const isCompleted = source.before.status === 'completed';
+  if (!isCompleted && !source.before.durationSec) return [source.after, target.after];
+
+  const takesAll = !allSets(source.after.entries).some((set) => set.done);
+  const sourceSec = secondsOf(source.before, context);
+  const movedSec = Math.floor(takesAll ? sourceSec : secondsLeaving(source, context));
+  const targetSec = secondsOf(target.before, context) + movedSec;
+  // Any other workout is timed when it is finished.
+  const wasFinished = target.before.status === 'completed' || target.before.finishedAt !== null;
+  const grown = wasFinished ? lasting(target.after, targetSec, context) : target.after;
+  if (!takesAll || !isCompleted) return [lasting(source.after, sourceSec - movedSec, context), grown];
+
+  const figures = joinedFigures(source.before, target.before, movedSec && movedSec / targetSec);
+  return [returnToPlanned(source.after), { ...grown, ...figures }];
+}
