@@ -11,6 +11,11 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Keeps each figure on one line with its unit. */
+export function withUnitsAttached(text: string): string {
+  return text.replace(/(\d) (?=[a-z])/g, '$1\u00A0');
+}
+
 /** Names are the same when they differ only in case or outer spaces. */
 export function nameKey(name: string): string {
   return name.trim().toLowerCase();

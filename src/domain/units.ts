@@ -91,7 +91,8 @@ export function parseDecimal(text: string): number | null {
   return /^-?(\d+[.,]?\d*|[.,]\d+)$/.test(trimmed) ? Number(trimmed.replace(',', '.')) : NaN;
 }
 
-/** The same where thousandths mean nothing, so that a separator before exactly three digits groups thousands. */
+/** The same where thousandths mean nothing, so that "1,500" and "1.500" are thousands. "1609.344" is not. */
 export function parseGrouped(text: string): number | null {
-  return parseDecimal(text.replace(/(\d)[.,](?=\d{3}(?!\d))/g, '$1'));
+  const isGrouped = /^[1-9]\d{0,2}[.,]\d{3}(?!\d)/.test(text.trim());
+  return parseDecimal(isGrouped ? text.replace(/[.,](?=\d{3}(?!\d))/g, '') : text);
 }

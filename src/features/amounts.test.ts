@@ -7,6 +7,7 @@ const formatOf = (field: AmountField, distance: DistanceUnit) =>
 
 test.each<[string, AmountField, DistanceUnit, number]>([
   ['1,500', 'distanceM', 'yd', toStored(1500, 'yd')],
+  ['1609.344', 'distanceM', 'm', 1609.344],
   ['1.500', 'distanceM', 'm', 1500],
   ['1,000,000', 'distanceM', 'm', 1_000_000],
   ['21,097.5', 'distanceM', 'm', 21_097.5],

@@ -233,7 +233,7 @@ describe('an exercise that leaves a completed workout', () => {
 
   test('takes the whole session if it is the only one', async () => {
     expect(await moveFirst(aRun(MONDAY, 10, 3500, LOG))).toMatchObject({
-      left: { status: 'planned', name: 'Easy run', notes: 'Windy', entries: [] },
+      left: { status: 'skipped', name: 'Easy run', notes: 'Windy', entries: [] },
       moved: { status: 'completed', ...LOG },
       seconds: 3600,
       runs: 1,

@@ -8,7 +8,7 @@ export const laidPlanSchema = z.object({
   startDate: dateSchema,
   /** The longest recent run that the plan was built on. Hints count it, whether or not it was logged. */
   longestRunM: distanceSchema.optional(),
-  /** The workout that the plan leads up to. */
+  /** The race that the app pinned, for a plan that was laid up to its date. */
   raceId: idSchema.optional(),
 });
 export type LaidPlan = z.infer<typeof laidPlanSchema>;

@@ -3,7 +3,7 @@ import { LIMITS, type Entry, type Workout } from '../model';
 import { minutesOf, type LoadContext } from '../progress/load';
 import { lineOf } from '../summary/lines';
 import { allSets } from '../workout/entries';
-import { returnToPlanned } from '../workout/status';
+import { returnToPlanned, skip } from '../workout/status';
 
 const ROUNDING_SEC = 1;
 
@@ -47,7 +47,7 @@ function joinedFigures(source: Workout, target: Workout, share: number): Partial
 
 /**
  * Ticked sets take their time from one workout to the other, so that it never counts twice. The last of them
- * take the whole session, and the workout that they leave is a plan again.
+ * take the whole session, and the workout that they leave is skipped: neither done nor missed.
  */
 export function handOver(source: Change, target: Change, context: LoadContext): [Workout, Workout] {
   const isCompleted = source.before.status === 'completed';
@@ -63,5 +63,5 @@ export function handOver(source: Change, target: Change, context: LoadContext): 
   if (!takesAll || !isCompleted) return [lasting(source.after, sourceSec - movedSec, context), grown];
 
   const figures = joinedFigures(source.before, target.before, movedSec && movedSec / targetSec);
-  return [returnToPlanned(source.after), { ...grown, ...figures }];
+  return [skip(returnToPlanned(source.after)), { ...grown, ...figures }];
 }

@@ -30,11 +30,11 @@ function receive(workout: PlainWorkout, entry: PlainEntry) {
   if (hasDoneSets(entry) && workout.status !== 'completed') workout.status = 'in_progress';
 }
 
-/** A completed workout that gives up the last of its ticked sets is planned again. */
+/** A completed workout that gives up the last of its ticked sets is skipped. */
 function giveUpFirst(workout: PlainWorkout): PlainEntry {
   const entry = workout.entries.shift()!;
   const wasLast = hasDoneSets(entry) && !workout.entries.some(hasDoneSets);
-  if (wasLast && workout.status === 'completed') workout.status = 'planned';
+  if (wasLast && workout.status === 'completed') workout.status = 'skipped';
   return entry;
 }
 

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { capitalize } from 'remeda';
 import type { Workout } from '@/domain/model';
 import { describeLogged } from '@/domain/recap/logDone';
+import { withUnitsAttached } from '@/domain/text';
 import { nextStepFor, standingOf, type Standing } from '@/domain/week/standing';
 import { describeEntry, describeWorkout } from '@/domain/workout/describe';
 import { Button, IconButton } from '@/ui/Button';
@@ -89,7 +90,7 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
                   {' · '}
                 </Text>
               )}
-              {describeWorkout(workout, catalog.exercise, settings.current.unitSystem)}
+              {withUnitsAttached(describeWorkout(workout, catalog.exercise, settings.current.unitSystem))}
             </Text>
           </Stack>
         </Tappable>
