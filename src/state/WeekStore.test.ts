@@ -255,6 +255,31 @@ describe('an exercise that leaves a completed workout', () => {
     });
   });
 
+  test('comes back as it was', async () => {
+    const app = await openTestApp();
+    const run = aRun(MONDAY, 10, 3000, LOG);
+    const entryId = run.entries[0]!.id;
+    await app.workouts.add([run]);
+    await app.week.moveExercise({ workout: run, entryId }, { date: TUESDAY });
+    await app.week.moveExercise({ workout: app.db.day(TUESDAY)![0]!, entryId }, { workout: run });
+    expect(app.workouts.get(run.id)).toEqual(run);
+  });
+
+  test('keeps its time through the Finish of a planned workout that takes it', async () => {
+    const app = await openTestApp();
+    const [run, plan] = [aRun(MONDAY, 10, 3000, LOG), aWorkout(TUESDAY, [squats()])];
+    await app.workouts.add([run, plan]);
+    await app.week.moveExercise({ workout: run, entryId: run.entries[0]!.id }, { workout: plan });
+    app.session.finish(plan.id);
+    expect(app.workouts.get(plan.id)).toMatchObject({ status: 'completed', ...LOG });
+  });
+
+  test('takes all of its measured time from a workout that was short for its lifts', async () => {
+    const entries = [anEntry('run', [{ distanceM: 6000, durationSec: 1800 }]), squats()];
+    const { left } = await moveFirst(aCompletedWorkout(MONDAY, entries, { durationSec: 1860 }));
+    expect(left?.durationSec).toBe(60);
+  });
+
   test('takes only its own time while others stay', async () => {
     const entries = [anEntry('run', [{ distanceM: 4000, durationSec: 1200 }]), squats()];
     expect(await moveFirst(aCompletedWorkout(MONDAY, entries, LOG))).toMatchObject({

@@ -52,8 +52,9 @@ function find(index: MiniSearch, query: Query, typos = 0): SearchResult[] {
 
 /** Parts "legpress" into words that one item has. The last may be unfinished, from two letters on. */
 function takeApart(index: MiniSearch, joined: string, before: string[] = []): string[] | null {
-  if (index.search(all([...before, joined]), { prefix: joined.length > 1 }).length > 0)
-    return [...before, joined];
+  // After a scrap of one or two letters it must be whole, or the typo "bech" would become "b" and "ech…".
+  const prefix = joined.length > 1 && before.every((word) => word.length > 2);
+  if (index.search(all([...before, joined]), { prefix }).length > 0) return [...before, joined];
   if (before.length + 1 === MOST_JOINED_WORDS) return null;
   for (let at = 1; at < joined.length; at += 1) {
     const whole = [...before, singular(joined.slice(0, at))];
@@ -69,7 +70,10 @@ function lookUp(index: MiniSearch, typed: string[]): { words: string[]; results:
   const results = index.search(queryOf(typed));
   if (results.length > 0) return { words: typed, results };
   const words = typed.flatMap((word) => takeApart(index, word) ?? word);
-  return { words, results: find(index, queryOf(words)) };
+  const apart = words.length > typed.length ? find(index, queryOf(words)) : [];
+  return apart.length > 0
+    ? { words, results: apart }
+    : { words: typed, results: find(index, queryOf(typed)) };
 }
 
 function countIn(match: MatchInfo, field: string): number {

@@ -19,11 +19,18 @@ export function growthOf(entry: Entry, exercise: Exercise, { entries }: Workout)
     return takesWeight ? 'weight' : null;
   }
   if (!sets.some((set) => set.distanceM || set.durationSec)) return null;
-  // Runs with stations between them are repeats, though each is an entry of its own.
-  const efforts = entries.flatMap((each) =>
-    each.exerciseId === entry.exerciseId ? each.sets.filter(isWorkingSet) : [],
+  // Equal runs with stations between them are repeats, though each is an entry of its own.
+  const isLikeFirst = ({ distanceM, durationSec }: SetRecord): boolean =>
+    distanceM ? distanceM === sets[0]?.distanceM : durationSec === sets[0]?.durationSec;
+  const recurs = entries.some(
+    (other) =>
+      other.id !== entry.id &&
+      other.exerciseId === entry.exerciseId &&
+      other.sets.filter(isWorkingSet).some(isLikeFirst),
   );
-  return efforts.length > 1 || entry.group || exercise.distanceScale === 'track' ? 'repeats' : 'length';
+  return sets.length > 1 || recurs || entry.group || exercise.distanceScale === 'track'
+    ? 'repeats'
+    : 'length';
 }
 
 /** A race has set lengths, and with others it would be another race. */

@@ -53,6 +53,12 @@ test('over 8 weeks with every 4th easy, a 102.5 kg squat peaks at 117.5 kg and a
   expect(peaks).toMatchObject([{ weightKg: 117.5 }, { distanceM: 21_400 }]);
 });
 
+test('a long run with a short one after it still grows, and eases', () => {
+  const entries = [16_000, 4000].map((distanceM) => entry('run', [{ distanceM }]));
+  const weeks = weekly(workout('Long run', day(0), { entries }), { weeks: 4 });
+  expect(weeks.map(([long]) => long!.distanceM)).toEqual([16_800, 17_600, 18_500, 11_100]);
+});
+
 test('warm-ups and the length of intervals never change, and an easy week has fewer repeats', () => {
   const track = entry('track-repeats', [
     { distanceM: 2000, kind: 'warmup' },

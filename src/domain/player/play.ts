@@ -6,9 +6,6 @@ import { elapsedSeconds, endOf, SLIP_SEC } from './clock';
 import { currentStep, phaseAfter, workPhase } from './phases';
 import { stepAfter, timingOf, type PlayRules } from './programme';
 
-/** On the way to 1:30 a field passes 0:01 and 0:13, which must not end the countdown. */
-const TYPING_SEC = 3;
-
 /** The player, null once it is through, and the entries that it writes into. */
 export interface Playing {
   player: PlayerState | null;
@@ -53,11 +50,9 @@ function dueChange(player: PlayerState, entries: Entry[], now: number, rules: Pl
     };
   }
 
-  const isRetimed =
-    player.phase === 'work' && mode === 'countdown' && player.seconds !== null && seconds !== player.seconds;
-  if (isRetimed && (seconds ?? 0) > elapsedSeconds(player, now) + TYPING_SEC) {
-    return { player: { ...player, seconds }, entries };
-  }
+  // Only a longer time is taken up: on the way to 1:30 the field passes 0:01, which must not end the set.
+  const isLengthened = mode === 'countdown' && (seconds ?? 0) > (player.seconds ?? Infinity);
+  if (player.phase === 'work' && isLengthened) return { player: { ...player, seconds }, entries };
 
   const end = endOf(player);
   return end !== null && end <= now ? endPhase(player, entries, end, rules) : null;

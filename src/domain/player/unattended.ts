@@ -73,8 +73,8 @@ export function countUnseen(player: PlayerState, entries: Entry[], now: number, 
 export interface RunningSet {
   step: Step;
   seconds: number;
-  /** No other set is left, so Finish means "stop the clock". */
-  isLast: boolean;
+  /** A stopwatch on the only set left, where Finish plainly means "stop the watch". */
+  isFinalStopwatch: boolean;
 }
 
 /** Null for a clock that was forgotten, and for an EMOM's or AMRAP's, which is no set's time. */
@@ -83,5 +83,9 @@ export function runningSet(player: PlayerState, entries: readonly Entry[], now: 
   if (!step || player.phase !== 'work' || isPaced(step.entry.group)) return null;
   if (player.askedAt || isForgotten(player, entries, now)) return null;
   const isLast = allSets(entries).every((set) => set.done || set.id === step.set.id);
-  return { step, seconds: Math.round(elapsedSeconds(player, now)), isLast };
+  return {
+    step,
+    seconds: Math.round(elapsedSeconds(player, now)),
+    isFinalStopwatch: isLast && player.seconds === null,
+  };
 }

@@ -36,7 +36,8 @@ const withGaps = (word: string): string => Array.from(word, escaped).join('[ -]?
 function wordOf(typed: string): Word {
   const joined = joinUp(typed);
   const one = singular(joined);
-  const forms = joined ? [`\\b${withGaps(joined)}`, `\\b${withGaps(one)}\\b`] : [];
+  // A figure is matched only as typed, so that "5k" does not find "5 kg".
+  const forms = /^\D/.test(joined) ? [`\\b${withGaps(joined)}`, `\\b${withGaps(one)}\\b`] : [];
   // "Fly" and "flies" share no y.
   return { stem: one.replace(/y$/, ''), pattern: new RegExp([escaped(typed), ...forms].join('|')) };
 }

@@ -13,17 +13,18 @@ export interface Typing {
   before: Entry;
   setId: string;
   field: AmountField;
-  /** Whether the user has just typed this set's time, which is then not a plan or last time's. */
-  isTimeTyped?: boolean;
+  /** The time was just typed, or is a finished workout's, so it is no plan and not last time's. */
+  isTimeReal?: boolean;
   /** In Log as done, a tick does not yet mean that the set is logged. */
   isPreTicked?: boolean;
 }
 
 /** The time that a set keeps at another distance. One that came with the old distance would be a false record. */
 function timeAtDistance(set: SetRecord, distanceM: number | null): number | null {
-  const isOwnTime = set.planned !== undefined && set.planned.durationSec !== set.durationSec;
-  const isOtherDistance = set.distanceM && distanceM && Math.abs(distanceM / set.distanceM - 1) > CORRECTION;
-  return isOtherDistance && !isOwnTime ? null : set.durationSec;
+  const paired = set.planned ?? set;
+  const hasOwnTime = set.durationSec !== null && set.durationSec !== paired.durationSec;
+  if (hasOwnTime || !paired.durationSec || !paired.distanceM || !distanceM) return set.durationSec;
+  return Math.abs(distanceM / paired.distanceM - 1) > CORRECTION ? null : paired.durationSec;
 }
 
 /** Before a lift has a 1RM, one typed weight tells what its other shares come to. */
@@ -55,7 +56,7 @@ function typedInto(typing: Typing, value: number | null, exercise: Exercise, set
   }
   const sets = before.sets.map((set) => {
     if (!setIds.includes(set.id)) return set;
-    const isTimeInDoubt = field === 'distanceM' && !set.done && !typing.isTimeTyped;
+    const isTimeInDoubt = field === 'distanceM' && !set.done && !typing.isTimeReal;
     return { ...set, ...(isTimeInDoubt && { durationSec: timeAtDistance(set, value) }), [field]: value };
   });
   return { ...before, sets };

@@ -51,13 +51,15 @@ export function withWarmUpsLoaded(
   const warmUps = entry.sets.filter((set) => !isWorkingSet(set));
   // Only a full ramp has a set to spare for the empty bar.
   const ramp = warmUps.length < RAMP.length ? RAMP.slice(1) : RAMP;
+  const weightAt = (share: number, workKg: number): number | null =>
+    Math.min(liftableKg(workKg * share, exercise, settings), workKg) || null;
   const sets = entry.sets.map((set) => {
-    const step = ramp[warmUps.indexOf(set)];
-    if (!step || set.done) return set;
-    const leadingTo = (workKg: number): number | null =>
-      Math.min(liftableKg(workKg * step.share, exercise, settings), workKg) || null;
-    const isOnRamp = set.weightKg === null || set.weightKg === leadingTo(workKgOf(before));
-    return isOnRamp ? { ...set, weightKg: leadingTo(workKgOf(entry)) } : set;
+    if (isWorkingSet(set) || set.done) return set;
+    const step =
+      set.weightKg === null
+        ? ramp[warmUps.indexOf(set)]
+        : RAMP.find(({ share }) => weightAt(share, workKgOf(before)) === set.weightKg);
+    return step ? { ...set, weightKg: weightAt(step.share, workKgOf(entry)) } : set;
   });
   return { ...entry, sets };
 }

@@ -1,9 +1,10 @@
-import { unique } from 'remeda';
+import { clamp, omit, unique } from 'remeda';
 import { LIMITS, type Entry, type Workout } from '../model';
 import { minutesOf, type LoadContext } from '../progress/load';
 import { lineOf } from '../summary/lines';
 import { allSets } from '../workout/entries';
 import { returnToPlanned, skip } from '../workout/status';
+import { measuredSeconds } from '../workout/timing';
 
 const ROUNDING_SEC = 1;
 
@@ -18,12 +19,15 @@ function secondsOf(workout: Workout, context: LoadContext): number {
   return Math.round(minutesOf(lineOf({ ...workout, status: 'completed' }), context) * 60);
 }
 
-/** What the sets that left took, scaled down where the workout was shorter than its sets suggest. */
+/** What the sets that left took. Where the workout was shorter than its sets suggest, only guessed time shrinks. */
 function secondsLeaving({ before, after }: Change, context: LoadContext): number {
-  const ofSets = (entries: Entry[]): number =>
+  const likely = (entries: Entry[]): number =>
     secondsOf({ ...before, entries, durationSec: undefined }, context);
-  const leaving = ofSets(before.entries.filter(({ id }) => !after.entries.some((kept) => kept.id === id)));
-  return leaving && leaving * Math.min(1, secondsOf(before, context) / (leaving + ofSets(after.entries)));
+  const gone = before.entries.filter(({ id }) => !after.entries.some((kept) => kept.id === id));
+  const [wholeSec, goneSec] = [secondsOf(before, context), likely(gone)];
+  const sharedSec = goneSec && goneSec * Math.min(1, wholeSec / (goneSec + likely(after.entries)));
+  const [min, max] = [measuredSeconds(gone), wholeSec - measuredSeconds(after.entries)];
+  return min < max ? clamp(sharedSec, { min, max }) : sharedSec;
 }
 
 /** Sets that add up to the time by themselves need no duration beside them. */
@@ -57,11 +61,16 @@ export function handOver(source: Change, target: Change, context: LoadContext): 
   const sourceSec = secondsOf(source.before, context);
   const movedSec = Math.floor(takesAll ? sourceSec : secondsLeaving(source, context));
   const targetSec = secondsOf(target.before, context) + movedSec;
-  // Any other workout is timed when it is finished.
+  // One that is yet to be finished has no time but what it was handed, and its Finish keeps that.
   const wasFinished = target.before.status === 'completed' || target.before.finishedAt !== null;
-  const grown = wasFinished ? lasting(target.after, targetSec, context) : target.after;
+  const grown = lasting(
+    target.after,
+    wasFinished ? targetSec : (target.before.durationSec ?? 0) + movedSec,
+    context,
+  );
   if (!takesAll || !isCompleted) return [lasting(source.after, sourceSec - movedSec, context), grown];
 
   const figures = joinedFigures(source.before, target.before, movedSec && movedSec / targetSec);
-  return [skip(returnToPlanned(source.after)), { ...grown, ...figures }];
+  const emptied = omit(source.after, ['effort', 'avgHeartRate', 'climbM']);
+  return [skip(returnToPlanned(emptied)), { ...grown, ...figures }];
 }

@@ -56,9 +56,12 @@ describe('out of a completed workout', () => {
   });
 
   test('a planned workout that takes logged sets has begun, so a replacing paste spares it', () => {
-    const to = workout('Later', TUESDAY);
+    const to = workout('Later', TUESDAY, { entries: [entry('plank')] });
     const days = move(daysOf(from, to), from, 0, { workout: to });
-    expect(findWorkout(days, to)).toMatchObject({ status: 'in_progress', entries: [done] });
+    expect(findWorkout(days, to)).toMatchObject({
+      status: 'in_progress',
+      entries: [{ exerciseId: 'plank' }, done],
+    });
     expect(replaceableWorkouts(days, MONDAY).map(({ id }) => id)).not.toContain(to.id);
   });
 });

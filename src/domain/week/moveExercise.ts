@@ -1,5 +1,5 @@
 import { removeById, type NewId } from '../lists';
-import type { Days, Entry, IsoDate, SetRecord, Workout, WorkoutRef } from '../model';
+import type { Days, IsoDate, SetRecord, Workout, WorkoutRef } from '../model';
 import type { LoadContext } from '../progress/load';
 import { findWorkout, putWorkouts } from '../workout/days';
 import { detached, dissolveLoneGroups, insertOutsideGroups, reorderEntry } from '../workout/groups';
@@ -24,11 +24,10 @@ function setFor(set: SetRecord, source: Workout, target: Workout): SetRecord {
   return unstarted;
 }
 
-/** Finished work stays finished on its new day, so that it goes on counting. */
-function workoutFor(entry: Entry, source: Workout, values: Pick<Workout, 'id' | 'date' | 'name'>): Workout {
-  const { status, startedAt, finishedAt, effort } = source;
-  const wasDone = status === 'completed' && entry.sets.some((set) => set.done);
-  return newWorkout({ ...values, ...(wasDone && { status, startedAt, finishedAt, effort }) });
+/** Finished work stays finished in a workout that holds nothing else, so that it goes on counting. */
+function readyForLoggedSets(target: Workout, { status, startedAt, finishedAt, effort }: Workout): Workout {
+  const staysFinished = status === 'completed' && target.entries.length === 0 && !hasBegun(target);
+  return staysFinished ? { ...target, status, startedAt, finishedAt, effort } : asBegun(target);
 }
 
 /** Moves an exercise with its sets and notes. A workout that is left empty stays, with its name and notes. */
@@ -46,7 +45,7 @@ export function moveExercise(
   const destination =
     'workout' in to
       ? findWorkout(days, to.workout)
-      : workoutFor(entry, source, { id: newId(), date: to.date, name: exerciseOf(entry.exerciseId).name });
+      : newWorkout({ id: newId(), date: to.date, name: exerciseOf(entry.exerciseId).name });
   if (!destination) return days;
 
   const others = removeById(source.entries, entry.id);
@@ -59,7 +58,7 @@ export function moveExercise(
   }
 
   const isLogged = entry.sets.some((set) => set.done);
-  const target = isLogged ? asBegun(destination) : destination;
+  const target = isLogged ? readyForLoggedSets(destination, source) : destination;
   const sets = entry.sets.map((set) => setFor(set, source, target));
   const moved = { ...detached(entry, others, newId), sets };
   const left = withEntries(source, dissolveLoneGroups(others), exerciseOf);

@@ -1,6 +1,13 @@
 import { sortBy, sumBy, unique } from 'remeda';
 import { secondsBetween } from '../calendar';
-import { LIMITS, type ExerciseLookup, type Instant, type SetRecord, type Workout } from '../model';
+import {
+  LIMITS,
+  type Entry,
+  type ExerciseLookup,
+  type Instant,
+  type SetRecord,
+  type Workout,
+} from '../model';
 import { likelySeconds } from '../pace';
 import { allSets, mapSets } from './entries';
 
@@ -96,15 +103,20 @@ function withLoneEffortTimed(workout: Workout, now: Instant, exerciseOf: Exercis
   return isLikely ? withSetsTimed(workout, seconds) : workout;
 }
 
+export function measuredSeconds(entries: readonly Entry[]): number {
+  return sumBy(allSets(entries), (set) => (set.done ? (set.durationSec ?? 0) : 0));
+}
+
 /** A duration is never less than the done sets themselves took. */
 export function withDurationAtLeast(workout: Workout, seconds: number): Workout {
-  const setsSec = sumBy(allSets(workout.entries), (set) => (set.done ? (set.durationSec ?? 0) : 0));
+  const setsSec = measuredSeconds(workout.entries);
   return { ...workout, durationSec: Math.min(Math.round(Math.max(seconds, setsSec)), LIMITS.durationSec) };
 }
 
 export function timed(workout: Workout, now: Instant, exerciseOf: ExerciseLookup): Workout {
   const entries = workout.entries.map((entry) => ({ ...entry, sets: entry.sets.filter((set) => set.done) }));
-  const seconds = clockSeconds({ ...workout, entries }, now, exerciseOf);
+  // It already has a duration if logged sets were moved into it.
+  const seconds = Math.max(clockSeconds({ ...workout, entries }, now, exerciseOf), workout.durationSec ?? 0);
   return withDurationAtLeast(withLoneEffortTimed(workout, now, exerciseOf), seconds);
 }
 

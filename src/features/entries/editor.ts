@@ -10,6 +10,8 @@ export interface EntriesEditor {
   entries: () => readonly Entry[];
   /** Returns the commit where there is one to undo. */
   change: (update: (entries: Entry[]) => Entry[]) => Commit | undefined;
+  /** True while a finished workout is corrected or reopened. */
+  wasFinished?: () => boolean;
   /** In Log as done, where the sets are ticked before they are logged. */
   isPreTicked?: boolean;
   /** Present once the workout has begun. */
@@ -35,6 +37,7 @@ export function useWorkoutEditor(id: string, hasBegun: boolean): EntriesEditor {
     () => ({
       entries: () => workouts.get(id)?.entries ?? [],
       change: (update) => workouts.updateEntries(id, update),
+      wasFinished: () => Boolean(workouts.get(id)?.finishedAt),
       log: hasBegun
         ? {
             tick: (setId) => session.tick(id, setId),

@@ -24,6 +24,8 @@ test('another distance drops the time that came with the old one, and a small co
   expect(shown('durationSec')).toEqual([3000]);
   await typeKeys('Set 1 distance', '21');
   expect(shown('durationSec')).toEqual([null]);
+  await typeKeys('Set 1 distance', '10');
+  expect(shown('durationSec')).toEqual([3000]);
 });
 
 test('a time that was typed before its distance stays', async () => {
@@ -31,6 +33,29 @@ test('a time that was typed before its distance stays', async () => {
   await typeKeys('Set 1 duration', '5500');
   await typeKeys('Set 1 distance', '10');
   expect(shown('durationSec')).toEqual([3300]);
+});
+
+test('a run that was planned by time keeps it at any distance', async () => {
+  const shown = await training([anEntry('run', [{ durationSec: 1800 }])]);
+  for (const km of ['5', '6']) await typeKeys('Set 1 distance', km);
+  expect(shown('durationSec')).toEqual([1800]);
+});
+
+test('a finished run keeps its time while its distance is corrected, even unticked', async () => {
+  const app = await openTestApp();
+  const run = anEntry('run', [{ distanceM: 5000, durationSec: 1873 }]);
+  await app.workouts.add([{ ...aCompletedWorkout('2027-01-06'), entries: [run] }]);
+  await renderApp(app);
+  await tap(/^Workout, /);
+  await typeKeys('Set 1 distance', '6');
+  expect(screen.getByLabelText('Set 1 duration')).toHaveDisplayValue('31:13');
+});
+
+test('a short ramp still climbs once the working weight is far heavier', async () => {
+  const warmUps = [20, 25].map((weightKg) => ({ weightKg, kind: 'warmup' as const }));
+  const shown = await training([anEntry('squat', [...warmUps, { weightKg: 30 }])]);
+  await typeKeys('Set 1 weight', '100');
+  expect(shown('weightKg')).toEqual([20, 85, 100]);
 });
 
 test('with no 1RM yet, one typed weight gives a pyramid of shares and its warm-ups their weights', async () => {

@@ -28,7 +28,7 @@ export function useTyping(editor: EntriesEditor, entryId: string, setId: string)
         before,
         setId,
         field,
-        isTimeTyped: isTimeTyped.current,
+        isTimeReal: isTimeTyped.current || editor.wasFinished?.(),
         isPreTicked: editor.isPreTicked,
       };
       const after = withTyped(typing, value, catalog.exercise(entry.exerciseId), settings.current);

@@ -81,6 +81,15 @@ test('an AMRAP is logged by its rounds', async () => {
   );
 });
 
+test('retyping the rounds keeps the ones that were corrected', async () => {
+  await logging([anEntry('push-up', [{ reps: 10 }], { group: { id: 'amrap', kind: 'amrap' } })]);
+  await type('Rounds', '3');
+  await tap(/^Push-Up/);
+  await type('Set 3 reps', '6');
+  for (const text of ['1', '12']) await type('Rounds', text);
+  expect(screen.getByText('12 × 6–10')).toBeOnTheScreen();
+});
+
 test('a total time of minutes typed as seconds is refused', async () => {
   await logging();
   await type('Total time', '45');

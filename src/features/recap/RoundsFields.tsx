@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { z } from 'zod';
 import type { Entry } from '@/domain/model';
 import { roundsDone, withRounds } from '@/domain/player/rounds';
@@ -21,6 +21,18 @@ export function RoundsFields({
   entries: Entry[];
 }): ReactElement[] {
   const { newId } = useStores();
+  const latest = useRef<{ groupId: string; before: Entry[]; after: Entry[] } | null>(null);
+
+  /** Each keystroke starts from the rounds as typing began, or the 1 of 12 would drop all the later ones. */
+  function type(groupId: string, rounds: number): void {
+    editor.change((current) => {
+      const last = latest.current;
+      const before = last?.groupId === groupId && last.after === current ? last.before : current;
+      latest.current = { groupId, before, after: withRounds(before, groupId, rounds, newId) };
+      return latest.current.after;
+    });
+  }
+
   const amraps = blocksOf(entries).flatMap(([{ group }]) => (group?.kind === 'amrap' ? group : []));
   return amraps.map((group) => (
     <NumberField
@@ -31,7 +43,7 @@ export function RoundsFields({
       schema={roundsSchema}
       format={wholeFormat}
       value={roundsDone(entries, group.id)}
-      onChange={(rounds) => editor.change((current) => withRounds(current, group.id, rounds ?? 0, newId))}
+      onChange={(rounds) => type(group.id, rounds ?? 0)}
     />
   ));
 }

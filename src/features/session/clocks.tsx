@@ -13,7 +13,8 @@ const REDRAW_MS = 250;
 export function Elapsed({ workout }: { workout: Workout }): ReactElement {
   const { catalog } = useStores();
   const now = useNow(1000);
-  return <>{formatClock(workout.durationSec ?? clockSeconds(workout, instantOf(now), catalog.exercise))}</>;
+  const firstDurationSec = workout.finishedAt ? workout.durationSec : undefined;
+  return <>{formatClock(firstDurationSec ?? clockSeconds(workout, instantOf(now), catalog.exercise))}</>;
 }
 
 /** What is left of a rest: on the clock, and as a share of the whole. */

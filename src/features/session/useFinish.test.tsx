@@ -23,12 +23,21 @@ async function finishAt(seconds: number, ...entries: Entry[]) {
   };
 }
 
-test.each([
-  ['stopwatch', run()],
-  ['countdown', anEntry('run', [{ durationSec: 5400 }])],
-])('Finish stops the last set’s %s, and logs the time that it ran', async (_clock, entry) => {
-  const result = await finishAt(2710, entry);
+test('Finish stops a stopwatch on the last set, and logs its time', async () => {
+  const result = await finishAt(2710, run());
   expect(result()).toMatchObject({ status: 'completed', done: true, durationSec: 2710 });
+});
+
+test('a countdown that is cut short can be logged with the time that it ran', async () => {
+  const result = await finishAt(3600, anEntry('run', [{ durationSec: 5400 }]));
+  await tap('Log it with this time');
+  expect(result()).toMatchObject({ status: 'completed', done: true, durationSec: 3600 });
+});
+
+test('a countdown that has only just begun is an unticked set', async () => {
+  const result = await finishAt(4, anEntry('plank', [{ durationSec: 60 }]));
+  await tap('Finish as is');
+  expect(result()).toMatchObject({ status: 'completed', done: false, durationSec: 60 });
 });
 
 test.each([

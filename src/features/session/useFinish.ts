@@ -51,9 +51,9 @@ export function useFinish(id: string): () => Promise<void> {
   /** False if the user backs out. */
   async function settleClock(): Promise<boolean> {
     const running = player.runningSetIn(id);
-    if (!running || (!running.isLast && running.seconds < WORTH_ASKING_SEC)) return true;
+    if (!running || (!running.isFinalStopwatch && running.seconds < WORTH_ASKING_SEC)) return true;
     const { name } = catalog.exercise(running.step.entry.exerciseId);
-    const logs = running.isLast || (await askToLogTime(name, running.seconds));
+    const logs = running.isFinalStopwatch || (await askToLogTime(name, running.seconds));
     // A countdown may have ended by itself while the question was open.
     if (logs && player.runningSetIn(id)?.step.set.id === running.step.set.id) player.complete();
     return logs !== undefined;

@@ -23,6 +23,9 @@ import type { Commit } from '../data/Database';
 import type { HintStore } from '../HintStore';
 import { linesBetween, loadLines } from './lines';
 
+/** Someone who has logged nothing for longer only plans here, and has no plan to pick up again. */
+const LONGEST_BREAK_DAYS = 182;
+
 const datesOf = (items: readonly { date: IsoDate }[]): IsoDate[] => items.map(({ date }) => date);
 
 type MonthFilter = (month: PlannedMonth) => boolean;
@@ -193,7 +196,9 @@ export class PlanningStore {
     const lines = linesBetween(db, from, clock.today) ?? [];
     const trainedOn = lines.findLast(({ status }) => status === 'completed')?.date ?? '';
     const missed = lines.filter((line) => line.date > trainedOn && isMissed(line, clock.today));
-    return missed[0] && missed[0].date < date ? this.missedSinceTraining(missed[0].date) : missed;
+    const began = missed[0]?.date ?? date;
+    const goesOn = began < date && began > addDays(clock.today, -LONGEST_BREAK_DAYS);
+    return goesOn ? this.missedSinceTraining(began) : missed;
   }
 
   private isRace({ id }: { id: string }): boolean {

@@ -24,18 +24,22 @@ const asDone = (workout: PlainWorkout): PlainWorkout => ({
   }),
 });
 
-/** A workout that is handed ticked sets has begun. */
-function receive(workout: PlainWorkout, entry: PlainEntry) {
-  workout.entries.unshift(entry);
-  if (hasDoneSets(entry) && workout.status !== 'completed') workout.status = 'in_progress';
-}
-
 /** A completed workout that gives up the last of its ticked sets is skipped. */
 function giveUpFirst(workout: PlainWorkout): PlainEntry {
   const entry = workout.entries.shift()!;
   const wasLast = hasDoneSets(entry) && !workout.entries.some(hasDoneSets);
   if (wasLast && workout.status === 'completed') workout.status = 'skipped';
   return entry;
+}
+
+/** A workout that is handed ticked sets has begun, or is as finished as they are if it held nothing. */
+function moveFirst(source: PlainWorkout, target: PlainWorkout) {
+  const staysFinished =
+    source.status === 'completed' && target.entries.length === 0 && target.status !== 'in_progress';
+  const entry = giveUpFirst(source);
+  target.entries.unshift(entry);
+  if (hasDoneSets(entry) && target.status !== 'completed')
+    target.status = staysFinished ? 'completed' : 'in_progress';
 }
 
 const firstEntryOf = (workout: Workout) => ({ workout, entryId: workout.entries[0]!.id });
@@ -55,21 +59,18 @@ export const WEEK_ACTIONS = {
       return week.moveExercise(firstEntryOf(workout), { workout: db.day(date)![0]!, index: 0 });
     },
     expect: ({ workouts }, { date }, source) =>
-      receive(
+      moveFirst(
+        source,
         workouts.find((workout) => workout.date === date)!,
-        giveUpFirst(source),
       ),
   },
   dragExerciseToDay: {
     needs: ({ entries }) => entries.length > 0,
     run: (app, { date }, workout) => app.week.moveExercise(firstEntryOf(workout), { date }),
     expect(model, { date }, source) {
-      const wasCompleted = source.status === 'completed';
-      const entry = giveUpFirst(source);
-      const name = entry.exerciseId === 'squat' ? 'Squat' : 'Plank';
-      const status = wasCompleted && hasDoneSets(entry) ? 'completed' : 'planned';
-      model.workouts.push({ date, name, status, origin: 'user', entries: [] });
-      receive(last(model.workouts)!, entry);
+      const name = source.entries[0]!.exerciseId === 'squat' ? 'Squat' : 'Plank';
+      model.workouts.push({ date, name, status: 'planned', origin: 'user', entries: [] });
+      moveFirst(source, last(model.workouts)!);
     },
   },
   pasteWeek: {
