@@ -145,3 +145,31 @@ export function fitFile(start: string, legs: FitLeg[], offsetHours: number | nul
     .writeMessage(34, [long(253, now), long(5, offsetHours === null ? 0 : now + offsetHours * 3600)])
     .close();
 }
+
+export const NIGHT_RUN = fitFile('2026-12-18T23:30:00Z', [
+  {
+    sport: 1,
+    laps: [
+      [5000, 1500],
+      [5020, 1500],
+    ],
+  },
+]);
+
+/** Garmin Connect's list for 19 December 2026. */
+export function garminList(...rows: [sport: string, start: string, km: number, time: string][]): string {
+  const lines = rows.map(
+    ([sport, start, km, time]) =>
+      `${sport},2026-12-19 ${start}:00,false,${sport},${km.toFixed(2)},1,${time},140`,
+  );
+  return ['Activity Type,Date,Favorite,Title,Distance,Calories,Time,Avg HR', ...lines].join('\n');
+}
+
+/** An hour in Strong from 9:00 on 19 December 2026. A row is "exercise,set,kg,reps,km,seconds". */
+export function strongLog(...rows: string[]): string {
+  const header = 'Date,Workout Name,Duration,Exercise Name,Set Order,Weight,Reps,Distance,Seconds';
+  return [header, ...rows.map((row) => `2026-12-19 09:00:10,Legs,1h,${row}`)].join('\n');
+}
+
+export const SQUATS = ['Squat (Barbell),1,100,5,0,0', 'Squat (Barbell),2,100,5,0,0'];
+export const GYM_VISIT = garminList(['Strength Training', '09:00', 0, '00:50:00']);

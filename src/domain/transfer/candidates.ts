@@ -1,6 +1,6 @@
-import type { Exercise, Instant, Workout, WorkoutType } from '../model';
+import type { Exercise, Workout } from '../model';
 import type { Reading, Remark, Source } from './imported';
-import { matchExercises, matchKey, type Corrections, type Match } from './matches';
+import { matchExercises, matchKey, type Corrections, type Match, type MatchContext } from './matches';
 import { stableIdOf, toWorkout, type Conversion } from './toWorkout';
 import { zoneNamed } from './zone';
 
@@ -21,11 +21,8 @@ export const DEFAULT_CHOICES: Choices = {
   keptApart: new Set(),
 };
 
-export interface ImportContext {
+export interface ImportContext extends Required<Omit<MatchContext, 'newId'>> {
   importId: string;
-  now: Instant;
-  exercises: readonly Exercise[];
-  types: readonly WorkoutType[];
 }
 
 /** A workout of the files, ready to be stored. */
@@ -48,13 +45,14 @@ export interface Candidates {
 export async function prepareCandidates(
   readings: readonly Reading[],
   choices: Choices,
-  { importId, now, exercises, types }: ImportContext,
+  context: ImportContext,
   pause: (done: number) => Promise<void>,
 ): Promise<Candidates> {
+  const { importId, types } = context;
   let count = 0;
   // Counted from the import's id, as 25,000 calls to the device for random ones would take seconds.
   const newId = (): string => `${importId}.${(count++).toString(36)}`;
-  const matches = matchExercises(readings, choices.corrections, { exercises, newId, now });
+  const matches = matchExercises(readings, choices.corrections, { ...context, newId });
   const exercisesByKey = new Map(matches.map(({ key, exercise }) => [key, exercise]));
   const zone = zoneNamed(choices.zone);
   const result: Candidates = { candidates: [], matches, adjusted: [], unlikely: [] };

@@ -18,3 +18,7 @@ export function clipName(name: string, limit: number = LIMITS.nameLength): strin
 export function clipNotes(notes: string): string {
   return notes.length <= LIMITS.notesLength ? notes : `${firstPart(notes, LIMITS.notesLength - 1)}…`;
 }
+
+export function joinNotes(...notes: string[]): string {
+  return clipNotes([...new Set(notes)].filter(Boolean).join('\n'));
+}

@@ -4,12 +4,12 @@ import { likelySeconds } from '../pace';
 import { totalsOf } from '../summary/lines';
 import { allSets } from '../workout/entries';
 import { withPlanKept } from '../workout/sets';
-import { clipNotes } from './clip';
+import { joinNotes } from './clip';
 
 /** An activity of less than this share of the plan, such as the ride to work, is not the planned one. */
 const LEAST_SHARE = 0.5;
 
-const hasReps = ({ sets }: Entry): boolean => sets.some((set) => set.reps);
+export const hasReps = ({ sets }: Entry): boolean => sets.some((set) => set.reps);
 
 function shareDone(plan: Workout, done: Workout): number {
   // The planks of a lifting day say nothing of its length.
@@ -29,20 +29,12 @@ function isOtherLifting(plan: Workout, done: Workout): boolean {
   return lifts.length > 0 && plan.entries.length > 0 && !lifts.some(isPlanned);
 }
 
-/** The workout planned on the same day that this one most nearly is. */
-export function planFor(done: Workout, day: readonly Workout[]): Workout | undefined {
-  const candidates = day.filter(
-    (plan) =>
-      plan.status === 'planned' &&
-      plan.typeId === done.typeId &&
-      shareDone(plan, done) >= LEAST_SHARE &&
-      !isOtherLifting(plan, done),
-  );
-  return firstBy(candidates, (plan) => Math.abs(Math.log(shareDone(plan, done))));
-}
-
-function joinNotes(...notes: string[]): string {
-  return clipNotes([...new Set(notes)].filter(Boolean).join('\n'));
+/** How far a workout is from a plan of its day: 0 if it is just that, and undefined if it cannot be. */
+export function misfitWithPlan(done: Workout, plan: Workout): number | undefined {
+  if (plan.status !== 'planned' || plan.typeId !== done.typeId || isOtherLifting(plan, done))
+    return undefined;
+  const share = shareDone(plan, done);
+  return share >= LEAST_SHARE ? Math.abs(Math.log(share)) : undefined;
 }
 
 function asNotDone(entry: Entry): Entry {
@@ -82,12 +74,13 @@ function mainPartFor(activity: Entry, plan: Workout, exerciseOf: ExerciseLookup)
   return main?.exerciseId === activity.exerciseId || main?.sets.length === 1 ? main : undefined;
 }
 
-function entriesAfter(plan: Workout, done: Workout, exerciseOf: ExerciseLookup): Entry[] {
-  const [lone, ...others] = done.entries;
+/** A plan's entries with what was done logged against them. */
+export function entriesAfter(plan: Workout, done: readonly Entry[], exerciseOf: ExerciseLookup): Entry[] {
+  const [lone, ...others] = done;
   const main = lone && others.length === 0 && mainPartFor(lone, plan, exerciseOf);
   if (main) return plan.entries.map((entry) => (entry === main ? logAgainst(main, lone) : asNotDone(entry)));
   const open = new Set(plan.entries);
-  const entries = done.entries.map((logged) => {
+  const entries = done.map((logged) => {
     const planned = [...open].find(({ exerciseId }) => exerciseId === logged.exerciseId);
     if (!planned) return logged;
     open.delete(planned);
@@ -104,6 +97,6 @@ export function completePlan(plan: Workout, done: Workout, exerciseOf: ExerciseL
     ...done,
     ...{ id, name, categoryId, templateId },
     notes: joinNotes(plan.notes, done.notes),
-    entries: entriesAfter(plan, done, exerciseOf),
+    entries: entriesAfter(plan, done.entries, exerciseOf),
   };
 }

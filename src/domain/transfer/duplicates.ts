@@ -1,13 +1,13 @@
-import { pickBy, sumBy } from 'remeda';
 import type { ExerciseLookup, Workout } from '../model';
 import { totalsOf } from '../summary/lines';
 import { allSets } from '../workout/entries';
-import { clipNotes } from './clip';
 
 const MINUTE_SEC = 60;
 const SAME_START_SEC = 2 * MINUTE_SEC;
 /** Apps measure the same route a little differently, and people round what they type. */
 const DISTANCE_TOLERANCE = 0.03;
+/** What is typed from memory, or ticked as planned, is further off. */
+const BY_HAND_TOLERANCE = 0.1;
 const VOLUME_TOLERANCE = 0.01;
 const DURATION_TOLERANCE = 0.1;
 /** Zones differ by whole quarter hours. */
@@ -20,16 +20,17 @@ export interface Outline {
   durationSec: number;
   distanceM: number;
   volumeKg: number;
-  /** How much of what was done is written down: exercises with their reps say more than laps, and laps than a total. */
-  detail: number;
+  sportsDone: ReadonlySet<string>;
+}
+
+export function sportsDoneIn({ entries }: Workout, exerciseOf: ExerciseLookup): Set<string> {
+  const done = entries.filter(({ sets }) => sets.some((set) => set.done));
+  return new Set(done.map(({ exerciseId }) => exerciseOf(exerciseId).typeId));
 }
 
 export function outlineOf(workout: Workout, exerciseOf: ExerciseLookup): Outline {
   const sets = allSets(workout.entries).filter((set) => set.done);
   const { distanceM, volumeKg, durationSec } = totalsOf(sets);
-  const namedLifts = sumBy(workout.entries, ({ exerciseId, sets: own }) =>
-    exerciseOf(exerciseId).isBuiltIn ? own.filter((set) => set.reps).length : 0,
-  );
   return {
     typeIds: new Set([
       workout.typeId,
@@ -39,7 +40,7 @@ export function outlineOf(workout: Workout, exerciseOf: ExerciseLookup): Outline
     durationSec: workout.durationSec ?? durationSec,
     distanceM,
     volumeKg,
-    detail: sets.length + 10 * namedLifts,
+    sportsDone: sportsDoneIn(workout, exerciseOf),
   };
 }
 
@@ -73,16 +74,29 @@ export function isSameWorkout(a: Outline, b: Outline, onSameDate: boolean): bool
   return offStep <= 2 && apart < 14 * 3600 && isNear(a.distanceM, b.distanceM, 0.002);
 }
 
+/** Whether one record is a single sport out of the other's several, as a triathlon's ride is. */
+export function isLegOf(leg: Outline, whole: Outline): boolean {
+  if (leg.startSec === undefined || whole.startSec === undefined) return false;
+  const middleSec = leg.startSec + leg.durationSec / 2 - whole.startSec;
+  return (
+    leg.sportsDone.size === 1 &&
+    whole.sportsDone.size > 1 &&
+    [...leg.sportsDone].every((sport) => whole.sportsDone.has(sport)) &&
+    middleSec >= 0 &&
+    middleSec <= whole.durationSec
+  );
+}
+
 /**
- * One workout from two records of it. `kept` gains what it lacks, and loses nothing but for its entries where
- * `takeEntries` says so. It is returned itself when there is nothing to gain.
+ * How far a recording is from a workout that the user logged on its date, at whatever hour:
+ * 0 if their figures agree, and undefined if they cannot be one.
  */
-export function merge(kept: Workout, other: Workout, takeEntries: boolean): Workout {
-  const { startedAt, finishedAt, durationSec, effort, avgHeartRate, climbM } = other;
-  const offered = { startedAt, finishedAt, durationSec, effort, avgHeartRate, climbM };
-  const gains: Partial<Workout> = pickBy(offered, (value, field) => Boolean(value) && !kept[field]);
-  if (gains.startedAt && kept.finishedAt) gains.finishedAt = finishedAt;
-  if (other.notes && !kept.notes) gains.notes = clipNotes(other.notes);
-  if (takeEntries) Object.assign(gains, { entries: other.entries, typeId: other.typeId });
-  return Object.keys(gains).length === 0 ? kept : { ...kept, ...gains, importId: other.importId };
+export function misfitWithLogged(recorded: Outline, logged: Outline): number | undefined {
+  if (![...recorded.sportsDone].some((sport) => logged.sportsDone.has(sport))) return undefined;
+  const [figure, tolerance] =
+    recorded.volumeKg && logged.volumeKg
+      ? (['volumeKg', VOLUME_TOLERANCE] as const)
+      : (['distanceM', BY_HAND_TOLERANCE] as const);
+  const [a, b] = [recorded[figure], logged[figure]];
+  return isNear(a, b, tolerance) ? Math.abs(Math.log(a / b)) : undefined;
 }

@@ -1,13 +1,21 @@
 import { sortBy } from 'remeda';
 import { createNameMatcher } from '../library/matchName';
 import type { NewId } from '../lists';
-import { LIMITS, type Exercise, type Instant, type Measure } from '../model';
+import {
+  LIMITS,
+  type Exercise,
+  type ImportRecord,
+  type Instant,
+  type Measure,
+  type WorkoutType,
+} from '../model';
 import { nameKey } from '../text';
 import { clipName } from './clip';
 import type { ImportedEntry, Reading } from './imported';
 import { namesNoSport, sportNamed } from './sports';
 
 const OTHER_ACTIVITY = 'other-activity';
+const UNNAMED = 'Unnamed exercise';
 const IMPORTED = ' (imported)';
 
 /** A name in the files, with how many of its sets hold each amount. */
@@ -20,6 +28,8 @@ interface Usage {
   withWeight: number;
   withDistance: number;
   withTime: number;
+  /** The type that the file gives a workout of nothing else. */
+  typeName?: string;
 }
 
 export interface Match extends Pick<Usage, 'key' | 'name' | 'isActivity' | 'sets'> {
@@ -35,6 +45,9 @@ export type Corrections = ReadonlyMap<string, string | null>;
 
 export interface MatchContext {
   exercises: readonly Exercise[];
+  types?: readonly WorkoutType[];
+  /** Earlier imports, whose corrections still hold. */
+  imports?: readonly ImportRecord[];
   newId: NewId;
   now: Instant;
 }
@@ -47,7 +60,8 @@ export function matchKey({ name, isActivity }: Pick<ImportedEntry, 'name' | 'isA
 
 function usagesIn(readings: readonly Reading[]): Usage[] {
   const usages = new Map<string, Usage>();
-  for (const entry of readings.flatMap(({ workouts }) => workouts.flatMap(({ entries }) => entries))) {
+  const workouts = readings.flatMap((reading) => reading.workouts);
+  for (const entry of workouts.flatMap(({ entries }) => entries)) {
     const key = matchKey(entry);
     const usage = usages.get(key) ?? {
       key,
@@ -63,6 +77,10 @@ function usagesIn(readings: readonly Reading[]): Usage[] {
       if (set.distanceM) usage.withDistance += 1;
       if (set.durationSec) usage.withTime += 1;
     }
+  }
+  for (const { typeName, entries } of workouts) {
+    const usage = typeName && entries.length === 1 && entries[0] && usages.get(matchKey(entries[0]));
+    if (usage) usage.typeName ??= typeName;
   }
   return sortBy([...usages.values()], (usage) => -usage.sets);
 }
@@ -103,27 +121,40 @@ export function matchExercises(
   corrections: Corrections,
   context: MatchContext,
 ): Match[] {
+  const { types = [], imports = [] } = context;
   const matchName = createNameMatcher(context.exercises);
   const byId = new Map(context.exercises.map((exercise) => [exercise.id, exercise]));
   const byName = new Map(context.exercises.map((exercise) => [nameKey(exercise.name), exercise]));
   const sportOf = (name: string): Exercise | undefined => byId.get(sportNamed(name)?.exerciseId ?? '');
+  const corrected = new Map(
+    imports.flatMap((record) => record.corrections).map(({ key, exerciseId }) => [key, byId.get(exerciseId)]),
+  );
 
   function recognise(usage: Usage): Exercise | undefined {
     if (usage.isActivity && namesNoSport(usage.name)) return undefined;
+    // What one file left unnamed need not be what the next one does.
+    const remembered = usage.name !== UNNAMED && corrected.get(usage.key);
+    if (remembered) return remembered;
     const named = byName.get(nameKey(clipName(usage.name)));
     if (named && !named.isBuiltIn) return named;
     const candidates = [usage.isActivity ? sportOf(usage.name) : undefined, named, matchName(usage.name)];
     return candidates.find((exercise) => exercise && !contradicts(usage, exercise)) ?? undefined;
   }
 
+  function typeIdOf(usage: Usage): string {
+    const measure = measureOf(usage);
+    if (measure === 'strength') return 'strength';
+    const named = types.find(({ name }) => nameKey(name) === nameKey(usage.typeName ?? ''));
+    const isSport = usage.isActivity || measure === 'endurance';
+    return named?.id ?? (isSport ? (sportOf(usage.name)?.typeId ?? 'other') : 'strength');
+  }
+
   function ownExercise(usage: Usage): Exercise {
-    const plain = clipName(usage.name) || 'Unnamed exercise';
+    const plain = clipName(usage.name) || UNNAMED;
     const name = byName.get(nameKey(plain))?.isBuiltIn
       ? clipName(plain, LIMITS.nameLength - IMPORTED.length) + IMPORTED
       : plain;
-    const isSport = usage.isActivity || measureOf(usage) === 'endurance';
-    const typeId = isSport ? (sportOf(usage.name)?.typeId ?? 'other') : 'strength';
-    const exercise = byName.get(nameKey(name)) ?? customExercise(usage, name, typeId, context);
+    const exercise = byName.get(nameKey(name)) ?? customExercise(usage, name, typeIdOf(usage), context);
     byName.set(nameKey(name), exercise);
     return exercise;
   }

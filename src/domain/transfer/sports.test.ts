@@ -8,11 +8,11 @@ test.each(
     'treadmill-run': 'Treadmill Running,Laufbandtraining,Løb på løbebånd',
     'treadmill-walk': 'Marche sur tapis',
     'stair-machine': 'Traplopen,Wchodzenie po schodach',
-    'stand-up-paddle': 'Surf de remo',
+    'stand-up-paddle': 'Surf de remo,Stand Up Padel',
     'ski-touring': 'Esquí de montaña,Sci alpinismo',
     tennis: 'tennis_v2',
     'trail-run': 'Trail Run,Corrida em trilha,Terränglöpning',
-    ride: 'Biking,Radfahrt,Sortie à vélo,Randonnée à vélo,Fietsrit,Jazda na rowerze,Paseo en bicicleta,骑行',
+    ride: 'Biking,Radfahrt,Sortie à vélo,Randonnée à vélo,Fietsrit,Jazda na rowerze,Paseo en bicicleta,Excursión en bicicleta,Excursion à vélo,Passeggiata in bici,骑行',
     'indoor-ride': 'Virtual Ride,Virtuelle Radfahrt',
     'mountain-bike-ride': 'Mountain Biking',
     'gravel-ride': 'Gravel Ride',
@@ -24,8 +24,8 @@ test.each(
     'indoor-row': 'Indoor Rowing,Remo en sala',
     'outdoor-row': 'Rowing,Aviron',
     'cross-country-ski':
-      'Nordic Ski,Ski Nordisch,Esquí nórdico,Langlaufen,Skate Skiing,Narciarstwo biegowe,Běh na lyžích,Беговые лыжи,Skidlöpning',
-    'alpine-ski': 'Alpine Ski,resort_skiing,Skilauf',
+      'Nordic Ski,Ski Nordisch,Esquí nórdico,Langlaufen,Skate Skiing,Narciarstwo biegowe,Běh na lyžích,Беговые лыжи,Skidlöpning,Hiihto,Maastohiihto',
+    'alpine-ski': 'Alpine Ski,resort_skiing,Skilauf,Alppihiihto',
     'ice-skate': 'Skøyteløp',
     'strength-training': 'Weight Training,Musculation,Krafttraining',
     'other-activity': 'Workout,Cardio,indoor_cardio',
@@ -45,6 +45,8 @@ test.each([
   'Multisport',
   'Breathwork',
   'Rollskilauf',
+  'Vesihiihto',
+  'Rullahiihto',
   'Бег на коньках',
 ])('%s is not taken for another sport', (name) => {
   expect(sportNamed(name)).toBeUndefined();

@@ -28,11 +28,12 @@ const bothOf = (first: string, second: string): RegExp => new RegExp(`^(?=.*(${f
 const SPORTS: [exerciseId: string | null, words: RegExp][] = [
   [
     null,
-    /motor|moto(\b|c)|(auto|boots?)fahr|acuatic|nautique|horse|multi|triat|swimrun|wheelchair|rollstuhl|water ?ski|roll(er)? ?ski|kite|windsurf|ballon|mobil(e|ing)/,
+    /motor|moto(\b|c)|(auto|boots?)fahr|acuatic|nautique|horse|multi|triat|swimrun|wheelchair|rollstuhl|water ?ski|roll(er)? ?ski|(vesi|rulla)hiihto|kite|windsurf|ballon|mobil(e|ing)/,
   ],
   ['transition', /transi[tcz]|wechsel|トランジ/],
   ['ice-skate', /ice.?skat|eislauf|schlittschuh|schaats|skøyte|skridsko/],
   ['inline-skate', /inline|skeeler/],
+  ['stand-up-paddle', /stand.?up|\bsup\b|surf de remo|stehpadd/],
   // A watch files these as kinds of one sport: "Racket, padel".
   ['padel', /padel/],
   ['pickleball', /pickleball/],
@@ -45,12 +46,11 @@ const SPORTS: [exerciseId: string | null, words: RegExp][] = [
   ['ski-touring', /backcountry|ski.?tour|tourenski|ski de rand|sci ?alpinis|esqui de (mont|trav)|toerski/],
   [
     'cross-country-ski',
-    /cross.?country.*ski|(nordic|skate).?ski|langlauf|(ski|esqui|sci) d[ei] fond|(ski|esqui|sci) nordi|hiihto|langd|langrenn|skidlop|narciar.*bieg|be[hz].*lyz|бег.*лыж|лыжн.*гонк/,
+    /cross.?country.*ski|(nordic|skate).?ski|langlauf|(ski|esqui|sci) d[ei] fond|(ski|esqui|sci) nordi|^(?!alppi).*hiihto|langd|langrenn|skidlop|narciar.*bieg|be[hz].*lyz|бег.*лыж|лыжн.*гонк/,
   ],
-  ['alpine-ski', /\bski(ing|fahren|en|lauf)?\b(?! ?erg)|alpine.?ski|esqui|sci alpino/],
+  ['alpine-ski', /\bski(ing|fahren|en|lauf)?\b(?! ?erg)|alpine.?ski|esqui|sci alpino|alppihiihto/],
   // Many languages "run" on skis and skates, so any other word for them is asked about.
   [null, /ski(?! ?erg|pp)|skat|lyz|narc|лыж|лиж|коньк|brusl/],
-  ['stand-up-paddle', /stand.?up|\bsup\b|surf de remo|stehpadd/],
   ['kayak', /[kc]a[yji]a[kq]|paddling/],
   ['canoe', /cano[eat]|kan[ou]/],
   ['elliptical', /el+[iy]p?t|el+it+ic|crosstrainer/],
@@ -66,7 +66,8 @@ const SPORTS: [exerciseId: string | null, words: RegExp][] = [
   ['open-water-swim', anyOf(OPEN_WATER)],
   ['swim', anyOf(SWIM)],
   ['trail-run', /corrida.*trilh|carrera.*montana|gelandelauf|terr[ae]ngl|polkujuoks|トレイルラン|越野跑/],
-  ['ride', /randonn.*velo|radwander|paseo en bici(cleta)?$/],
+  // An outing is on foot only if it names no bicycle.
+  ['ride', /radwander|randonn.*velo|(e[sx]cursion|paseo|passeggiata|promenad).*\b(velo|bici(clett?a)?)$/],
   [
     'hike',
     /hik(e|ing)|wander|randonn|senderismo|e[sx]cursion|trilha$|vandr|fottur|vaellus|wedrow|поход|хайк|ハイキ|徒步|健行|하이킹/,

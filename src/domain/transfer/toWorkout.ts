@@ -7,6 +7,7 @@ import { nameKey } from '../text';
 import { allSets } from '../workout/entries';
 import { newWorkout } from '../workout/workouts';
 import { clipName, clipNotes } from './clip';
+import { hashOf } from './fingerprint';
 import type { ImportedEntry, ImportedSet, ImportedWorkout, Source } from './imported';
 import { plausibleAmounts, plausibleDuration, type Checks } from './plausible';
 import { resolveStart, type Zone } from './zone';
@@ -17,13 +18,6 @@ export interface Conversion extends Checks {
   types: readonly WorkoutType[];
   exerciseFor(entry: ImportedEntry): Exercise;
   newId: NewId;
-}
-
-/** FNV-1a. It only tells apart workouts of one app that start in the same minute. */
-function hashOf(text: string): string {
-  let hash = 0x811c9dc5;
-  for (let at = 0; at < text.length; at++) hash = Math.imul(hash ^ text.charCodeAt(at), 0x01000193);
-  return (hash >>> 0).toString(36);
 }
 
 /**

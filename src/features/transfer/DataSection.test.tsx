@@ -4,8 +4,9 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { files } from '@/platform/files';
 import { aWorkout } from '@/testing/builders';
+import { importFiles } from '@/testing/importing';
 import { renderApp, settle, tap } from '@/testing/renderApp';
-import { fitFile, STRONG } from '@/testing/transferFixtures';
+import { fitFile, HEVY, STRONG } from '@/testing/transferFixtures';
 
 // The file system is Expo's own in-memory stand-in. The picker and the share sheet are the system's.
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
@@ -48,6 +49,26 @@ test('imports picked files after a preview', async () => {
   const { workouts } = await db.readAll();
   expect(workouts.map(({ typeId }) => typeId)).toEqual(['cycling', 'strength', 'running']);
   expect(workouts[1]!.entries[0]!.sets[1]!.weightKg).toBeCloseTo(46.493);
+});
+
+test('names the files that one answer applies to', async () => {
+  await openSettings();
+  willPick(STRONG, HEVY, STRONG.replaceAll('2026', '2025'));
+  await tap(/^Import workouts/);
+  expect(
+    screen.getAllByText('Applies to file 0, file 2. If they differ, import them separately.'),
+  ).toHaveLength(2);
+  await tap('Import 5 workouts');
+});
+
+test('says that removing an older import may take workouts that a later file held', async () => {
+  const app = await openSettings();
+  await act(() => importFiles(app, STRONG));
+  await act(() => importFiles(app, HEVY));
+  await tap(/^Past imports/);
+  await tap(/^Remove Strong/);
+  expect(screen.getByText(/If a later file held any of the same workouts/)).toBeTruthy();
+  await tap('Remove import');
 });
 
 test.each(['latin1', 'utf16le'] as const)(

@@ -102,7 +102,7 @@ export const ImportDetails = observer(function ImportDetails({ draft }: { draft:
     <Divided>
       <ListRow
         title="Exercises"
-        value={joinDetails(
+        subtitle={joinDetails(
           `${formatNumber(matches.length - newCount)} matched`,
           newCount > 0 && `${formatNumber(newCount)} new`,
         )}

@@ -15,6 +15,15 @@ import { ZONE_OPTIONS } from './zones';
 
 /** Further unknown sports are left to the list of exercises. */
 const MOST_SPORTS_ASKED = 5;
+const MOST_FILES_NAMED = 5;
+
+/** Which of several files an answer is for. */
+function scopeOf(asking: readonly Reading[]): string {
+  const names = asking.slice(0, MOST_FILES_NAMED).map(({ fileName }) => fileName);
+  const more = asking.length > names.length ? ` and ${asking.length - names.length} more` : '';
+  const advice = asking.length > 1 ? ' If they differ, import them separately.' : '';
+  return `Applies to ${names.join(', ')}${more}.${advice}`;
+}
 
 interface QuestionProps<Name extends keyof Answers> {
   draft: ImportDraft;
@@ -28,9 +37,9 @@ interface QuestionProps<Name extends keyof Answers> {
 
 const Question = observer(function Question<Name extends keyof Answers>(props: QuestionProps<Name>) {
   const { draft, name, title, hint, options } = props;
-  const asking = draft.preview.readings.find(({ questions }) => name in questions);
-  if (!asking) return null;
-  const example = props.example ?? asking.questions[name] ?? '';
+  const asking = draft.preview.readings.filter(({ questions }) => name in questions);
+  if (asking.length === 0) return null;
+  const example = props.example ?? asking[0]?.questions[name] ?? '';
   return (
     <Stack gap="xs">
       <Text variant="strong">{title}</Text>
@@ -43,6 +52,11 @@ const Question = observer(function Question<Name extends keyof Answers>(props: Q
         value={draft.answers[name]}
         onChange={(value) => draft.answer({ [name]: value })}
       />
+      {draft.preview.readings.length > 1 && (
+        <Text variant="caption" tone="muted">
+          {scopeOf(asking)}
+        </Text>
+      )}
     </Stack>
   );
 });

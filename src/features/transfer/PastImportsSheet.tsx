@@ -18,11 +18,16 @@ export const PastImportsSheet = observer(function PastImportsSheet() {
   const offerUndo = useUndo();
 
   async function remove({ id, replaced }: ImportRecord): Promise<void> {
-    const restored =
-      replaced.length > 0 ? ' Workouts that it completed or added to go back to how they were.' : '';
+    const hasLater = stores.db.get('imports').at(-1)?.id !== id;
+    const sentences = [
+      'Its workouts are deleted, with any changes that you made to them.',
+      replaced.length > 0 &&
+        'Workouts that it completed or added to go back to how they were, but keep your changes.',
+      hasLater && 'If a later file held any of the same workouts, import it again to get them back.',
+    ];
     const isSure = await confirm({
       title: 'Remove this import?',
-      message: `Its workouts are deleted, with any changes that you made to them.${restored}`,
+      message: sentences.filter(Boolean).join(' '),
       confirmLabel: 'Remove import',
       destructive: true,
     });

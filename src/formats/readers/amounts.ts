@@ -11,7 +11,10 @@ function weightColumn(table: Table): Column<number | null> {
   const lastAt = table.header.findLastIndex(({ name, unit }) => name === 'weight' && unit);
   if (lastAt <= table.indexOf(WEIGHT)) return first;
   const last = table.quantity('weight', lastAt);
-  return (row) => first(row) || last(row);
+  return (row) => {
+    const weight = first(row);
+    return weight || (last(row) ?? weight);
+  };
 }
 
 /** A set's four amounts. Gym apps agree on the names of their columns, but for the time's. */

@@ -269,3 +269,10 @@ describe('a translated header', () => {
     expect((await read(withHeader(STRONG, header))).workouts).toEqual((await read(STRONG)).workouts);
   });
 });
+
+test('0 kg beside a blank column of pounds stays 0', async () => {
+  const { workouts } = await read(
+    'Date,Workout,Exercise,Exercise number,Set,Done,Weight (kg),Weight (lbs),Reps\n2026-03-05,A,Dip,1,1,yes,0,,5',
+  );
+  expect(workouts[0]!.entries[0]!.sets).toMatchObject([{ weightKg: 0 }]);
+});

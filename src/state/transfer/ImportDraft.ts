@@ -45,7 +45,8 @@ function place(
   const matched = new Map(matches.map(({ exercise }) => [exercise.id, exercise]));
   const log = {
     days: workouts.days(datesAround(candidates)),
-    ids: new Set(db.history?.flatMap((lines) => lines.map((line) => line.id))),
+    ids: db.history?.flatMap((lines) => lines.map((line) => line.id)) ?? [],
+    imports: db.get('imports'),
     exerciseOf: (id: string) => matched.get(id) ?? catalog.exercise(id),
   };
   return placeWorkouts(candidates, log, choices.keptApart);
@@ -59,7 +60,13 @@ async function previewOf(
   job: Job,
 ): Promise<Preview> {
   const { db, catalog, clock } = core;
-  const context = { importId, now: clock.now(), exercises: catalog.exercises, types: catalog.types };
+  const context = {
+    importId,
+    now: clock.now(),
+    exercises: catalog.exercises,
+    types: catalog.types,
+    imports: db.get('imports'),
+  };
   const prepared = await prepareCandidates(batch.readings, choices, context, partOf(job, 0, 0.7).step);
   await db.loadHistory();
   await loadDaysInSteps(db, datesAround(prepared.candidates), partOf(job, 0.7, 1));
@@ -157,7 +164,7 @@ export class ImportDraft {
   private change(): Change {
     const { db, clock } = this.core;
     // Placed once more, as a timer may have changed a day since the preview.
-    const { days, added, replaced } = place(this.core, this.preview, this.choices);
+    const { days, added, replaced, traces } = place(this.core, this.preview, this.choices);
     const exercises = this.newExercisesIn(days);
     const record: ImportRecord = {
       id: this.id,
@@ -166,6 +173,10 @@ export class ImportDraft {
       workoutCount: added.length + replaced.length,
       createdExerciseIds: exercises.map(({ id }) => id),
       replaced,
+      traces: traces(),
+      corrections: this.preview.matches
+        .filter(({ key }) => this.preview.choices.corrections.has(key))
+        .map(({ key, exercise }) => ({ key, exerciseId: exercise.id })),
     };
     return {
       days,

@@ -11,7 +11,10 @@ import { loadDaysInSteps } from './loadDays';
 export async function removeImport({ db, workouts }: Core, id: string, job: Job): Promise<Commit> {
   await db.loadHistory();
   const lines = db.history?.flat() ?? [];
-  const dates = unique(lines.filter((line) => line.importId === id).map((line) => line.date));
+  const replaced = db.get('imports').find((each) => each.id === id)?.replaced ?? [];
+  const replacedIds = new Set(replaced.map((workout) => workout.id));
+  const touched = lines.filter((line) => line.importId === id || replacedIds.has(line.id));
+  const dates = unique([...touched, ...replaced].map(({ date }) => date));
   await loadDaysInSteps(db, dates, job);
   const record = db.get('imports').find((each) => each.id === id);
   if (!record) return db.commit({});

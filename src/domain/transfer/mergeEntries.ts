@@ -1,0 +1,100 @@
+import { firstBy, unique } from 'remeda';
+import type { Entry, ExerciseLookup } from '../model';
+import { allSets } from '../workout/entries';
+import { joinNotes } from './clip';
+import { entriesAfter, hasReps } from './completePlan';
+import type { Traced } from './provenance';
+
+const hasDistance = ({ sets }: Entry): boolean => sets.some((set) => set.distanceM);
+
+/** What one record says was done. */
+interface Content {
+  traced: Traced;
+  entries: Entry[];
+  /** The entries that are runs, rides and the like. */
+  legs: Entry[];
+  sports: string[];
+  isGymLog: boolean;
+  hasLifts: boolean;
+  /** A sport with no name may be any of the other record's. */
+  isVague: boolean;
+  legsLike(entry: Entry): Entry[];
+}
+
+function contentOf(traced: Traced, exerciseOf: ExerciseLookup): Content {
+  const entries = traced.workout.entries.flatMap((entry) => {
+    const sets = entry.sets.filter((set) => set.done);
+    return sets.length > 0 ? { ...entry, sets } : [];
+  });
+  const sportOf = ({ exerciseId }: Entry): string => exerciseOf(exerciseId).typeId;
+  const legs = entries.filter(({ exerciseId }) => exerciseOf(exerciseId).measure === 'endurance');
+  return {
+    traced,
+    entries,
+    legs,
+    sports: unique(entries.map(sportOf)),
+    isGymLog: traced.setsFrom === 'gymLog' && legs.length < entries.length,
+    hasLifts: entries.some(hasReps),
+    isVague: traced.workout.typeId === 'other' || legs.some((leg) => sportOf(leg) === 'other'),
+    legsLike: (entry: Entry) => legs.filter((leg) => sportOf(leg) === sportOf(entry)),
+  };
+}
+
+/** What was typed into a gym log beats a watch's guesses, those beat laps, and laps a total. A tie keeps the first. */
+function richerOf(first: Content, second: Content): Content {
+  return firstBy(
+    [first, second],
+    [({ isGymLog }) => isGymLog, 'desc'],
+    [({ hasLifts }) => hasLifts, 'desc'],
+    [({ sports }) => sports.length, 'desc'],
+    [({ entries }) => allSets(entries).length, 'desc'],
+  );
+}
+
+/** Where both records have the one run, it comes from the one with its laps, whichever is richer otherwise. */
+function finerLeg(leg: Entry, kept: Content, other: Content): Entry {
+  const [[ours, ...moreOurs], [theirs, ...moreTheirs]] = [kept.legsLike(leg), other.legsLike(leg)];
+  if (!ours || !theirs || moreOurs.length + moreTheirs.length > 0) return leg;
+  const finer = firstBy([ours, theirs], [hasDistance, 'desc'], [({ sets }) => sets.length, 'desc']);
+  const notes = ours.notes || theirs.notes;
+  return finer.notes.includes(notes) ? finer : { ...finer, notes: joinNotes(notes, finer.notes) };
+}
+
+function missingFrom(base: Content, rest: Content, exerciseOf: ExerciseLookup): Entry[] {
+  const knownSports = [...base.sports, base.traced.workout.typeId, 'other'];
+  return rest.entries.filter((entry) =>
+    rest.legs.includes(entry)
+      ? !base.isVague && !knownSports.includes(exerciseOf(entry.exerciseId).typeId)
+      : rest.isGymLog && !base.hasLifts && hasReps(entry),
+  );
+}
+
+/**
+ * The entries of two records of one workout: the richer one's, and what only the other has.
+ * The user's own sets are only ever added to. With nothing to gain, they are `kept`'s very entries.
+ */
+export function mergeEntries(
+  kept: Traced,
+  other: Traced,
+  exerciseOf: ExerciseLookup,
+): { entries: Entry[]; isOtherRicher: boolean } {
+  const { workout, plan, setsFrom } = kept;
+  const [ours, theirs] = [contentOf(kept, exerciseOf), contentOf(other, exerciseOf)];
+  if (!setsFrom && !plan) {
+    const missing = missingFrom(ours, theirs, exerciseOf);
+    return {
+      entries: missing.length > 0 ? [...workout.entries, ...missing] : workout.entries,
+      isOtherRicher: false,
+    };
+  }
+  const isOtherRicher = richerOf(ours, theirs) === theirs;
+  const [base, rest] = isOtherRicher ? [theirs, ours] : [ours, theirs];
+  const done = [
+    ...base.entries.map((entry) => (base.legs.includes(entry) ? finerLeg(entry, ours, theirs) : entry)),
+    ...missingFrom(base, rest, exerciseOf),
+  ];
+  if (done.every((entry, index) => entry === ours.entries[index])) {
+    return { entries: workout.entries, isOtherRicher: false };
+  }
+  return { entries: plan ? entriesAfter(plan, done, exerciseOf) : done, isOtherRicher };
+}
