@@ -1,5 +1,5 @@
 import { weekDates } from '@/domain/calendar';
-import type { IsoDate, WeekClipboard } from '@/domain/model';
+import type { IsoDate, WeekClipboard, Workout } from '@/domain/model';
 import { copyWeek, pasteWeek, replaceableWorkouts, type PasteOptions } from '@/domain/week/clipboard';
 import type { Core } from './Core';
 import type { Commit } from './data/Database';
@@ -21,10 +21,10 @@ export class ClipboardStore {
     return clipboard.workouts.length;
   }
 
-  /** How many workouts a replacing paste would delete from that week. */
-  async countReplaceable(firstDay: IsoDate): Promise<number> {
+  /** The workouts that a replacing paste would delete from that week. */
+  async replaceable(firstDay: IsoDate): Promise<Workout[]> {
     await this.core.db.loadDays(weekDates(firstDay));
-    return replaceableWorkouts(this.core.workouts.days(weekDates(firstDay)), firstDay).length;
+    return replaceableWorkouts(this.core.workouts.days(weekDates(firstDay)), firstDay);
   }
 
   paste(options: PasteOptions): Promise<Commit> {

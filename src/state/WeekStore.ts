@@ -9,7 +9,15 @@ import {
   runInAction,
 } from 'mobx';
 import { sortBy } from 'remeda';
-import { addDays, dateInWeek, datesBetween, startOfWeek, weekDates, weekdayOf } from '@/domain/calendar';
+import {
+  addDays,
+  dateInWeek,
+  datesBetween,
+  endOfMonth,
+  startOfWeek,
+  weekDates,
+  weekdayOf,
+} from '@/domain/calendar';
 import type { Days, IsoDate, Workout } from '@/domain/model';
 import { habitsOf, LOOK_BACK_DAYS } from '@/domain/progress/load';
 import type { WorkoutLine } from '@/domain/summary/lines';
@@ -18,7 +26,7 @@ import { sportTotals, type SportTotal } from '@/domain/week/sportTotals';
 import { moveWorkout } from '@/domain/workout/days';
 import type { Core } from './Core';
 import type { Commit } from './data/Database';
-import { MonthSpan } from './MonthSpan';
+import { linesBetween, loadLines } from './planning/lines';
 
 /** The week on screen, and the moves that rearrange it. */
 export class WeekStore {
@@ -157,10 +165,9 @@ export class WeekStore {
 
   private async recentLines(): Promise<WorkoutLine[]> {
     const { clock, db } = this.core;
-    const from = addDays(clock.today, -LOOK_BACK_DAYS);
-    const span = new MonthSpan(db, { from, to: clock.today });
-    await span.load();
-    return span.months?.flat().filter(({ date }) => date >= from) ?? [];
+    const [from, to] = [addDays(clock.today, -LOOK_BACK_DAYS), endOfMonth(clock.today)];
+    await loadLines(db, from, to);
+    return linesBetween(db, from, to) ?? [];
   }
 
   /** Commits and selects the day that was moved to in one action, so that the screen is drawn once. */

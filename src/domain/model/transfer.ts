@@ -2,6 +2,16 @@ import { z } from 'zod';
 import { idSchema, instantSchema } from './fields';
 import { workoutSchema } from './workout';
 
+/** How a workout went, beside its sets. */
+export const OUTCOME_FIELDS = [
+  'startedAt',
+  'finishedAt',
+  'durationSec',
+  'effort',
+  'avgHeartRate',
+  'climbM',
+] as const;
+
 /** The fields that an import may write in a workout that was there before it. */
 export const writtenFieldSchema = z.enum([
   'name',
@@ -9,12 +19,7 @@ export const writtenFieldSchema = z.enum([
   'typeChosen',
   'notes',
   'entries',
-  'startedAt',
-  'finishedAt',
-  'durationSec',
-  'effort',
-  'avgHeartRate',
-  'climbM',
+  ...OUTCOME_FIELDS,
 ]);
 export type WrittenField = z.infer<typeof writtenFieldSchema>;
 

@@ -1,19 +1,9 @@
 import { omit, pick, pickBy } from 'remeda';
-import type { ExerciseLookup, Workout } from '../model';
+import { OUTCOME_FIELDS, type ExerciseLookup, type Workout } from '../model';
 import { joinNotes } from './clip';
 import { sportsDoneIn } from './duplicates';
 import { mergeEntries } from './mergeEntries';
 import type { Traced } from './provenance';
-
-/** How a workout went, beside its sets. */
-export const OUTCOME_FIELDS = [
-  'startedAt',
-  'finishedAt',
-  'durationSec',
-  'effort',
-  'avgHeartRate',
-  'climbM',
-] as const;
 
 /**
  * One workout from two records of it. `kept` gains what it lacks, and gives up only what an import wrote.

@@ -1,8 +1,14 @@
 import { groupBy, mapValues, omit, pick } from 'remeda';
-import { writtenFieldSchema, type Days, type ImportRecord, type ImportTrace, type Workout } from '../model';
+import {
+  OUTCOME_FIELDS,
+  writtenFieldSchema,
+  type Days,
+  type ImportRecord,
+  type ImportTrace,
+  type Workout,
+} from '../model';
 import { workoutsIn } from '../workout/days';
 import { fingerprintOf } from './fingerprint';
-import { OUTCOME_FIELDS } from './merge';
 
 /** The fields that still hold what the import wrote. */
 function fieldsToRevert(

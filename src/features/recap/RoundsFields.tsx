@@ -1,4 +1,4 @@
-import { useRef, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { z } from 'zod';
 import type { Entry } from '@/domain/model';
 import { roundsDone, withRounds } from '@/domain/player/rounds';
@@ -6,6 +6,7 @@ import { blocksOf } from '@/domain/session/order';
 import { describeGroup } from '@/domain/workout/groups';
 import { NumberField } from '@/ui/fields/NumberField';
 import { wholeFormat } from '@/ui/fields/numberFormats';
+import { useKeystrokes } from '@/ui/fields/useKeystrokes';
 import type { EntriesEditor } from '../entries';
 import { useStores } from '../useStores';
 
@@ -21,16 +22,12 @@ export function RoundsFields({
   entries: Entry[];
 }): ReactElement[] {
   const { newId } = useStores();
-  const latest = useRef<{ groupId: string; before: Entry[]; after: Entry[] } | null>(null);
+  const keystrokes = useKeystrokes<Entry[]>();
 
-  /** Each keystroke starts from the rounds as typing began, or the 1 of 12 would drop all the later ones. */
   function type(groupId: string, rounds: number): void {
-    editor.change((current) => {
-      const last = latest.current;
-      const before = last?.groupId === groupId && last.after === current ? last.before : current;
-      latest.current = { groupId, before, after: withRounds(before, groupId, rounds, newId) };
-      return latest.current.after;
-    });
+    editor.change((current) =>
+      keystrokes.apply(groupId, current, (before) => withRounds(before, groupId, rounds, newId)),
+    );
   }
 
   const amraps = blocksOf(entries).flatMap(([{ group }]) => (group?.kind === 'amrap' ? group : []));

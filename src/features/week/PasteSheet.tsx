@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { addDays, daysBetween, formatWeek, weekDates } from '@/domain/calendar';
+import { addDays, daysBetween, formatWeek } from '@/domain/calendar';
 import type { WeekClipboard } from '@/domain/model';
 import { includingPinned } from '@/domain/planning/replacing';
 import { countOf } from '@/domain/text';
-import { replaceableWorkouts, type PasteOptions } from '@/domain/week/clipboard';
+import type { PasteOptions } from '@/domain/week/clipboard';
 import { hasLogsApartFromPlan } from '@/domain/workout/workouts';
 import { Button } from '@/ui/Button';
 import { Segmented } from '@/ui/fields/Segmented';
@@ -27,7 +27,7 @@ interface PasteSheetProps {
 }
 
 export function PasteSheet({ contents, onPaste }: PasteSheetProps): ReactElement {
-  const { clipboard, week, workouts } = useStores();
+  const { clipboard, week } = useStores();
   const [options, setOptions] = useState<PasteOptions>(() => {
     // Straight after a copy, the week that is wanted is the next one.
     const isOnSource = Math.abs(daysBetween(contents.sourceWeekStart, week.firstDay)) < 4;
@@ -37,14 +37,12 @@ export function PasteSheet({ contents, onPaste }: PasteSheetProps): ReactElement
 
   async function paste(): Promise<void> {
     const { firstDay, mode } = options;
-    const count = mode === 'replace' ? await clipboard.countReplaceable(firstDay) : 0;
-    const pinned =
-      count > 0 ? includingPinned(replaceableWorkouts(workouts.days(weekDates(firstDay)), firstDay)) : '';
+    const deleted = mode === 'replace' ? await clipboard.replaceable(firstDay) : [];
     const isAgreed =
-      count === 0 ||
+      deleted.length === 0 ||
       (await confirm({
-        title: `Replace ${countOf(count, 'planned workout')}?`,
-        message: `This deletes what is still planned for ${formatWeek(firstDay)}${pinned}. ${WHAT_STAYS}`,
+        title: `Replace ${countOf(deleted.length, 'planned workout')}?`,
+        message: `This deletes what is still planned for ${formatWeek(firstDay)}${includingPinned(deleted)}. ${WHAT_STAYS}`,
         confirmLabel: 'Replace',
         destructive: true,
       }));
