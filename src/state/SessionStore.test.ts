@@ -1,4 +1,7 @@
+import { randomUUID } from 'node:crypto';
+import { expandEntries } from '@/domain/library/recipe';
 import type { Entry } from '@/domain/model';
+import { editSets } from '@/domain/workout/editSets';
 import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
 import { openTestApp } from '@/testing/testApp';
 
@@ -130,4 +133,37 @@ test('an exercise that is now timed logs none of the weight and reps that it was
   ]);
   app.session.start('workout');
   expect(app.session.current?.entries[0]?.sets).toMatchObject([{ weightKg: null, reps: null }]);
+});
+
+describe('a template’s range of 8 to 12 reps', () => {
+  const ranged = (kg?: number) =>
+    expandEntries([{ exercise: 'squat', sets: 2, reps: [8, 12], kg }], randomUUID)[0]!;
+
+  test('starts from last time’s reps, but a typed 8 stays', async () => {
+    const app = await openTestApp();
+    const squat = ranged();
+    await app.workouts.add([
+      aCompletedWorkout('2027-01-04', [anEntry('squat', [{ weightKg: 80, reps: 11 }])]),
+      aWorkout(TODAY, [editSets(squat, [squat.sets[1]!.id], { reps: 8 })], { id: 'workout' }),
+    ]);
+    app.session.start('workout');
+    expect(app.session.current?.entries[0]?.sets).toMatchObject([{ reps: 11 }, { reps: 8 }]);
+  });
+
+  test('counts as 8 in the planned volume', async () => {
+    const app = await openTestApp();
+    await app.workouts.add([aWorkout(TODAY, [ranged(100)])]);
+    expect(app.db.month('2027-01')?.[0]?.exercises).toMatchObject([{ volumeKg: 1600 }]);
+  });
+
+  test('starts from 8 when it is moved into a workout that is under way', async () => {
+    const { app, id } = await training();
+    const later = aWorkout('2027-01-07', [ranged()]);
+    await app.workouts.add([later]);
+    await app.week.moveExercise(
+      { workout: later, entryId: later.entries[0]!.id },
+      { workout: { id, date: TODAY } },
+    );
+    expect(app.session.current?.entries[0]?.sets).toMatchObject([{ reps: 8 }, { reps: 8 }]);
+  });
 });

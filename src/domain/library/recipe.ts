@@ -47,7 +47,8 @@ const WARM_UP: SetRecipe[] = [
 function expandSet({ reps, kg, m, sec, share, effort, kind }: SetRecipe, newId: NewId): SetRecord {
   const [min, max] = [reps].flat();
   const values = {
-    reps: min,
+    // A range's reps stay blank, so that Start can tell them from typed ones.
+    reps: max ? undefined : min,
     repRange: min && max ? { min, max } : undefined,
     weightKg: kg,
     distanceM: m,

@@ -1,7 +1,7 @@
 import { median, sumBy } from 'remeda';
 import type { Amounts, Entry, Exercise, ExerciseLookup, Muscle, SetRecord, Workout } from '../model';
 import { doneSets, totalsOf, type WorkoutLine } from '../summary/lines';
-import { isWorkingSet } from '../workout/sets';
+import { isWorkingSet, repsOf } from '../workout/sets';
 
 // What "heavy", "hard" and "long" mean. Nothing else in the app defines them.
 
@@ -82,7 +82,7 @@ function isLegLift({ measure, muscles: [main] = [], categoryId, equipment }: Exe
 /** A lift that always takes a weight is loaded even while its weight is blank. */
 function isHeavySet(set: SetRecord, { loading }: Exercise): boolean {
   const isLoaded = loading ? loading === 'bodyweight' && Boolean(set.weightKg) : set.weightKg !== 0;
-  return isWorkingSet(set) && isLoaded && (set.reps ?? set.repRange?.min ?? 0) <= HEAVY.mostReps;
+  return isWorkingSet(set) && isLoaded && (repsOf(set) ?? 0) <= HEAVY.mostReps;
 }
 
 export function hasHeavyLegs(workout: Workout, exerciseOf: ExerciseLookup): boolean {

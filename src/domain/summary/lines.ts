@@ -1,6 +1,6 @@
 import type { Entry, IsoDate, SetRecord, Workout } from '../model';
 import { paceOf } from '../pace';
-import { isWorkingSet, NO_AMOUNTS } from '../workout/sets';
+import { isWorkingSet, NO_AMOUNTS, repsOf } from '../workout/sets';
 import { attemptsOf, bestsOf, type Attempts, type Bests } from './bests';
 
 export interface Totals {
@@ -57,7 +57,7 @@ export function totalsOf(sets: readonly SetRecord[]): Totals {
   const totals = { sets: sets.length, workingSets: 0, volumeKg: 0, distanceM: 0, durationSec: 0, maxKg: 0 };
   for (const set of sets) {
     if (isWorkingSet(set)) totals.workingSets += 1;
-    totals.volumeKg += (set.reps ?? 0) * (set.weightKg ?? 0);
+    totals.volumeKg += (repsOf(set) ?? 0) * (set.weightKg ?? 0);
     totals.distanceM += set.distanceM ?? 0;
     totals.durationSec += set.durationSec ?? 0;
     if (set.reps !== 0) totals.maxKg = Math.max(totals.maxKg, set.weightKg ?? 0);

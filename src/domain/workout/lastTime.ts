@@ -27,11 +27,10 @@ export function withBlanksFilled(entry: Entry, lastTime: readonly SetRecord[]): 
   const sets = entry.sets.map((set) => {
     const { repRange } = set;
     const model = set.weightKg === null ? modelOf(set) : undefined;
-    const isRangeOpen = repRange && (set.reps === null || set.reps === repRange.min);
     return {
       ...set,
       weightKg: set.weightKg ?? model?.weightKg ?? null,
-      reps: isRangeOpen ? clamp(model?.reps ?? 0, repRange) : set.reps,
+      reps: set.reps ?? (repRange ? clamp(model?.reps ?? 0, repRange) : null),
     };
   });
   return { ...entry, sets };

@@ -28,9 +28,16 @@ export function roleOf({ kind }: SetRecord): 'warmup' | 'drop' | 'work' {
   return kind === 'warmup' || kind === 'drop' ? kind : 'work';
 }
 
+/** A set's reps. Until it is done, the low end of its range stands in for blank ones. */
+export function repsOf({ reps, repRange, done }: SetRecord): number | null {
+  return reps ?? (repRange && !done ? repRange.min : null);
+}
+
 /** Keeps the set's amounts as its plan, before logging begins to overwrite them. */
 export function withPlanKept(set: SetRecord): SetRecord {
-  return set.planned ? set : { ...set, planned: pickBy(amountsOf(set), (value) => value !== null) };
+  if (set.planned) return set;
+  const amounts = { ...amountsOf(set), reps: repsOf(set) };
+  return { ...set, ...amounts, planned: pickBy(amounts, (value) => value !== null) };
 }
 
 /** Which amounts a copy takes where the plan and the log differ. */
