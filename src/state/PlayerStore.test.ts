@@ -1,6 +1,9 @@
-import { times } from 'remeda';
+import { randomUUID } from 'node:crypto';
+import { sortBy, times } from 'remeda';
 import type { Entry } from '@/domain/model';
+import { stepsOf } from '@/domain/session/order';
 import { allSets } from '@/domain/workout/entries';
+import { nudgeEntry } from '@/domain/workout/groups';
 import { anEntry, aWorkout } from '@/testing/builders';
 import { openTestApp, type TestApp } from '@/testing/testApp';
 
@@ -147,6 +150,58 @@ test('a tick in the list moves the player on, and starts no second rest', async 
   await wait(0);
   expect(app.rest.timer).toBeNull();
   expect(pendingIn(app)).toEqual([20, 50]);
+});
+
+describe('moving an exercise during play', () => {
+  const hold = (id: string, count = 1, values: Partial<Entry> = {}) =>
+    anEntry(
+      'plank',
+      times(count, () => ({ durationSec: 30 })),
+      { id, restSec: 20, ...values },
+    );
+  const nudge = (app: TestApp, id: string, by: -1 | 1) =>
+    app.workouts.updateEntries('workout', (entries) => nudgeEntry(entries, id, by, randomUUID));
+
+  /** Plays on, and gives each logged set's exercise with the second at which it ended. */
+  async function playedOut(app: TestApp) {
+    await wait(600);
+    const { entries, startedAt } = app.workouts.get('workout')!;
+    const done = stepsOf(entries).filter(({ set }) => set.done);
+    return sortBy(done, ({ set }) => set.doneAt!).map(
+      ({ entry, set }) => `${entry.id} ${(Date.parse(set.doneAt!) - Date.parse(startedAt!)) / 1000}`,
+    );
+  }
+
+  test('the one that comes to stand above the playing one is next, after a restart too', async () => {
+    const app = await playing(hold('A'), hold('B'), hold('C'));
+    await wait(10);
+    nudge(app, 'A', 1);
+    expect(await playedOut(await app.restart())).toEqual(['A 35', 'B 85', 'C 135']);
+  });
+
+  test('during a rest, it changes what the rest leads to', async () => {
+    const app = await playing(hold('A'), hold('B'), hold('C'));
+    await wait(40);
+    nudge(app, 'B', 1);
+    expect(await playedOut(app)).toEqual(['A 35', 'C 85', 'B 135']);
+  });
+
+  test('a circuit finishes its round before it rests', async () => {
+    const group = { id: 'group', kind: 'circuit' as const };
+    const app = await playing(hold('A', 2, { group }), hold('B', 2, { group }));
+    await wait(10);
+    nudge(app, 'B', -1);
+    expect(await playedOut(app)).toEqual(['A 35', 'B 65', 'B 115', 'A 145']);
+  });
+
+  test('brings back neither a skipped set nor one that the player started after', async () => {
+    const app = await playing(hold('A'), hold('B'), hold('C'), hold('D'));
+    app.player.start(app.workouts.get('workout')!, 'B');
+    await wait(10);
+    app.player.skip();
+    nudge(app, 'C', 1);
+    expect(await playedOut(app)).toEqual(['C 40', 'D 90']);
+  });
 });
 
 test('starting the player ends a running rest', async () => {

@@ -100,10 +100,11 @@ export class PlayerStore implements CueSource {
   start(workout: Workout, entryId: string): void {
     const step = this.startingStep(workout, entryId);
     if (!step) return;
+    const player = firstPhase(workout.id, workout.entries, step, this.core.device.now());
     this.unwatchedIds = [];
     runInAction(() => {
       this.rest.dismissEnded();
-      this.core.db.commit({ player: firstPhase(workout.id, step, this.core.device.now()), restTimer: null });
+      this.core.db.commit({ player, restTimer: null });
     });
   }
 

@@ -6,6 +6,8 @@ export const playerSchema = z.object({
   workoutId: idSchema,
   /** The set being played or, before the work, the one to come. */
   setId: idSchema,
+  /** The sets that it started after, played or skipped. Their places cannot say, as exercises may be moved. */
+  passedIds: z.array(idSchema),
   phase: z.enum(['ready', 'rest', 'work']),
   /** When this phase began, moved later by the length of each pause. */
   startedAt: instantSchema,

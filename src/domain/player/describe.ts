@@ -5,16 +5,8 @@ import { stepsOf, type Step } from '../session/order';
 import { countOf, joinDetails } from '../text';
 import { unitsFor } from '../units';
 import { describeSet } from '../workout/describe';
-import { currentStep } from './phases';
-import {
-  inSameGroup,
-  playsOn,
-  restBetween,
-  stepAfter,
-  timingOf,
-  type PlayMode,
-  type PlayRules,
-} from './programme';
+import { currentStep, stepAfter } from './phases';
+import { inSameGroup, playsOn, restBetween, timingOf, type PlayMode, type PlayRules } from './programme';
 import { roundsDone } from './rounds';
 
 /** The words around the player's clock. */
@@ -88,7 +80,7 @@ export function describePlayer(
     };
   }
 
-  const next = stepAfter(entries, step);
+  const next = stepAfter(player, entries);
   return {
     mode,
     title: amrapId ? countOf(roundsDone(entries, amrapId), 'round') : nameOf(step),

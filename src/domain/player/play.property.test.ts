@@ -34,7 +34,7 @@ const started = fc.array(block, { minLength: 1, maxLength: 3 }).map((blocks): Pl
       }),
     ),
   );
-  return { player: firstPhase('workout', stepsOf(entries)[0]!, START), entries };
+  return { player: firstPhase('workout', entries, stepsOf(entries)[0]!, START), entries };
 });
 const gap = fc.integer({ min: 0, max: 200_000 });
 

@@ -12,7 +12,7 @@ import { catchUp, complete, skip, type Playing } from './play';
 import { roundsDone, withRound } from './rounds';
 
 const play = (...entries: Entry[]): Playing => ({
-  player: firstPhase('workout', stepsOf(entries)[0]!, START),
+  player: firstPhase('workout', entries, stepsOf(entries)[0]!, START),
   entries,
 });
 const at = (seconds: number, playing: Playing) => catchUp(playing, after(seconds), rules);

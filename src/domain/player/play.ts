@@ -3,8 +3,8 @@ import { LIMITS, type Entry, type PlayerState, type SetRecord } from '../model';
 import type { Step } from '../session/order';
 import { mapSets } from '../workout/entries';
 import { elapsedSeconds, endOf, SLIP_SEC } from './clock';
-import { currentStep, phaseAfter, workPhase } from './phases';
-import { stepAfter, timingOf, type PlayRules } from './programme';
+import { currentStep, phaseAfter, workAfter } from './phases';
+import { timingOf, type PlayRules } from './programme';
 
 /** The player, null once it is through, and the entries that it writes into. */
 export interface Playing {
@@ -79,7 +79,5 @@ export function complete(player: PlayerState, entries: Entry[], now: number, rul
 
 /** Cuts a rest short, or passes over the work, which stays unticked and earns no rest. */
 export function skip(player: PlayerState, entries: Entry[], now: number, rules: PlayRules): Playing {
-  const step = currentStep(player, entries);
-  const next = step && player.phase === 'work' ? stepAfter(entries, step) : step;
-  return { player: workPhase(player.workoutId, next, now, rules), entries };
+  return { player: workAfter(player, entries, now, rules), entries };
 }

@@ -1,5 +1,6 @@
 import type { Entry, ExerciseLookup } from '../model';
 import { blocksOf, stepsOf, type Step } from '../session/order';
+import { allSets } from '../workout/entries';
 import { isPaced } from '../workout/groups';
 
 const EMOM_DEFAULT_SEC = 60;
@@ -49,23 +50,25 @@ export function startingStep(entries: readonly Entry[], entryId: string, rules: 
   return step && isTimed(step, rules) ? step : undefined;
 }
 
-/** The undone sets from this one on, in the order they are done. */
-export function stepsLeft(entries: readonly Entry[], setId: string): Step[] {
-  const steps = stepsOf(entries);
-  const index = steps.findIndex(({ set }) => set.id === setId);
-  return index < 0 ? [] : steps.slice(index).filter(({ set }) => !set.done);
+export function idsBefore(entries: readonly Entry[], { set }: Step): string[] {
+  const ids = stepsOf(entries).map((step) => step.set.id);
+  return ids.slice(0, ids.indexOf(set.id));
 }
 
-/** The next undone set. An AMRAP is played as one, so what follows it is outside it. */
-export function stepAfter(entries: readonly Entry[], { entry, set }: Step): Step | undefined {
-  const isAmrap = entry.group?.kind === 'amrap';
-  return stepsLeft(entries, set.id).find(
-    (step) => step.set.id !== set.id && !(isAmrap && inSameGroup(step.entry, entry)),
-  );
+/** The sets that are behind the player once it leaves this one. An AMRAP is played as one. */
+export function idsPlayedWith(entries: readonly Entry[], { entry, set }: Step): string[] {
+  if (entry.group?.kind !== 'amrap') return [set.id];
+  return allSets(entries.filter((each) => inSameGroup(each, entry))).map(({ id }) => id);
+}
+
+/** The first undone set that the player has not passed. */
+export function firstStepLeft(entries: readonly Entry[], passedIds: readonly string[]): Step | undefined {
+  const passed = new Set(passedIds);
+  return stepsOf(entries).find(({ set }) => !set.done && !passed.has(set.id));
 }
 
 /** An EMOM's rest is what is left of each interval, and an AMRAP has none, so theirs comes at the end. */
 export function restBetween(step: Step, next: Step, { restOf }: PlayRules): number {
-  const rests = isPaced(step.entry.group) ? !inSameGroup(step.entry, next.entry) : step.endsRound;
+  const rests = isPaced(step.entry.group) ? !inSameGroup(step.entry, next.entry) : step.round !== next.round;
   return rests ? restOf(step.entry) : 0;
 }

@@ -7,11 +7,13 @@ export type Block = [Entry, ...Entry[]];
 export interface Step {
   entry: Entry;
   set: SetRecord;
+  /** Counted through the whole workout. */
+  round: number;
   /** Rest comes only after a round, so not inside a superset or before a drop set. */
   endsRound: boolean;
 }
 
-type Round = Omit<Step, 'endsRound'>[];
+type Round = Pick<Step, 'entry' | 'set'>[];
 
 export function blocksOf(entries: readonly Entry[]): Block[] {
   const blocks: Block[] = [];
@@ -48,8 +50,8 @@ function roundsOf(block: Block): Round[] {
   return [...warmUps, ...Object.values(rounds)];
 }
 
-function stepsIn(round: Round): Step[] {
-  return round.map(({ entry, set }, index) => ({ entry, set, endsRound: index === round.length - 1 }));
+function stepsIn(sets: Round, round: number): Step[] {
+  return sets.map(({ entry, set }, index) => ({ entry, set, round, endsRound: index === sets.length - 1 }));
 }
 
 /** Entries are immutable, and the player asks for their order again for each cue that is still to come. */
