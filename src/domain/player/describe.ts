@@ -1,10 +1,11 @@
-import { sumBy } from 'remeda';
+import { firstBy } from 'remeda';
 import { formatClock, formatDuration } from '../duration';
 import type { Entry, PlayerState, UnitSystem } from '../model';
 import { stepsOf, type Step } from '../session/order';
 import { countOf, joinDetails } from '../text';
 import { unitsFor } from '../units';
 import { describeSet } from '../workout/describe';
+import { measuredSeconds } from '../workout/timing';
 import { currentStep, stepAfter } from './phases';
 import { inSameGroup, playsOn, restBetween, timingOf, type PlayMode, type PlayRules } from './programme';
 import { roundsDone } from './rounds';
@@ -15,8 +16,8 @@ export interface PlayerView {
   mode: PlayMode | 'wait';
   title: string;
   detail: string;
-  /** How it has gone so far, and what comes next. */
-  notes: string[];
+  /** How it has gone so far, and what comes next, for the figure on the clock. */
+  notesAt: (clockSec: number) => string[];
   /** Whether more timed work follows at once, which makes a tap on a stopwatch a split. */
   isSplit: boolean;
 }
@@ -38,15 +39,14 @@ function describeRound(entries: readonly Entry[], { entry }: Step, { exerciseOf 
   return joinDetails(...parts);
 }
 
-/** "Last 4:12" and "Total 31:40", over the times taken before this set. */
-function describeSplits(entries: readonly Entry[], current: Step): string[] {
-  const steps = stepsOf(entries);
-  const place = steps.findIndex(({ set }) => set.id === current.set.id);
-  const splits = steps.slice(0, place).flatMap(({ set }) => (set.done && set.durationSec) || []);
-  const last = splits.at(-1);
-  if (last === undefined) return [];
-  const total = splits.length > 1 ? [`Total ${formatClock(sumBy(splits, (split) => split))}`] : [];
-  return [`Last ${formatClock(last)}`, ...total];
+/** "Last 4:12" and "Total 31:40". The total includes the leg that is running, where there is one. */
+function describeSplits(entries: readonly Entry[], runningSec: number | null): string[] {
+  const splits = stepsOf(entries).flatMap(({ set }) => (set.done && set.durationSec ? set : []));
+  const lastSec = firstBy(splits.toReversed(), [({ doneAt }) => doneAt ?? '', 'desc'])?.durationSec;
+  if (!lastSec) return [];
+  const last = `Last ${formatClock(lastSec)}`;
+  if (splits.length === 1 && runningSec === null) return [last];
+  return [last, `Total ${formatClock(measuredSeconds(entries) + (runningSec ?? 0))}`];
 }
 
 /** The words on the button that starts the player on a set. */
@@ -68,24 +68,26 @@ export function describePlayer(
   const { mode } = timingOf(step);
   const amrapId = mode === 'amrap' ? step.entry.group?.id : undefined;
   const detail = amrapId ? describeRound(entries, step, rules) : describeStep(step, rules, appSystem);
-  const splits = mode === 'stopwatch' ? describeSplits(entries, step) : [];
+  const splitsWith = (runningSec: number | null): string[] =>
+    mode === 'stopwatch' ? describeSplits(entries, runningSec) : [];
 
   if (player.phase !== 'work') {
     return {
       mode: 'wait',
       title: player.phase === 'rest' ? 'Rest' : 'Get ready',
       detail: amrapId ? detail : joinDetails(nameOf(step), detail),
-      notes: splits,
+      notesAt: () => splitsWith(null),
       isSplit: false,
     };
   }
 
   const next = stepAfter(player, entries);
+  const toCome = next && next.entry.id !== step.entry.id ? [`Next: ${nameOf(next)}`] : [];
   return {
     mode,
     title: amrapId ? countOf(roundsDone(entries, amrapId), 'round') : nameOf(step),
     detail,
-    notes: next && next.entry.id !== step.entry.id ? [...splits, `Next: ${nameOf(next)}`] : splits,
+    notesAt: (clockSec) => [...splitsWith(clockSec), ...toCome],
     isSplit: next !== undefined && playsOn(next, rules) && restBetween(step, next, rules) === 0,
   };
 }

@@ -23,7 +23,10 @@ const act = (action: typeof complete) => (seconds: number, playing: Playing) => 
 const tapAt = act(complete);
 const skipAt = act(skip);
 const log = ({ entries }: Playing) => allSets(entries).map((set) => set.done && set.durationSec);
-const view = ({ player, entries }: Playing) => describePlayer(player!, entries, rules, 'metric');
+function view({ player, entries }: Playing, clockSec = 0) {
+  const described = describePlayer(player!, entries, rules, 'metric');
+  return { ...described, notes: described?.notesAt(clockSec) };
+}
 const tickAt = (seconds: number, id: string, playing: Playing) =>
   at(seconds, {
     ...playing,
@@ -98,7 +101,7 @@ describe('a stopwatch', () => {
   test('times a repeat until the tap, counts down the rest, and starts again', () => {
     expect(log(at(3600, play(repeats)))).toEqual([false, false]);
     const resting = tapAt(185.4, play(repeats));
-    expect(view(resting)).toMatchObject({ title: 'Rest', notes: ['Last 3:05'] });
+    expect(view(resting, 90)).toMatchObject({ title: 'Rest', notes: ['Last 3:05'] });
     expect(cuesOf(resting.player!, resting.entries, rules)).toMatchObject([{ at: after(275.4) }]);
     expect(log(tapAt(455.4, resting))).toEqual([185, 180]);
   });

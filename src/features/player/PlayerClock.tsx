@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { formatClock } from '@/domain/duration';
 import type { PlayerState } from '@/domain/model';
 import { elapsedSeconds, shownSeconds } from '@/domain/player/clock';
+import type { PlayerView } from '@/domain/player/describe';
 import { Row, Stack } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
 import { Text } from '@/ui/Text';
@@ -15,12 +16,12 @@ interface PlayerClockProps {
   player: PlayerState;
   /** A rest is green, as it is between lifts, so that a glance tells it from the work. */
   isWaiting: boolean;
-  notes: readonly string[];
+  notesAt: PlayerView['notesAt'];
   /** Goes between the bar and the figure, and is not redrawn with them. */
   children: ReactNode;
 }
 
-export function PlayerClock({ player, isWaiting, notes, children }: PlayerClockProps): ReactElement {
+export function PlayerClock({ player, isWaiting, notesAt, children }: PlayerClockProps): ReactElement {
   const { colors } = useTheme();
   const now = useNow(REDRAW_MS);
   const seconds = shownSeconds(player, now);
@@ -44,8 +45,8 @@ export function PlayerClock({ player, isWaiting, notes, children }: PlayerClockP
           {formatClock(seconds)}
         </Text>
         <Stack grow>
-          {notes.map((note) => (
-            <Text key={note} variant="caption" tone="muted" tabular numberOfLines={1} style={styles.note}>
+          {notesAt(seconds).map((note, line) => (
+            <Text key={line} variant="caption" tone="muted" tabular numberOfLines={1} style={styles.note}>
               {note}
             </Text>
           ))}

@@ -63,3 +63,20 @@ test('a running countdown takes a newly typed length, and is not ended by the di
   for (const text of ['1', '13', '130']) await type('Set 1 duration', text);
   expect(player.current?.player).toMatchObject({ phase: 'work', seconds: 90 });
 });
+
+test('a race’s total runs on with the leg that is being timed', async () => {
+  const app = await openTestApp();
+  const legs = ['run', 'ski-erg', 'run'].map((id) => anEntry(id, [{ distanceM: 100 }], { restSec: 0 }));
+  await app.workouts.add([aWorkout('2027-01-06', legs)]);
+  await renderApp(app);
+  await tap('Start');
+  await tap('Start stopwatch');
+  await settle(20_000);
+  await tap('Split');
+  await settle(25_000);
+  expect(screen.getByText('Total 0:45')).toBeOnTheScreen();
+  await tap('Split');
+  await settle(7000);
+  expect(screen.getByText('Last 0:25')).toBeOnTheScreen();
+  expect(screen.getByText('Total 0:52')).toBeOnTheScreen();
+});

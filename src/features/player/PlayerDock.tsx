@@ -41,7 +41,7 @@ export const PlayerDock = observer(function PlayerDock({ workout, entryId }: Pla
 
   return (
     <Stack role="region" aria-label="Player" gap="sm">
-      <PlayerClock player={state} isWaiting={view.mode === 'wait'} notes={view.notes}>
+      <PlayerClock player={state} isWaiting={view.mode === 'wait'} notesAt={view.notesAt}>
         <Row gap="xs">
           <Stack grow aria-live="polite">
             <Text variant="heading" numberOfLines={1}>
