@@ -1,6 +1,7 @@
 import type { ExerciseLookup, Goal, GoalMetric } from '../model';
 import { fastestAt } from '../summary/bests';
 import type { Totals, WorkoutLine } from '../summary/lines';
+import { isWeightLifted } from '../workout/sets';
 import { isByWeight, mergerOf } from './metrics';
 
 /** The amount of a workout that is planned at a best time's distance, with no time. It beats nothing. */
@@ -19,14 +20,13 @@ const FIELDS: Record<GoalMetric, keyof Totals | null> = {
 /**
  * Makes the function that gives a workout's amount toward a goal, or null when it brings nothing.
  * A type goes by each exercise's own, so that a run inside a conditioning workout counts as running.
- * Assistance is no weight lifted.
  */
 export function amountReader(goal: Goal, exerciseOf: ExerciseLookup): (line: WorkoutLine) => number | null {
   const { exerciseId, typeId } = goal;
   const countsSessions = goal.metric === 'sessions_count';
   const byType = exerciseId === null && typeId !== null;
   const byWeight = isByWeight(goal);
-  if (byWeight && exerciseId !== null && exerciseOf(exerciseId).loading === 'assisted') return () => null;
+  if (byWeight && exerciseId !== null && !isWeightLifted(exerciseOf(exerciseId))) return () => null;
   const needsExercise = byType || (byWeight && exerciseId === null);
   const merge = mergerOf(goal);
   const field = FIELDS[goal.metric];
@@ -43,7 +43,7 @@ export function amountReader(goal: Goal, exerciseOf: ExerciseLookup): (line: Wor
       if (!figure) continue;
       if (needsExercise) {
         const exercise = exerciseOf(line.exerciseId);
-        if ((byType && exercise.typeId !== typeId) || (byWeight && exercise.loading === 'assisted')) continue;
+        if ((byType && exercise.typeId !== typeId) || (byWeight && !isWeightLifted(exercise))) continue;
       }
       if (countsSessions) return 1;
       amount = amount === null ? figure : merge(amount, figure);

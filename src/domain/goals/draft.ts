@@ -11,6 +11,7 @@ import {
 } from '../model';
 import { problemWithPace } from '../pace';
 import { problemWithName } from '../text';
+import { isWeightLifted } from '../workout/sets';
 import { isByWeight, METRICS, toGoalStored, typedTarget } from './metrics';
 
 /** A goal being edited. Its target is the number in the field, so it stays put when the unit changes. */
@@ -83,7 +84,7 @@ function problemWithScope({ metric, exerciseId, typeId }: Goal, exerciseOf: Exer
   // Without a sport, any bike ride would beat a running time.
   if (metric === 'best_time' && !exerciseId && !typeId)
     return 'Choose the sport or exercise that the time is for.';
-  const isAssisted = isByWeight({ metric }) && exerciseId && exerciseOf(exerciseId).loading === 'assisted';
+  const isAssisted = isByWeight({ metric }) && exerciseId && !isWeightLifted(exerciseOf(exerciseId));
   return isAssisted
     ? 'On an assisted lift, more weight is more help. Choose another exercise or metric.'
     : null;

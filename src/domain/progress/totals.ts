@@ -1,6 +1,7 @@
 import { sum, sumBy } from 'remeda';
 import type { IsoDate } from '../model';
 import type { WorkoutLine } from '../summary/lines';
+import { isWeightLifted } from '../workout/sets';
 import { loadOf, type LoadContext } from './load';
 import { bucketSizeFor, bucketStarts, type BucketSize } from './ranges';
 
@@ -53,9 +54,9 @@ export function totalsBySport(
     addTo(bucket.time, line.typeId, minutes * 60);
     addTo(bucket.load, line.typeId, load);
     for (const { exerciseId, distanceM, volumeKg } of line.exercises) {
-      const { typeId, loading } = context.exerciseOf(exerciseId);
-      addTo(bucket.distance, typeId, distanceM);
-      if (loading !== 'assisted') addTo(bucket.volume, typeId, volumeKg);
+      const exercise = context.exerciseOf(exerciseId);
+      addTo(bucket.distance, exercise.typeId, distanceM);
+      if (isWeightLifted(exercise)) addTo(bucket.volume, exercise.typeId, volumeKg);
     }
   }
   return { size, buckets, isLoadEstimated };

@@ -4,6 +4,7 @@ import { formatPace, paceOf, paceStyleOf } from '../pace';
 import { roundsDone } from '../player/rounds';
 import { doneSets, plannedSets, totalsOf } from '../summary/lines';
 import { formatQuantity, roundTo, sharedDistanceUnit, systemUnits, unitsFor } from '../units';
+import { isWeightLifted } from '../workout/sets';
 
 export interface Figure {
   label: string;
@@ -52,7 +53,7 @@ export function figuresOf(workout: Workout, exerciseOf: ExerciseLookup, appSyste
   const sets = workout.entries.flatMap((entry) => doneSets(entry, workout));
   const done = totalsOf(sets);
   const planned = totalsOf(workout.entries.flatMap((entry) => plannedSets(entry, workout)));
-  const lifted = workout.entries.filter(({ exerciseId }) => exerciseOf(exerciseId).loading !== 'assisted');
+  const lifted = workout.entries.filter(({ exerciseId }) => isWeightLifted(exerciseOf(exerciseId)));
   const volumeOf = (setsOf: typeof doneSets): number =>
     totalsOf(lifted.flatMap((entry) => setsOf(entry, workout))).volumeKg;
   const { weight } = systemUnits(appSystem);

@@ -19,6 +19,11 @@ export function fieldsOf({ measure, loading }: Pick<Exercise, 'measure' | 'loadi
   return loading ? ['weightKg', ...fields] : fields;
 }
 
+/** Assistance is no weight lifted, so it makes neither volume nor a heaviest set. */
+export function isWeightLifted({ loading }: Pick<Exercise, 'loading'>): boolean {
+  return loading !== 'assisted';
+}
+
 export function isWorkingSet(set: SetRecord): boolean {
   return set.kind !== 'warmup';
 }
