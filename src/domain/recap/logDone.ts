@@ -1,3 +1,4 @@
+import { sum, uniqueBy } from 'remeda';
 import { adviceOnMinutes } from '../duration';
 import type { NewId } from '../lists';
 import type {
@@ -11,8 +12,11 @@ import type {
   Workout,
 } from '../model';
 import { problemWithPace } from '../pace';
+import { timingOf } from '../player/programme';
+import { stepsOf } from '../session/order';
 import { describeEntry } from '../workout/describe';
 import { allSets, newEntry } from '../workout/entries';
+import { isPaced } from '../workout/groups';
 import { fieldsOf, newSet } from '../workout/sets';
 import { newWorkout } from '../workout/workouts';
 
@@ -33,6 +37,17 @@ export function unplannedWorkout(
     finishedAt: now,
     entries: [entry],
   });
+}
+
+/** How long a workout with an AMRAP or EMOM took, by their clocks. Undefined where any ticked work has no time. */
+export function secondsOnTheClock(entries: readonly Entry[]): number | undefined {
+  const done = stepsOf(entries).filter(({ set }) => set.done);
+  if (!done.some(({ entry }) => isPaced(entry.group))) return undefined;
+  const parts = uniqueBy(done, ({ entry: { group }, set }) => (group?.kind === 'amrap' ? group.id : set.id));
+  const seconds = parts.map(
+    (step) => (isPaced(step.entry.group) ? timingOf(step).seconds : step.set.durationSec) ?? 0,
+  );
+  return seconds.includes(0) ? undefined : sum(seconds);
 }
 
 /** The message for a form that would log nothing, or the impossible; null when it is fine. */

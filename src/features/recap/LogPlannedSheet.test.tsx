@@ -81,6 +81,41 @@ test('an AMRAP is logged by its rounds', async () => {
   );
 });
 
+describe('the total time', () => {
+  const amrap = () =>
+    ['pull-up', 'push-up'].map((id) =>
+      anEntry(id, [{ reps: 5 }], { group: { id: 'amrap', kind: 'amrap', seconds: 1200 } }),
+    );
+  const field = () => screen.getByLabelText('Total time');
+
+  test('of an AMRAP is its cap, whatever the rounds', async () => {
+    const app = await logging(amrap());
+    await type('Rounds', '12');
+    expect(field()).toHaveDisplayValue('20:00');
+    await tap('Save');
+    expect(app.db.day('2027-01-06')).toMatchObject([{ durationSec: 1200 }]);
+  });
+
+  test('of an EMOM and its warm-up follows the ticks, until it is typed', async () => {
+    const cleans = times(10, () => ({ reps: 3 }));
+    await logging([
+      anEntry('warm-up', [{ durationSec: 480 }]),
+      anEntry('power-clean', cleans, { group: { id: 'emom', kind: 'emom' } }),
+    ]);
+    expect(field()).toHaveDisplayValue('18:00');
+    await tap('Warm-Up done', 'checkbox');
+    expect(field()).toHaveDisplayValue('10:00');
+    await type('Total time', '2500');
+    await tap('Warm-Up done', 'checkbox');
+    expect(field()).toHaveDisplayValue('25:00');
+  });
+
+  test('is not an AMRAP’s cap where lifts came before it', async () => {
+    await logging([...lifts(), ...amrap()]);
+    expect(field()).toHaveDisplayValue('');
+  });
+});
+
 test('retyping the rounds keeps the ones that were corrected', async () => {
   await logging([anEntry('push-up', [{ reps: 10 }], { group: { id: 'amrap', kind: 'amrap' } })]);
   await type('Rounds', '3');

@@ -2,7 +2,13 @@ import { observer } from 'mobx-react-lite';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { durationSchema, type Workout } from '@/domain/model';
-import { canClimb, problemWithDate, problemWithSets, problemWithTotalTime } from '@/domain/recap/logDone';
+import {
+  canClimb,
+  problemWithDate,
+  problemWithSets,
+  problemWithTotalTime,
+  secondsOnTheClock,
+} from '@/domain/recap/logDone';
 import { stepsOf } from '@/domain/session/order';
 import { allSets } from '@/domain/workout/entries';
 import { logAsDone } from '@/domain/workout/status';
@@ -23,10 +29,14 @@ import { useLogDraft } from './useLogDraft';
 /** A planned workout with every set ticked. Save takes it as it is, and any set can be unticked or put right first. */
 export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { planned: Workout }) {
   const { catalog, clock } = useStores();
-  const [untouched] = useState(() => ({
-    ...logAsDone(planned, clock.now()),
-    date: planned.date < clock.today ? planned.date : clock.today,
-  }));
+  const [untouched] = useState((): Workout => {
+    const done = logAsDone(planned, clock.now());
+    return {
+      ...done,
+      date: planned.date < clock.today ? planned.date : clock.today,
+      durationSec: done.durationSec ?? secondsOnTheClock(done.entries),
+    };
+  });
   const { get, change, editor } = useLogDraft(untouched);
   const draft = get();
   const { entries } = draft;
