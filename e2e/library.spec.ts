@@ -117,7 +117,7 @@ test('a day’s “+” starts from a built-in template', async ({ page }) => {
   await field(page, 'Search templates').fill('race fitness');
   await button(page, 'Fitness Race').click();
   await expect(field(page, 'Name')).toHaveValue('Fitness Race');
-  await expect(shown(page, 'Run')).toHaveCount(8);
+  await expect(shown(page, 'Station Run')).toHaveCount(8);
 });
 
 test('a sixth category opens the Paywall, and deleting one frees its place', async ({ page }) => {

@@ -1,4 +1,4 @@
-import type { Goal } from '@/domain/model';
+import type { Entry, Goal } from '@/domain/model';
 import { describeEntry } from '@/domain/workout/describe';
 import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
 import { openTestApp, type TestApp } from '@/testing/testApp';
@@ -202,5 +202,14 @@ test('in imperial, built-in swims are round in yards, and ergs and races keep th
       .join();
   expect(inWords('Swim Threshold 10 × 100')).toContain('10 × 100 yd');
   expect(inWords('2,000 m Row Test')).toContain('2000 m');
-  expect(inWords('Fitness Race')).toContain('1000 m');
+  expect(inWords('Fitness Race')).toMatch(/^1000 m,1000 m,/);
+});
+
+test('in imperial, no built-in template has a run of a kilometre or less as a fraction of a mile', async () => {
+  const { db, settings, catalog, library } = await openTestApp();
+  db.commit({ settings: { ...settings.current, unitSystem: 'imperial' } });
+  const isFraction = ({ exerciseId, sets }: Entry) =>
+    settings.unitsFor(catalog.exercise(exerciseId)).distance === 'mi' &&
+    sets.some(({ distanceM }) => distanceM && distanceM <= 1000);
+  expect(library.templates.filter(({ entries }) => entries.some(isFraction)).map(({ id }) => id)).toEqual([]);
 });

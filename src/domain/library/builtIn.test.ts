@@ -92,6 +92,6 @@ test('a recipe expands to warm-ups, shares, rep ranges and groups', () => {
 test('the fitness race alternates eight runs with eight stations', () => {
   const ids =
     templates.find(({ id }) => id === 'fitness-race')?.entries.map((entry) => entry.exerciseId) ?? [];
-  expect(ids.filter((_, index) => index % 2 === 0)).toEqual(Array(8).fill('run'));
-  expect(new Set(ids.filter((id) => id !== 'run')).size).toBe(8);
+  expect(ids.filter((_, index) => index % 2 === 0)).toEqual(Array(8).fill('station-run'));
+  expect(new Set(ids.filter((id) => id !== 'station-run')).size).toBe(8);
 });

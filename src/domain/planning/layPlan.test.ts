@@ -5,6 +5,7 @@ import { day, exerciseOf, MONDAY, run, sets, workout } from '@/testing/workoutFi
 import { weekdayOf } from '../calendar';
 import { workoutSchema, type Workout } from '../model';
 import { lineOf } from '../summary/lines';
+import { unitsFor } from '../units';
 import { longestIn, oneRepMaxesIn } from './athlete';
 import { usualOf } from './demands';
 import { findHints } from './hints';
@@ -12,6 +13,7 @@ import { layPlan, type PlanChoices, type PlanLayout } from './layPlan';
 import { problemWithWeekdays, usualWeekdays } from './planDays';
 import type { TrainingPlan } from './planFormat';
 import { builtInPlans } from './plans';
+import { fitnessRace } from './plans/fitnessRace';
 import { halfMarathon } from './plans/halfMarathon';
 import { sprintTriathlon } from './plans/sprintTriathlon';
 import { strengthFirst } from './plans/strengthFirst';
@@ -169,4 +171,13 @@ test('the starting point is read from what was completed', () => {
   ].map(lineOf);
   expect(longestIn(lines, exerciseOf)).toEqual({ running: 8000, swimming: 900 });
   expect(oneRepMaxesIn(lines).squat).toBeCloseTo(116.67);
+});
+
+test('the runs between a fitness race plan’s stations are in metres for everyone', () => {
+  const units = workoutsOf(layPlan(fitnessRace, usualChoices(fitnessRace), MONDAY, tools))
+    .filter(({ typeId }) => typeId === 'conditioning')
+    .flatMap(({ entries }) => entries.map(({ exerciseId }) => exerciseOf(exerciseId)))
+    .filter(({ id, typeId }) => typeId === 'running' && id !== 'warm-up-jog')
+    .map((exercise) => unitsFor(exercise, 'imperial').distance);
+  expect(new Set(units)).toEqual(new Set(['m']));
 });

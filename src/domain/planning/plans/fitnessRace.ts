@@ -21,7 +21,7 @@ const runsAndStations: PlanSession = {
   steps: [
     warmUpJog,
     {
-      exerciseId: 'run',
+      exerciseId: 'station-run',
       sets: ROUNDS,
       distanceM: [600, 600, 800, 600, 1000, 800, 1000, 800, 1000, 1000, 1000, 1000],
       effort: 7,
@@ -98,6 +98,9 @@ export const fitnessRace: TrainingPlan = {
     name: 'Fitness race',
     typeId: 'conditioning',
     notes: 'Take the first two runs easier than feels right: the sleds come early.',
-    steps: STATIONS.flatMap((station) => [{ exerciseId: 'run', distanceM: 1000, effort: 8 }, station]),
+    steps: STATIONS.flatMap((station) => [
+      { exerciseId: 'station-run', distanceM: 1000, effort: 8 },
+      station,
+    ]),
   },
 };
