@@ -3,7 +3,8 @@ import { sortBy, sumBy } from 'remeda';
 import { addDays, datesBetween, weekNumber } from '@/domain/calendar';
 import type { Workout } from '@/domain/model';
 import { totalOf } from '@/domain/progress/totals';
-import { allSets } from '@/domain/workout/entries';
+import { formatSportTotal } from '@/domain/week/sportTotals';
+import { allSets, mapSets } from '@/domain/workout/entries';
 import { hasBegun } from '@/domain/workout/status';
 import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
 import { aGoal } from '@/testing/goalFixtures';
@@ -15,6 +16,22 @@ import { ProgressStore } from './ProgressStore';
 const MONDAY = '2027-01-04';
 const run = (km: number) => anEntry('run', [{ distanceM: km * 1000 }]);
 const squats = () => anEntry('squat', [{ reps: 5 }, { reps: 3 }]);
+
+test('a run with no time stands beside a week of minutes, until it is logged with one', async () => {
+  const { week, workouts, session } = await openTestApp();
+  const timed = [1800, 3600].map((durationSec) => anEntry('run', [{ durationSec }]));
+  await workouts.add(
+    [...timed, run(5)].map((entry, index) =>
+      aWorkout(MONDAY, [entry], { id: `run ${index}`, typeId: 'running' }),
+    ),
+  );
+  expect(week.totals.map(formatSportTotal)).toEqual(['0/90 min +5 km']);
+
+  session.start('run 2');
+  workouts.updateEntries('run 2', (entries) => mapSets(entries, (set) => ({ ...set, durationSec: 1500 })));
+  session.finish('run 2', { tickRest: true });
+  expect(week.totals.map(formatSportTotal)).toEqual(['25/90 min']);
+});
 
 test('a turn keeps the weekday, loads the week, and comes back to today', async () => {
   const first = await openTestApp();

@@ -35,7 +35,18 @@ test('a run inside another workout counts as running, but a stretch makes no spo
 
 test('a week of runs mostly planned by time is counted in time, and in hours once it is long', () => {
   const week = [minutes('run', 90), minutes('run', 120), run(5000)].map((each) => planned('running', each));
-  expect(labels(week)).toEqual(['running 0/3.5 h']);
+  expect(labels(week)).toEqual(['running 0/3.5 h +5 km']);
+});
+
+test('time with no distance stands beside a week of kilometres, even from one set of an exercise', () => {
+  const warmedUp = entry('run', [{ durationSec: 600 }, { distanceM: 5000, durationSec: 1500 }]);
+  const week = [run(8000), warmedUp, minutes('run', 30)].map((each) => planned('running', each));
+  expect(labels(week)).toEqual(['running 0/13 km +40 min']);
+});
+
+test('a distance inside another workout is not lost among timed runs', () => {
+  const mixed = done('strength', entry('squat'), minutes('run', 5), minutes('run', 10), run(2000));
+  expect(labels([mixed])).toEqual(['strength 1/1', 'running 15/15 min +2 km']);
 });
 
 test('the plan stays the plan whatever was logged, and only ticked sets of a completed workout are done', () => {

@@ -19,11 +19,11 @@ function widthOf(total: SportTotal): number {
   return ICON_SIZE + space.xxs + textWidth(formatSportTotal(total)) * typography.tiny.fontSize + space.sm;
 }
 
-/** One row where they fit, and else rows of equal length, so that no sport stands alone. */
-function inRows(totals: SportTotal[], room: number): SportTotal[][] {
-  if (sumBy(totals, widthOf) <= room) return [totals];
-  const mostPerRow = Math.max(1, Math.floor(room / Math.max(...totals.map(widthOf))));
-  return chunk(totals, Math.ceil(totals.length / Math.ceil(totals.length / mostPerRow)));
+/** The fewest rows that they fit in, of equal length, so that no sport stands alone. */
+function inRows(totals: SportTotal[], room: number, count = 1): SportTotal[][] {
+  const rows = chunk(totals, Math.ceil(totals.length / count));
+  const fits = rows.every((row) => row.length === 1 || sumBy(row, widthOf) <= room);
+  return fits ? rows : inRows(totals, room, count + 1);
 }
 
 const Total = observer(function Total({ total, isInGrid }: { total: SportTotal; isInGrid: boolean }) {
@@ -52,13 +52,16 @@ export const SportTotals = observer(function SportTotals() {
   const { totals } = useStores().week;
   const { textRoom } = useWeekLayout();
   if (totals.length === 0) return null;
-  const rows = inRows(totals, textRoom - 2 * space.lg + space.sm);
+  const room = textRoom - 2 * space.lg + space.sm;
+  const rows = inRows(totals, room);
+  const fitsGrid = (row: SportTotal[]): boolean =>
+    rows.length > 1 && row.every((total) => widthOf(total) <= room / row.length);
   return (
     <Stack gap="sm" role="group" aria-label="Planned against done" style={styles.totals}>
       {rows.map((row, position) => (
         <Row key={position}>
           {row.map((total) => (
-            <Total key={total.typeId} total={total} isInGrid={rows.length > 1} />
+            <Total key={total.typeId} total={total} isInGrid={fitsGrid(row)} />
           ))}
         </Row>
       ))}
