@@ -286,3 +286,21 @@ for (const colorScheme of ['light', 'dark'] as const) {
     await checkSheet('Actions for Leg day', 'Delete');
   });
 }
+
+for (const [exerciseId, distanceM, figure] of [
+  ['swim', 1644.71, '1644.71'],
+  ['ride', 160_934.4, '160.934'],
+] as const) {
+  test(`a ${exerciseId}’s distance of ${figure} fits its field, beside last time’s`, async ({ page }) => {
+    await seed(page, { workouts: [aWorkout(TODAY, [anEntry(exerciseId, [{ distanceM }])])] });
+    await openApp(page);
+    await button(page, /^Workout, /)
+      .first()
+      .tap();
+    const distance = field(page, 'Set 1 distance');
+    await expect(distance).toHaveValue(figure);
+    await expect(page.getByText('Last time')).toBeVisible();
+    await page.evaluate(() => document.fonts.ready);
+    expect(await distance.evaluate((input) => input.scrollWidth - input.clientWidth)).toBe(0);
+  });
+}

@@ -1,17 +1,18 @@
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import { sumBy } from 'remeda';
-import type { AmountField, Exercise } from '@/domain/model';
+import type { AmountField, Exercise, Measure } from '@/domain/model';
 import type { Units } from '@/domain/units';
 import { fieldsOf } from '@/domain/workout/sets';
 import { TOUCH_SIZE } from '@/ui/tokens';
 import { amountSpec } from '../amounts';
 import { useStores } from '../useStores';
 
-const FIELD_WIDTHS: Record<AmountField, number> = { weightKg: 76, reps: 56, distanceM: 72, durationSec: 84 };
+/** A distance has room for six digits and a point, as a watch records it. */
+const FIELD_WIDTHS: Record<AmountField, number> = { weightKg: 76, reps: 56, distanceM: 84, durationSec: 84 };
 
 /** What a row needs beside its fields: the margins, the set's mark, last time's figures and the tick. */
-const OTHER_WIDTH = 232;
+const OTHER_WIDTHS: Record<Measure, number> = { strength: 232, endurance: 220, time: 220 };
 /** With less than this beside them, the fields shrink past what their figures need. */
 const LEAST_OTHER_WIDTH = 130;
 
@@ -38,7 +39,7 @@ export function useColumns(exercise: Exercise): Columns {
     const fields = fieldsOf(exercise);
     const widthOf = (field: AmountField): number => FIELD_WIDTHS[field] * Math.max(1, fontScale);
     const spareWidth = width - sumBy(fields, widthOf);
-    const hasLastColumn = spareWidth >= OTHER_WIDTH;
+    const hasLastColumn = spareWidth >= OTHER_WIDTHS[exercise.measure];
     return {
       exercise,
       units,
