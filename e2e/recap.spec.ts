@@ -49,6 +49,19 @@ test('Log as done corrects and leaves out sets, and its summary comes into sight
   await expectAccessible(page);
 });
 
+test('on a small phone, the toast of Log as done covers none of the efforts', async ({ page }) => {
+  await page.setViewportSize({ width: 320, height: 640 });
+  await launchWith(page, [anEntry('run', [{ distanceM: 5000, durationSec: 1500 }])]);
+  await button(page, 'Actions for Today').tap();
+  await page.getByRole('dialog').getByRole('button', { name: 'Log as done' }).tap();
+  await button(page, 'Save').tap();
+  const toast = await page.getByRole('status').filter({ hasText: 'Today logged' }).boundingBox();
+  const lastEffort = summary(page).getByRole('radio', { name: 'Effort 10' });
+  await expect
+    .poll(() => lastEffort.evaluate((view) => view.getBoundingClientRect().bottom))
+    .toBeLessThan(toast!.y);
+});
+
 test('Friday’s workout that is trained today can be moved to today from its summary', async ({ page }) => {
   await page.setViewportSize({ width: 320, height: 568 });
   const friday = aWorkout('2027-01-08', [anEntry('squat', [{ weightKg: 100, reps: 5 }])], { name: 'Legs' });

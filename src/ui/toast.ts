@@ -10,6 +10,8 @@ export interface ToastMessage {
 
 const SHOWN_MS = 3500;
 const SHOWN_WITH_ACTION_MS = 7000;
+/** A toast of one or two lines, with the gaps around it. */
+const COVERED_HEIGHT = 96;
 
 let shown: ToastMessage | undefined;
 
@@ -24,6 +26,11 @@ export function showToast(toast: ToastMessage): void {
   shown = toast;
   const visibilityTime = toast.action ? SHOWN_WITH_ACTION_MS : SHOWN_MS;
   Toast.show({ type: 'message', props: toast, visibilityTime, onHide: forgetShown });
+}
+
+/** How much of the foot of a screen's content is under a toast now. */
+export function heightUnderToast(): number {
+  return shown ? COVERED_HEIGHT : 0;
 }
 
 export function hideToast(): void {
