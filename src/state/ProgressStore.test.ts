@@ -1,10 +1,11 @@
 import { addDays } from '@/domain/calendar';
 import { describeStanding } from '@/domain/goals/describe';
 import { daysTrained } from '@/domain/progress/consistency';
+import { habitsOf, minutesOf } from '@/domain/progress/load';
 import type { Range } from '@/domain/progress/ranges';
 import { sportsIn } from '@/domain/progress/totals';
 import { figuresOf } from '@/domain/recap/figures';
-import { aCompletedWorkout } from '@/testing/builders';
+import { aCompletedWorkout, aWorkout } from '@/testing/builders';
 import { aGoal } from '@/testing/goalFixtures';
 import { aPlannedRun, aRun, sets } from '@/testing/workoutFixtures';
 import { openTestApp } from '@/testing/testApp';
@@ -83,4 +84,19 @@ it('takes assistance as no weight, as do goals and the finish summary', async ()
     label: 'Volume',
     value: '200 kg',
   });
+});
+
+it.each([
+  ['amrap', 1200, 20],
+  ['emom', 60, 28],
+] as const)('estimates an %s by its clock, and not by its sets and rests', async (kind, seconds, minutes) => {
+  const { workouts, db, catalog } = await openTestApp();
+  const paced = ['pull-up', 'push-up'].map((id) => ({
+    ...sets(id, 14, { reps: 5 }),
+    group: { id: 'group', kind, seconds },
+  }));
+  const warmUp = sets('warm-up', 1, { durationSec: 300 });
+  await workouts.add([aCompletedWorkout('2027-01-05', [warmUp, ...paced]), aWorkout('2027-01-07', paced)]);
+  const context = { exerciseOf: catalog.exercise, defaultRestSec: 90, habits: habitsOf([]) };
+  expect(db.month('2027-01')?.map((line) => minutesOf(line, context))).toEqual([5 + minutes, minutes]);
 });

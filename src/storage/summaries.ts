@@ -7,7 +7,7 @@ import { withMonths, type PlannedMonth } from '@/domain/summary/plannedMonths';
 import type { PreparedDays } from './preparedDays';
 
 /** Raise this when the shape or meaning of a summary changes: they are then rebuilt from the days. */
-export const SUMMARY_VERSION = 2;
+export const SUMMARY_VERSION = 3;
 
 export type Months = Readonly<Record<IsoMonth, readonly WorkoutLine[]>>;
 

@@ -1,9 +1,7 @@
 import type { Entry, ExerciseLookup } from '../model';
 import { blocksOf, stepsOf, type Step } from '../session/order';
 import { allSets } from '../workout/entries';
-import { isPaced } from '../workout/groups';
-
-const EMOM_DEFAULT_SEC = 60;
+import { isPaced, pacedSeconds } from '../workout/groups';
 
 /** What the player needs to know beyond the workout's entries. */
 export interface PlayRules {
@@ -17,8 +15,8 @@ export type PlayMode = 'countdown' | 'stopwatch' | 'emom' | 'amrap';
 /** How a set is played. Reps and distances take as long as they take, whatever time was planned for them. */
 export function timingOf({ entry, set }: Step): { mode: PlayMode; seconds: number | null } {
   const { group } = entry;
-  if (group?.kind === 'emom') return { mode: 'emom', seconds: group.seconds || EMOM_DEFAULT_SEC };
-  if (group?.kind === 'amrap') return { mode: 'amrap', seconds: group.seconds || null };
+  if (group?.kind === 'emom' || group?.kind === 'amrap')
+    return { mode: group.kind, seconds: pacedSeconds(group) };
   return set.durationSec && !set.distanceM && !set.reps
     ? { mode: 'countdown', seconds: set.durationSec }
     : { mode: 'stopwatch', seconds: null };

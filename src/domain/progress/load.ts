@@ -55,6 +55,7 @@ export function habitsOf(lines: readonly WorkoutLine[]): Habits {
 }
 
 function exerciseSeconds(line: ExerciseLine, { exerciseOf, defaultRestSec, habits }: LoadContext): number {
+  if (line.pacedSec) return line.pacedSec;
   if (line.durationSec > 0) return line.durationSec;
   const exercise = exerciseOf(line.exerciseId);
   const restSec = line.restSec ?? exercise.defaultRestSec ?? defaultRestSec;

@@ -1,5 +1,7 @@
+import { sumBy } from 'remeda';
 import type { Entry, IsoDate, SetRecord, Workout } from '../model';
 import { paceOf } from '../pace';
+import { pacedSeconds } from '../workout/groups';
 import { isWorkingSet, NO_AMOUNTS, repsOf } from '../workout/sets';
 import { attemptsOf, bestsOf, type Attempts, type Bests } from './bests';
 
@@ -18,6 +20,8 @@ export interface ExerciseLine extends Totals {
   exerciseId: string;
   /** The rest that this workout sets for it, if any. */
   restSec?: number;
+  /** Its part of an EMOM's or AMRAP's time, where all its sets are in one. */
+  pacedSec?: number;
   bests?: Bests;
   /** In place of `bests`, until the workout is completed. */
   attempts?: Attempts;
@@ -105,6 +109,18 @@ function wholeEfforts(workout: Workout, exerciseId: string): SetRecord[] {
   });
 }
 
+/** Each set of an EMOM takes an interval, and the sets of an AMRAP share its cap. */
+function pacedSecondsOf(workout: Workout, entries: readonly Entry[]): number | undefined {
+  if (!entries.every(({ group }) => pacedSeconds(group))) return undefined;
+  const setCount = (entry: Entry): number => setsThatCount(entry, workout).length;
+  return sumBy(entries, (entry) => {
+    const { group } = entry;
+    const members = workout.entries.filter((each) => each.group?.id === group?.id);
+    const sharedBy = group?.kind === 'amrap' ? Math.max(1, sumBy(members, setCount)) : 1;
+    return ((pacedSeconds(group) ?? 0) * setCount(entry)) / sharedBy;
+  });
+}
+
 function exerciseLines(workout: Workout): ExerciseLine[] {
   const isCompleted = workout.status === 'completed';
   const setsByExercise = new Map<string, SetRecord[]>();
@@ -114,13 +130,15 @@ function exerciseLines(workout: Workout): ExerciseLine[] {
     setsByExercise.set(entry.exerciseId, earlier ? earlier.concat(sets) : sets);
   }
   return Array.from(setsByExercise, ([exerciseId, sets]) => {
+    const entries = workout.entries.filter((entry) => entry.exerciseId === exerciseId);
     const totals = totalsOf(sets);
     const hasDistance = totals.distanceM > 0;
     const efforts = hasDistance ? [...sets, ...wholeEfforts(workout, exerciseId)] : sets;
     return {
       exerciseId,
       ...totals,
-      restSec: workout.entries.find((entry) => entry.exerciseId === exerciseId)?.restSec ?? undefined,
+      restSec: entries[0]?.restSec ?? undefined,
+      pacedSec: pacedSecondsOf(workout, entries),
       bests: isCompleted ? bestsOf(efforts) : undefined,
       attempts: !isCompleted && hasDistance ? attemptsOf(efforts) : undefined,
       paceSecPerKm: isCompleted ? meanPace(sets) : undefined,

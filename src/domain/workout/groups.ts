@@ -2,6 +2,8 @@ import { formatDuration } from '../duration';
 import { insertAt, removeById, type NewId } from '../lists';
 import type { Entry, Group } from '../model';
 
+const EMOM_DEFAULT_SEC = 60;
+
 export const GROUP_NAMES: Record<Group['kind'], string> = {
   superset: 'Superset',
   circuit: 'Circuit',
@@ -18,6 +20,12 @@ export function describeGroup({ kind, seconds }: Group): string {
 /** An EMOM or AMRAP goes by the clock, and has no rests of its own. */
 export function isPaced(group: Group | undefined): boolean {
   return group?.kind === 'emom' || group?.kind === 'amrap';
+}
+
+/** The length of an EMOM's interval, or of a whole AMRAP. Null for any other group, and for an AMRAP with no cap. */
+export function pacedSeconds(group: Group | undefined): number | null {
+  if (group?.kind === 'emom') return group.seconds || EMOM_DEFAULT_SEC;
+  return (group?.kind === 'amrap' && group.seconds) || null;
 }
 
 function withoutGroup({ group: _group, roundsMissed: _roundsMissed, ...entry }: Entry): Entry {
