@@ -21,8 +21,8 @@ interface Sorted {
 }
 
 /** Copies of workouts that are kept outside the calendar, and may return to it. */
-function keptWorkouts({ clipboard, imports }: Referrers): Workout[] {
-  return [...(clipboard?.workouts ?? []), ...imports.flatMap((record) => record.replaced)];
+function keptWorkouts({ clipboard }: Referrers): Workout[] {
+  return clipboard?.workouts ?? [];
 }
 
 export function isOfKind(item: Sorted, kind: Kind, id: string): boolean {
@@ -31,7 +31,10 @@ export function isOfKind(item: Sorted, kind: Kind, id: string): boolean {
 
 export function refersToExercise(referrers: Referrers, id: string): boolean {
   const lists = [...referrers.templates, ...keptWorkouts(referrers)].map(({ entries }) => entries);
-  return [referrers.goals, ...lists].some((list) => list.some(({ exerciseId }) => exerciseId === id));
+  const matches = referrers.imports.flatMap((record) => record.matches);
+  return [referrers.goals, matches, ...lists].some((list) =>
+    list.some(({ exerciseId }) => exerciseId === id),
+  );
 }
 
 export function refersToKind(referrers: Referrers, kind: Kind, id: string): boolean {
@@ -45,16 +48,12 @@ export function replaceKind<T extends Sorted>(items: readonly T[], { kind, from,
   return items.map((item) => (isOfKind(item, kind, from) ? { ...item, [FIELDS[kind]]: to } : item));
 }
 
-export function withKindReplaced(referrers: Referrers, replacement: Replacement): Referrers {
-  const { exercises, templates, goals, clipboard, imports } = referrers;
+export function withKindReplaced(referrers: Referrers, replacement: Replacement): Partial<Referrers> {
+  const { exercises, templates, goals, clipboard } = referrers;
   return {
     exercises: replaceKind(exercises, replacement),
     templates: replaceKind(templates, replacement),
     goals: replaceKind(goals, replacement),
     clipboard: clipboard && { ...clipboard, workouts: replaceKind(clipboard.workouts, replacement) },
-    imports: imports.map((record) => ({
-      ...record,
-      replaced: replaceKind(record.replaced, replacement),
-    })),
   };
 }

@@ -14,6 +14,7 @@ import {
   restSchema,
   weightSchema,
 } from './fields';
+import { serialSchema, writtenFieldSchema } from './transfer';
 
 export const amountSchemas = {
   reps: repsSchema,
@@ -79,7 +80,7 @@ export const workoutStatusSchema = z.enum(['planned', 'in_progress', 'completed'
 export type WorkoutStatus = z.infer<typeof workoutStatusSchema>;
 
 /** A workout's slot is its place in its day's list, as an entry's order and a set's index are theirs. */
-export const workoutSchema = z.object({
+const plainWorkoutSchema = z.object({
   id: idSchema,
   date: dateSchema,
   name: nameSchema,
@@ -99,8 +100,34 @@ export const workoutSchema = z.object({
   climbM: climbSchema.optional(),
   pinned: z.literal(true).optional(),
   planId: idSchema.optional(),
-  importId: idSchema.optional(),
 });
+
+const originStepSchema = z.discriminatedUnion('kind', [
+  /** What the user had planned or logged before any import. */
+  z.object({ kind: z.literal('own'), workout: plainWorkoutSchema }),
+  /** A file's record of the workout. */
+  z.object({
+    kind: z.enum(['gymLog', 'watch']),
+    serial: serialSchema,
+    /** Absent from an only step, which would repeat the workout itself. */
+    workout: plainWorkoutSchema.optional(),
+    isUnnamed: z.literal(true).optional(),
+    /** The types of those of its legs that are workouts of their own, and so do not count here. */
+    sportsApart: z.array(idSchema).optional(),
+  }),
+  /** The fields that the user changed between two imports, and a workout that has their values. */
+  z.object({ kind: z.literal('edit'), fields: z.array(writtenFieldSchema), workout: plainWorkoutSchema }),
+]);
+export type OriginStep = z.infer<typeof originStepSchema>;
+
+/** How imports made a workout, so that it can be made again without one of them. */
+const originSchema = z.object({
+  steps: z.array(originStepSchema).min(1),
+  /** Of each field as the steps left it. One that no longer fits shows an edit. */
+  fingerprints: z.partialRecord(writtenFieldSchema, z.string()),
+});
+
+export const workoutSchema = plainWorkoutSchema.extend({ origin: originSchema.optional() });
 export type Workout = z.infer<typeof workoutSchema>;
 
 export const daySchema = z.array(workoutSchema);

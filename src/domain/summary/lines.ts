@@ -1,6 +1,7 @@
 import { sumBy } from 'remeda';
 import type { Entry, IsoDate, SetRecord, Workout } from '../model';
 import { paceOf } from '../pace';
+import { recordLinesOf, type RecordLine } from '../transfer/recordLines';
 import { pacedSeconds } from '../workout/groups';
 import { isWorkingSet, NO_AMOUNTS, repsOf } from '../workout/sets';
 import { attemptsOf, bestsOf, type Attempts, type Bests } from './bests';
@@ -42,11 +43,12 @@ export interface WorkoutLine extends Pick<
   | 'effort'
   | 'durationSec'
   | 'planId'
-  | 'importId'
 > {
   /** The notes of the workout and of its exercises, for search. */
   notes?: string;
   exercises: ExerciseLine[];
+  /** Only if an import holds the workout. */
+  records?: RecordLine[];
 }
 
 /** One month's lines in order of date. The array is replaced only when its month changes, so it can key a cache. */
@@ -159,7 +161,7 @@ export function lineOf(workout: Workout): WorkoutLine {
     effort: workout.effort,
     durationSec: workout.durationSec,
     planId: workout.planId,
-    importId: workout.importId,
+    records: recordLinesOf(workout),
     notes: notes || undefined,
     exercises: exerciseLines(workout),
   };

@@ -1,5 +1,5 @@
 import type { Exercise, Workout } from '../model';
-import type { Reading, Remark, Source } from './imported';
+import type { Reading, Remark } from './imported';
 import { matchExercises, matchKey, type Corrections, type Match, type MatchContext } from './matches';
 import { stableIdOf, toWorkout, type Conversion } from './toWorkout';
 import { zoneNamed } from './zone';
@@ -28,9 +28,7 @@ export interface ImportContext extends Required<Omit<MatchContext, 'newId'>> {
 /** A workout of the files, ready to be stored. */
 export interface Candidate {
   workout: Workout;
-  source: Source;
-  /** Which reading it is from. Two workouts of one file are never taken for each other. */
-  origin: Reading;
+  file: Reading;
   isNamed: boolean;
 }
 
@@ -57,10 +55,10 @@ export async function prepareCandidates(
   const zone = zoneNamed(choices.zone);
   const result: Candidates = { candidates: [], matches, adjusted: [], unlikely: [] };
 
-  for (const [position, origin] of readings.entries()) {
-    const { fileName, source, workouts } = origin;
+  for (const [position, file] of readings.entries()) {
+    const { fileName, source, workouts } = file;
     const conversion: Conversion = {
-      ...{ importId, zone, types, newId, keepUnlikely: choices.keepUnlikely },
+      ...{ zone, types, newId, keepUnlikely: choices.keepUnlikely },
       exerciseFor: (entry) => exercisesByKey.get(matchKey(entry)) as Exercise,
       adjusted(line, cause) {
         const last = result.adjusted.at(-1);
@@ -76,7 +74,7 @@ export async function prepareCandidates(
       seen.set(stableId, earlier + 1);
       const id = earlier === 0 ? stableId : `${stableId.slice(0, 90)}-${earlier}`;
       const workout = toWorkout(imported, id, conversion);
-      result.candidates.push({ workout, source, origin, isNamed: imported.name !== '' });
+      result.candidates.push({ workout, file, isNamed: imported.name !== '' });
     }
   }
   return result;

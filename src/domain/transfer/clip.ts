@@ -19,6 +19,10 @@ export function clipNotes(notes: string): string {
   return notes.length <= LIMITS.notesLength ? notes : `${firstPart(notes, LIMITS.notesLength - 1)}…`;
 }
 
-export function joinNotes(...notes: string[]): string {
-  return clipNotes([...new Set(notes)].filter(Boolean).join('\n'));
+const holdsNote = (whole: string, note: string): boolean => !note || `\n${whole}\n`.includes(`\n${note}\n`);
+
+/** Both notes, with nothing said twice. */
+export function joinNotes(first: string, second: string): string {
+  if (holdsNote(first, second)) return first;
+  return holdsNote(second, first) ? second : clipNotes(`${first}\n${second}`);
 }

@@ -1,5 +1,5 @@
-import { firstBy, sumBy } from 'remeda';
-import type { Entry, ExerciseLookup, Workout } from '../model';
+import { firstBy, pick, sumBy } from 'remeda';
+import { OUTCOME_FIELDS, type Entry, type ExerciseLookup, type Workout } from '../model';
 import { likelySeconds } from '../pace';
 import { totalsOf } from '../summary/lines';
 import { allSets } from '../workout/entries';
@@ -31,8 +31,8 @@ function isOtherLifting(plan: Workout, done: Workout): boolean {
 
 /** How far a workout is from a plan of its day: 0 if it is just that, and undefined if it cannot be. */
 export function misfitWithPlan(done: Workout, plan: Workout): number | undefined {
-  if (plan.status !== 'planned' || plan.typeId !== done.typeId || isOtherLifting(plan, done))
-    return undefined;
+  if (plan.status !== 'planned' || done.status !== 'completed') return undefined;
+  if (plan.typeId !== done.typeId || isOtherLifting(plan, done)) return undefined;
   const share = shareDone(plan, done);
   return share >= LEAST_SHARE ? Math.abs(Math.log(share)) : undefined;
 }
@@ -91,11 +91,9 @@ export function entriesAfter(plan: Workout, done: readonly Entry[], exerciseOf: 
 
 /** The planned workout, completed with what was done. Its name, its notes and its plan all stay. */
 export function completePlan(plan: Workout, done: Workout, exerciseOf: ExerciseLookup): Workout {
-  const { id, name, categoryId, templateId } = plan;
   return {
     ...plan,
-    ...done,
-    ...{ id, name, categoryId, templateId },
+    ...pick(done, ['status', ...OUTCOME_FIELDS]),
     notes: joinNotes(plan.notes, done.notes),
     entries: entriesAfter(plan, done.entries, exerciseOf),
   };

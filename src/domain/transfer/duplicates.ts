@@ -1,6 +1,7 @@
-import type { ExerciseLookup, Workout } from '../model';
+import type { ExerciseLookup, IsoDate, Workout } from '../model';
 import { totalsOf } from '../summary/lines';
 import { allSets } from '../workout/entries';
+import type { Assembly } from './steps';
 
 const MINUTE_SEC = 60;
 const SAME_START_SEC = 2 * MINUTE_SEC;
@@ -15,6 +16,7 @@ const ZONE_STEP_SEC = 15 * MINUTE_SEC;
 
 /** What tells one workout from another. */
 export interface Outline {
+  date: IsoDate;
   typeIds: ReadonlySet<string>;
   startSec?: number;
   durationSec: number;
@@ -28,10 +30,13 @@ export function sportsDoneIn({ entries }: Workout, exerciseOf: ExerciseLookup): 
   return new Set(done.map(({ exerciseId }) => exerciseOf(exerciseId).typeId));
 }
 
-export function outlineOf(workout: Workout, exerciseOf: ExerciseLookup): Outline {
+export type Outlined = Pick<Assembly, 'workout' | 'setsFrom'>;
+
+export function outlineOf({ workout }: Outlined, exerciseOf: ExerciseLookup): Outline {
   const sets = allSets(workout.entries).filter((set) => set.done);
   const { distanceM, volumeKg, durationSec } = totalsOf(sets);
   return {
+    date: workout.date,
     typeIds: new Set([
       workout.typeId,
       ...workout.entries.map(({ exerciseId }) => exerciseOf(exerciseId).typeId),
@@ -42,6 +47,10 @@ export function outlineOf(workout: Workout, exerciseOf: ExerciseLookup): Outline
     volumeKg,
     sportsDone: sportsDoneIn(workout, exerciseOf),
   };
+}
+
+export function shareSportDone(a: Outline, b: Outline): boolean {
+  return [...a.sportsDone].some((sport) => b.sportsDone.has(sport));
 }
 
 function isNear(a: number, b: number, tolerance: number): boolean {
@@ -55,13 +64,15 @@ function hasSameFigures(a: Outline, b: Outline): boolean {
 }
 
 /** Whether two records of about the same date are likely one workout. */
-export function isSameWorkout(a: Outline, b: Outline, onSameDate: boolean): boolean {
+export function isSameWorkout(a: Outline, b: Outline): boolean {
   const sharesSport = [...a.typeIds].some((typeId) => b.typeIds.has(typeId));
   if (a.startSec === undefined || b.startSec === undefined) {
     const isWatchAndLog =
       a.typeIds.has('strength') && b.typeIds.has('strength') && !a.volumeKg !== !b.volumeKg;
     return (
-      onSameDate && sharesSport && (hasSameFigures(a, b) || (isWatchAndLog && !a.distanceM && !b.distanceM))
+      a.date === b.date &&
+      sharesSport &&
+      (hasSameFigures(a, b) || (isWatchAndLog && !a.distanceM && !b.distanceM))
     );
   }
   if (!sharesSport && !a.typeIds.has('other') && !b.typeIds.has('other')) return false;
@@ -92,7 +103,7 @@ export function isLegOf(leg: Outline, whole: Outline): boolean {
  * 0 if their figures agree, and undefined if they cannot be one.
  */
 export function misfitWithLogged(recorded: Outline, logged: Outline): number | undefined {
-  if (![...recorded.sportsDone].some((sport) => logged.sportsDone.has(sport))) return undefined;
+  if (!shareSportDone(recorded, logged)) return undefined;
   const [figure, tolerance] =
     recorded.volumeKg && logged.volumeKg
       ? (['volumeKg', VOLUME_TOLERANCE] as const)

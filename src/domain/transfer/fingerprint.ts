@@ -8,20 +8,14 @@ export function hashOf(text: string): string {
 }
 
 // Not JSON, as storing a record may reorder its keys.
-function textOf({ exerciseId, notes, sets }: Entry): string {
+function textOf({ exerciseId, notes, restSec, group, sets }: Entry): string {
   const values = sets.map((set) =>
     [Number(set.done), set.reps, set.weightKg, set.distanceM, set.durationSec, set.kind, set.effort].join(),
   );
-  return [exerciseId, notes, values.join(';')].join('|');
+  return [exerciseId, notes, restSec, group?.id, group?.kind, values.join(';')].join('|');
 }
 
 /** It changes when the user edits the field. */
 export function fingerprintOf(workout: Workout, field: WrittenField): string {
   return hashOf(field === 'entries' ? workout.entries.map(textOf).join('\n') : String(workout[field]));
-}
-
-/** One fingerprint for all that a fuller record would overwrite, beside the sets. */
-export function summaryFingerprintOf(workout: Workout): string {
-  const { name, typeId, categoryId, pinned, durationSec, effort, avgHeartRate, climbM } = workout;
-  return hashOf([name, typeId, categoryId, pinned, durationSec, effort, avgHeartRate, climbM].join());
 }

@@ -1,4 +1,4 @@
-import { sortBy } from 'remeda';
+import { once, sortBy } from 'remeda';
 import { createNameMatcher } from '../library/matchName';
 import type { NewId } from '../lists';
 import {
@@ -46,7 +46,7 @@ export type Corrections = ReadonlyMap<string, string | null>;
 export interface MatchContext {
   exercises: readonly Exercise[];
   types?: readonly WorkoutType[];
-  /** Earlier imports, whose corrections still hold. */
+  /** Earlier imports, whose matches still hold. */
   imports?: readonly ImportRecord[];
   newId: NewId;
   now: Instant;
@@ -122,23 +122,26 @@ export function matchExercises(
   context: MatchContext,
 ): Match[] {
   const { types = [], imports = [] } = context;
-  const matchName = createNameMatcher(context.exercises);
+  // It indexes the whole library, which a watch's file seldom needs.
+  const nameMatcher = once(() => createNameMatcher(context.exercises));
   const byId = new Map(context.exercises.map((exercise) => [exercise.id, exercise]));
   const byName = new Map(context.exercises.map((exercise) => [nameKey(exercise.name), exercise]));
   const sportOf = (name: string): Exercise | undefined => byId.get(sportNamed(name)?.exerciseId ?? '');
-  const corrected = new Map(
-    imports.flatMap((record) => record.corrections).map(({ key, exerciseId }) => [key, byId.get(exerciseId)]),
+  const earlier = new Map(
+    imports.flatMap((record) => record.matches).map(({ key, exerciseId }) => [key, byId.get(exerciseId)]),
   );
 
   function recognise(usage: Usage): Exercise | undefined {
     if (usage.isActivity && namesNoSport(usage.name)) return undefined;
     // What one file left unnamed need not be what the next one does.
-    const remembered = usage.name !== UNNAMED && corrected.get(usage.key);
+    const remembered = usage.name !== UNNAMED && earlier.get(usage.key);
     if (remembered) return remembered;
     const named = byName.get(nameKey(clipName(usage.name)));
     if (named && !named.isBuiltIn) return named;
-    const candidates = [usage.isActivity ? sportOf(usage.name) : undefined, named, matchName(usage.name)];
-    return candidates.find((exercise) => exercise && !contradicts(usage, exercise)) ?? undefined;
+    const ifFitting = (exercise?: Exercise | null): Exercise | undefined =>
+      exercise && !contradicts(usage, exercise) ? exercise : undefined;
+    const sport = usage.isActivity ? sportOf(usage.name) : undefined;
+    return ifFitting(sport) ?? ifFitting(named) ?? ifFitting(nameMatcher()(usage.name));
   }
 
   function typeIdOf(usage: Usage): string {

@@ -3,13 +3,13 @@ import type { Entry, ExerciseLookup } from '../model';
 import { allSets } from '../workout/entries';
 import { joinNotes } from './clip';
 import { entriesAfter, hasReps } from './completePlan';
-import type { Traced } from './provenance';
+import type { Assembly } from './steps';
 
 const hasDistance = ({ sets }: Entry): boolean => sets.some((set) => set.distanceM);
 
 /** What one record says was done. */
 interface Content {
-  traced: Traced;
+  assembly: Assembly;
   entries: Entry[];
   /** The entries that are runs, rides and the like. */
   legs: Entry[];
@@ -21,21 +21,21 @@ interface Content {
   legsLike(entry: Entry): Entry[];
 }
 
-function contentOf(traced: Traced, exerciseOf: ExerciseLookup): Content {
-  const entries = traced.workout.entries.flatMap((entry) => {
+function contentOf(assembly: Assembly, exerciseOf: ExerciseLookup): Content {
+  const entries = assembly.workout.entries.flatMap((entry) => {
     const sets = entry.sets.filter((set) => set.done);
     return sets.length > 0 ? { ...entry, sets } : [];
   });
   const sportOf = ({ exerciseId }: Entry): string => exerciseOf(exerciseId).typeId;
   const legs = entries.filter(({ exerciseId }) => exerciseOf(exerciseId).measure === 'endurance');
   return {
-    traced,
+    assembly,
     entries,
     legs,
     sports: unique(entries.map(sportOf)),
-    isGymLog: traced.setsFrom === 'gymLog' && legs.length < entries.length,
+    isGymLog: assembly.setsFrom === 'gymLog' && legs.length < entries.length,
     hasLifts: entries.some(hasReps),
-    isVague: traced.workout.typeId === 'other' || legs.some((leg) => sportOf(leg) === 'other'),
+    isVague: assembly.workout.typeId === 'other' || legs.some((leg) => sportOf(leg) === 'other'),
     legsLike: (entry: Entry) => legs.filter((leg) => sportOf(leg) === sportOf(entry)),
   };
 }
@@ -56,12 +56,12 @@ function finerLeg(leg: Entry, kept: Content, other: Content): Entry {
   const [[ours, ...moreOurs], [theirs, ...moreTheirs]] = [kept.legsLike(leg), other.legsLike(leg)];
   if (!ours || !theirs || moreOurs.length + moreTheirs.length > 0) return leg;
   const finer = firstBy([ours, theirs], [hasDistance, 'desc'], [({ sets }) => sets.length, 'desc']);
-  const notes = ours.notes || theirs.notes;
-  return finer.notes.includes(notes) ? finer : { ...finer, notes: joinNotes(notes, finer.notes) };
+  const notes = joinNotes(ours.notes, theirs.notes);
+  return notes === finer.notes ? finer : { ...finer, notes };
 }
 
 function missingFrom(base: Content, rest: Content, exerciseOf: ExerciseLookup): Entry[] {
-  const knownSports = [...base.sports, base.traced.workout.typeId, 'other'];
+  const knownSports = [...base.sports, base.assembly.workout.typeId, 'other'];
   return rest.entries.filter((entry) =>
     rest.legs.includes(entry)
       ? !base.isVague && !knownSports.includes(exerciseOf(entry.exerciseId).typeId)
@@ -74,8 +74,8 @@ function missingFrom(base: Content, rest: Content, exerciseOf: ExerciseLookup): 
  * The user's own sets are only ever added to. With nothing to gain, they are `kept`'s very entries.
  */
 export function mergeEntries(
-  kept: Traced,
-  other: Traced,
+  kept: Assembly,
+  other: Assembly,
   exerciseOf: ExerciseLookup,
 ): { entries: Entry[]; isOtherRicher: boolean } {
   const { workout, plan, setsFrom } = kept;

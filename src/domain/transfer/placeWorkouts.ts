@@ -1,20 +1,16 @@
 import { firstBy, partition, sortBy, unique } from 'remeda';
-import { addDays } from '../calendar';
-import { upsert } from '../lists';
-import type { Days, ExerciseLookup, ImportRecord, ImportTrace, IsoDate, Workout } from '../model';
-import { workoutsOn } from '../workout/days';
+import type { Days, ExerciseLookup, ImportRecord, IsoDate, Workout } from '../model';
+import type { WorkoutLine } from '../summary/lines';
+import { sortArrivals } from './arrivals';
+import { assemble, withSteps } from './assemble';
 import { joinBestPairs } from './bestPairs';
+import { Board, datesAround } from './Board';
 import type { Candidate } from './candidates';
-import { completePlan, misfitWithPlan } from './completePlan';
-import { isLegOf, isSameWorkout, misfitWithLogged, outlineOf, type Outline } from './duplicates';
-import type { Reading, Source } from './imported';
-import { merge, withNotesOf, withoutLegs } from './merge';
-import { createTracer, holdersOf, traceOf, type Traced } from './provenance';
-
-const GYM_LOGS: readonly Source[] = ['Strong', 'Hevy', 'FitNotes', 'Hybrid Planner'];
-
-/** No real day has more. It keeps a file that crowds one date from costing the square of its rows. */
-const MOST_COMPARED_PER_DAY = 50;
+import { misfitWithPlan } from './completePlan';
+import { sportsDoneIn } from './duplicates';
+import type { Source } from './imported';
+import type { Assembly, FileRecord } from './steps';
+import { Twins } from './Twins';
 
 /** A workout of the files that seems to be one that is there already. */
 export interface Pairing {
@@ -25,257 +21,97 @@ export interface Pairing {
   isJoined: boolean;
 }
 
-export interface Placement {
-  /** Only the days that change. */
-  days: Days;
+export interface Placement extends Pick<ImportRecord, 'held' | 'changeCount'> {
   added: Workout[];
-  /** Stored workouts that are completed, added to or joined to another, as they are now. */
-  replaced: Workout[];
-  /** Only saving needs them, and they take a pass over every set. */
-  traces(): ImportTrace[];
   pairings: Pairing[];
   alreadyThere: number;
+  /** The days that change. Only saving needs them, and they take a pass over every set. */
+  daysToStore: () => Days;
 }
 
 export interface Log {
-  /** Every day in `datesAround` the candidates. */
+  /** The `datesAround` every candidate. */
   days: Days;
-  /** The id of every stored workout. */
-  ids: readonly string[];
+  /** Of every stored workout. */
+  lines: readonly WorkoutLine[];
   imports: readonly ImportRecord[];
   exerciseOf: ExerciseLookup;
 }
 
-/** Another app may have put a workout on the other side of midnight. */
-export function datesAround(candidates: readonly Candidate[]): IsoDate[] {
-  const dates = unique(candidates.map(({ workout }) => workout.date));
-  return unique(dates.flatMap((date) => [date, addDays(date, -1), addDays(date, 1)]));
+type Misfit = (arrival: Assembly, stored: Assembly) => number | undefined;
+
+/** Nothing in it is the user's or a gym log's, so it can vanish into another workout. */
+function isOnlyRecorded({ steps, workout }: Assembly): boolean {
+  return steps.every(({ kind }) => kind === 'watch') && !workout.categoryId && !workout.pinned;
 }
 
-/** One of the records that a workout is made of. A stored one has no origin. */
-interface Part {
-  id: string;
-  origin?: Reading;
-}
+/** Lays the files' workouts over the log: each joins its twin, completes a plan or is added. */
+export function placeWorkouts(
+  candidates: readonly Candidate[],
+  { days, lines, imports, exerciseOf }: Log,
+  keptApart: ReadonlySet<string>,
+): Placement {
+  const { fresh, held, files } = sortArrivals(candidates, lines, imports);
+  const board = new Board(days, exerciseOf);
+  const twins = new Twins(files, exerciseOf);
+  const pairings: Pairing[] = [];
+  let alreadyThere = candidates.length - fresh.length;
 
-/** Lays the candidates over the log. */
-class Placer {
-  readonly days: Record<IsoDate, Workout[]> = {};
-  readonly added = new Map<string, Workout>();
-  readonly replaced = new Map<string, Workout>();
-  readonly pairings: Pairing[] = [];
-  alreadyThere = 0;
-  /** By id, the workouts that the files made or were joined to. */
-  private readonly touched = new Map<string, Traced>();
-  private readonly parts = new Map<string, Part[]>();
-  private readonly outlines = new WeakMap<Workout, Outline>();
-  private readonly traceStored: (workout: Workout) => Traced;
-
-  constructor(
-    private readonly log: Log,
-    private readonly keptApart: ReadonlySet<string>,
-  ) {
-    this.traceStored = createTracer(log.imports);
-  }
-
-  placeAll(candidates: readonly Candidate[]): void {
-    const holders = holdersOf(this.log.ids, this.log.imports);
-    const fresh = new Map<string, Candidate>();
-    for (const candidate of sortBy(candidates, ({ workout }) => workout.startedAt ?? workout.date)) {
-      const { id } = candidate.workout;
-      const holder = holders.get(id);
-      // A stored workout that its own file still holds is no twin for that file's others.
-      if (holder) this.addParts(holder, [{ id, origin: candidate.origin }]);
-      if (holder || fresh.has(id)) this.alreadyThere += 1;
-      else fresh.set(id, candidate);
-    }
-    for (const candidate of fresh.values()) this.place(candidate);
-    // With no clock to go by, the best fit is known only once all of a day's workouts are.
-    for (const date of Object.keys(this.days)) {
-      if (workoutsOn(this.log.days, date).length === 0) continue;
-      this.joinLoggedByHand(date);
-      this.completePlans(date);
-    }
-  }
-
-  traces(): ImportTrace[] {
-    return [...this.touched].map(([id, traced]) => {
-      const joinedIds = this.partsOf(id).flatMap((part) => (part.id === id ? [] : part.id));
-      return traceOf(traced, unique(joinedIds), this.replaced.get(id));
-    });
-  }
-
-  private place({ workout, source, origin, isNamed }: Candidate): void {
-    const setsFrom = GYM_LOGS.includes(source) ? 'gymLog' : 'watch';
-    const incoming: Traced = { workout, setsFrom, isSummaryImported: true, isUnnamed: !isNamed };
-    this.parts.set(workout.id, [{ id: workout.id, origin }]);
-    if (workout.status === 'completed' && this.joinTwins(incoming)) return;
-    (this.days[workout.date] ??= [...workoutsOn(this.log.days, workout.date)]).push(workout);
-    this.added.set(workout.id, workout);
-    this.touched.set(workout.id, incoming);
-  }
-
-  private joinTwins(incoming: Traced): boolean {
-    const { workout } = incoming;
-    const { exerciseOf } = this.log;
-    const twins = this.twinsOf(incoming).map((twin) => this.traced(twin));
-    const isOnlyRecorded = (twin: Traced): boolean => twin.setsFrom === 'watch' && twin.isSummaryImported;
-    const kept = firstBy(
-      twins,
-      isOnlyRecorded,
-      (twin) => !isOnlyRecorded(twin) && twin.workout.typeId !== workout.typeId,
-    );
-    if (!kept) return false;
-    // Further legs vanish into the whole, but one that the user planned or typed stays, and is not counted twice.
-    const [absorbed, staying] = partition(
-      twins.filter((twin) => twin !== kept),
-      isOnlyRecorded,
-    );
-    const merged = merge(kept, withoutLegs(incoming, staying, exerciseOf), exerciseOf);
-    const twin = kept.workout;
-    if (
-      merged === kept &&
-      twin.importId &&
-      twin.startedAt === workout.startedAt &&
-      !this.added.has(twin.id)
-    ) {
-      this.alreadyThere += 1;
-      this.join(workout, twin, kept);
-      return true;
-    }
-    const legs = merged.workout.entries === twin.entries ? [] : absorbed.map((leg) => leg.workout);
-    if (!this.offer('duplicate', workout, twin, withNotesOf(legs, merged))) return false;
-    for (const leg of legs) {
-      this.keepOriginal(leg);
-      this.dissolve(leg, twin.id);
-    }
-    return true;
-  }
-
-  /** The workout that this is another record of, or else the several that are its legs. */
-  private twinsOf({ workout, setsFrom }: Traced): Workout[] {
-    const { date } = workout;
-    const nearby = [date, addDays(date, -1), addDays(date, 1)].flatMap((each) => this.day(each));
-    const twins = nearby.filter(
-      (other) =>
-        other.status === 'completed' &&
-        (!this.shareFile(workout, other) || (setsFrom === 'watch' && this.isFurtherLeg(workout, other))) &&
-        isSameWorkout(this.outline(workout), this.outline(other), other.date === date),
-    );
-    const legs = twins.filter((twin) => isLegOf(this.outline(twin), this.outline(workout)));
-    return legs.length === twins.length ? legs : twins.filter((twin) => !legs.includes(twin)).slice(0, 1);
-  }
-
-  /** An activity list has a row for each leg of what another file has whole. */
-  private isFurtherLeg(leg: Workout, whole: Workout): boolean {
-    const isJoined = this.partsOf(whole.id).some(({ id }) => id !== whole.id);
-    return isJoined && isLegOf(this.outline(leg), this.outline(whole));
-  }
-
-  private joinLoggedByHand(date: IsoDate): void {
-    const [added, stored] = this.addedAndStored(date);
-    joinBestPairs(
-      added,
-      stored.filter((workout) => workout.status === 'completed' && this.traced(workout).isByHand),
-      (done, own) =>
-        this.shareFile(done, own) ? undefined : misfitWithLogged(this.outline(done), this.outline(own)),
-      (done, own) =>
-        this.offer('duplicate', done, own, merge(this.traced(own), this.traced(done), this.log.exerciseOf)),
-    );
-  }
-
-  private completePlans(date: IsoDate): void {
-    joinBestPairs(...this.addedAndStored(date), misfitWithPlan, (done, plan) =>
-      this.offer('plan', done, plan, {
-        workout: completePlan(plan, done, this.log.exerciseOf),
-        setsFrom: this.traced(done).setsFrom,
-        isSummaryImported: false,
-      }),
-    );
-  }
-
-  private offer(kind: Pairing['kind'], workout: Workout, other: Workout, joined: Traced): boolean {
-    const isJoined = !this.keptApart.has(workout.id);
-    const source = this.partsOf(workout.id)[0]?.origin?.source;
-    this.pairings.push({ kind, workout, source, otherName: other.name, isJoined });
-    if (isJoined) this.join(workout, other, joined);
+  /** Lists the pair in the preview, and tells whether the user lets it be joined. */
+  function offer(kind: Pairing['kind'], { workout }: Assembly, other: Assembly): boolean {
+    const isJoined = !keptApart.has(workout.id);
+    const [file] = files.get(workout.id) ?? [];
+    pairings.push({ kind, workout, source: file?.source, otherName: other.workout.name, isJoined });
     return isJoined;
   }
 
-  private join(workout: Workout, other: Workout, joined: Traced): void {
-    this.dissolve(workout, other.id);
-    this.touched.set(other.id, joined);
-    if (joined.workout === other) return;
-    this.keepOriginal(other);
-    this.days[other.date] = upsert(this.wholeDay(other.date), joined.workout);
-    if (this.added.has(other.id)) this.added.set(other.id, joined.workout);
+  function place(record: FileRecord): void {
+    const { date, typeId, startedAt } = record.workout;
+    const arrival = assemble([record], exerciseOf);
+    const found = twins.of(
+      arrival,
+      datesAround(date).flatMap((each) => board.on(each)),
+    );
+    const twin = firstBy(
+      found,
+      isOnlyRecorded,
+      (each) => !isOnlyRecorded(each) && each.workout.typeId !== typeId,
+    );
+    if (!twin) return board.add(arrival);
+
+    // Further legs vanish into the whole. Where the user has a hand in them they stay, and are not counted twice.
+    const legs = found.filter((each) => each !== twin);
+    const absorbs = legs.every((leg) => twin.setsFrom && isOnlyRecorded(leg));
+    const sportsApart = unique(legs.flatMap(({ workout }) => [...sportsDoneIn(workout, exerciseOf)]));
+    const steps = absorbs ? [record, ...legs.flatMap((leg) => leg.steps)] : [{ ...record, sportsApart }];
+    const joined = withSteps(twin, steps, exerciseOf);
+
+    // Such as a workout that was renamed in the other app between two exports.
+    const isRepeat =
+      joined.workout === twin.workout && twin.workout.origin && twin.workout.startedAt === startedAt;
+    if (isRepeat) alreadyThere += 1;
+    else if (!offer('duplicate', arrival, twin)) return board.add(arrival);
+    board.replace(twin, joined);
+    if (absorbs) for (const leg of legs) board.remove(leg);
   }
 
-  /** The workout is now only a part of another. */
-  private dissolve({ id, date }: Workout, holderId: string): void {
-    this.addParts(holderId, [...this.partsOf(id), { id }]);
-    this.touched.delete(id);
-    if (this.added.delete(id) || this.replaced.has(id)) {
-      this.days[date] = this.wholeDay(date).filter((workout) => workout.id !== id);
-    }
+  function joinBestFits(date: IsoDate, kind: Pairing['kind'], misfit: Misfit): void {
+    joinBestPairs(...partition(board.on(date), (each) => board.isNew(each)), misfit, (arrival, stored) => {
+      if (!offer(kind, arrival, stored)) return false;
+      board.remove(arrival);
+      board.replace(stored, withSteps(stored, arrival.steps, exerciseOf));
+      return true;
+    });
   }
 
-  private keepOriginal(workout: Workout): void {
-    if (!this.added.has(workout.id) && !this.replaced.has(workout.id)) this.replaced.set(workout.id, workout);
+  sortBy(fresh, ({ workout }) => workout.startedAt ?? workout.date).forEach(place);
+  // With no clock to go by, the best fit is known only once all of a day's workouts are.
+  for (const date of board.changedDates) {
+    joinBestFits(date, 'duplicate', (arrival, stored) => twins.misfitWithLogged(arrival, stored));
+    joinBestFits(date, 'plan', (arrival, stored) => misfitWithPlan(arrival.workout, stored.workout));
   }
 
-  private shareFile(a: Workout, b: Workout): boolean {
-    const others = this.partsOf(b.id);
-    return this.partsOf(a.id).some(({ origin }) => origin && others.some((part) => part.origin === origin));
-  }
-
-  private partsOf(id: string): Part[] {
-    return this.parts.get(id) ?? [];
-  }
-
-  private addParts(id: string, parts: readonly Part[]): void {
-    this.parts.set(id, [...this.partsOf(id), ...parts]);
-  }
-
-  private traced(workout: Workout): Traced {
-    return this.touched.get(workout.id) ?? this.traceStored(workout);
-  }
-
-  private addedAndStored(date: IsoDate): [Workout[], Workout[]] {
-    const [added, stored] = partition(this.day(date), ({ id }) => this.added.has(id));
-    return [added.filter(({ status }) => status === 'completed'), stored];
-  }
-
-  private wholeDay(date: IsoDate): readonly Workout[] {
-    return this.days[date] ?? workoutsOn(this.log.days, date);
-  }
-
-  private day(date: IsoDate): readonly Workout[] {
-    return this.wholeDay(date).slice(0, MOST_COMPARED_PER_DAY);
-  }
-
-  private outline(workout: Workout): Outline {
-    const outline = this.outlines.get(workout) ?? outlineOf(workout, this.log.exerciseOf);
-    this.outlines.set(workout, outline);
-    return outline;
-  }
-}
-
-export function placeWorkouts(
-  candidates: readonly Candidate[],
-  log: Log,
-  keptApart: ReadonlySet<string>,
-): Placement {
-  const placer = new Placer(log, keptApart);
-  placer.placeAll(candidates);
-  const { days, added, replaced, pairings, alreadyThere } = placer;
-  const traces = (): ImportTrace[] => placer.traces();
-  return {
-    days,
-    added: [...added.values()],
-    replaced: [...replaced.values()],
-    traces,
-    pairings,
-    alreadyThere,
-  };
+  const added = board.added();
+  const changeCount = added.length + board.alteredCount();
+  return { added, changeCount, held, pairings, alreadyThere, daysToStore: () => board.daysToStore() };
 }

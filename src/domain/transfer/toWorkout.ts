@@ -13,7 +13,6 @@ import { plausibleAmounts, plausibleDuration, type Checks } from './plausible';
 import { resolveStart, type Zone } from './zone';
 
 export interface Conversion extends Checks {
-  importId: string;
   zone: Zone;
   types: readonly WorkoutType[];
   exerciseFor(entry: ImportedEntry): Exercise;
@@ -107,7 +106,6 @@ export function toWorkout(imported: ImportedWorkout, id: string, conversion: Con
     finishedAt: hasTimes ? instantOf(utcMs + (durationSec ?? 0) * 1000) : null,
     notes: toNotes(imported.notes, imported.line, conversion),
     entries,
-    importId: conversion.importId,
     ...(durationSec && { durationSec }),
     ...(effort && { effort }),
     ...(avgHeartRate && { avgHeartRate }),

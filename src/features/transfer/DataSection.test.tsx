@@ -61,14 +61,18 @@ test('names the files that one answer applies to', async () => {
   await tap('Import 5 workouts');
 });
 
-test('says that removing an older import may take workouts that a later file held', async () => {
+test('says how many workouts go with an import, and how many a later file keeps', async () => {
   const app = await openSettings();
-  await act(() => importFiles(app, STRONG));
-  await act(() => importFiles(app, HEVY));
+  await act(() => importFiles(app, STRONG, HEVY));
+  await act(() => importFiles(app, `${STRONG}2026-12-28 07:00:00,Core,5min,Plank,1,0,0,0,60,,,`));
   await tap(/^Past imports/);
-  await tap(/^Remove Strong/);
-  expect(screen.getByText(/If a later file held any of the same workouts/)).toBeTruthy();
+  await tap(/^Remove Strong, Hevy/);
+  expect(
+    screen.getByText(/^1 workout is deleted.* 2 workouts that another import also holds will stay/),
+  ).toBeTruthy();
   await tap('Remove import');
+  await tap(/^Past imports/);
+  expect(screen.getByText(/^3 workouts · /)).toBeOnTheScreen();
 });
 
 test.each(['latin1', 'utf16le'] as const)(

@@ -2,7 +2,8 @@ import { observer } from 'mobx-react-lite';
 import { formatNearDate, localDateOf } from '@/domain/calendar';
 import type { ImportRecord } from '@/domain/model';
 import { countOf, joinDetails } from '@/domain/text';
-import { removeImport } from '@/state/transfer/removeImport';
+import { heldCount } from '@/domain/transfer/holdings';
+import { countRemoval, removeImport } from '@/state/transfer/removeImport';
 import { Button } from '@/ui/Button';
 import { Divided, ListRow } from '@/ui/ListRow';
 import { confirm } from '@/ui/overlay/dialogs';
@@ -10,6 +11,7 @@ import { useDismiss } from '@/ui/overlay/overlays';
 import { Sheet } from '@/ui/overlay/Sheet';
 import { useStores } from '../useStores';
 import { useUndo } from '../useUndo';
+import { describeRemoval } from './describe';
 import { withProgress } from './withProgress';
 
 export const PastImportsSheet = observer(function PastImportsSheet() {
@@ -17,17 +19,11 @@ export const PastImportsSheet = observer(function PastImportsSheet() {
   const dismiss = useDismiss();
   const offerUndo = useUndo();
 
-  async function remove({ id, replaced }: ImportRecord): Promise<void> {
-    const hasLater = stores.db.get('imports').at(-1)?.id !== id;
-    const sentences = [
-      'Its workouts are deleted, with any changes that you made to them.',
-      replaced.length > 0 &&
-        'Workouts that it completed or added to go back to how they were, but keep your changes.',
-      hasLater && 'If a later file held any of the same workouts, import it again to get them back.',
-    ];
+  async function remove({ id }: ImportRecord): Promise<void> {
+    const counts = await countRemoval(stores, id);
     const isSure = await confirm({
       title: 'Remove this import?',
-      message: sentences.filter(Boolean).join(' '),
+      message: describeRemoval(counts),
       confirmLabel: 'Remove import',
       destructive: true,
     });
@@ -49,7 +45,7 @@ export const PastImportsSheet = observer(function PastImportsSheet() {
               key={record.id}
               title={record.title}
               subtitle={joinDetails(
-                countOf(record.workoutCount, 'workout'),
+                countOf(heldCount(record), 'workout'),
                 formatNearDate(localDateOf(record.importedAt), stores.clock.today),
               )}
               trailing={

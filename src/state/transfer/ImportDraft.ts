@@ -1,7 +1,8 @@
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import { unique } from 'remeda';
-import type { Exercise, ImportRecord } from '@/domain/model';
+import type { ImportRecord, IsoDate } from '@/domain/model';
 import { countOf } from '@/domain/text';
+import { datesAround } from '@/domain/transfer/Board';
 import {
   DEFAULT_CHOICES,
   prepareCandidates,
@@ -10,7 +11,8 @@ import {
 } from '@/domain/transfer/candidates';
 import { encodingFor } from '@/domain/transfer/encodings';
 import type { Answers, Source } from '@/domain/transfer/imported';
-import { datesAround, placeWorkouts, type Placement } from '@/domain/transfer/placeWorkouts';
+import { libraryChangeOf } from '@/domain/transfer/libraryChange';
+import { placeWorkouts, type Placement } from '@/domain/transfer/placeWorkouts';
 import { totalsIn, type FileTotals } from '@/domain/transfer/totals';
 import { zoneNamed } from '@/domain/transfer/zone';
 import { workoutsIn } from '@/domain/workout/days';
@@ -37,15 +39,16 @@ function likelyAnswers({ settings, device }: Core): Answers {
     : { weight: 'lb', distance: 'mi', pool: 'yd', dateOrder: 'monthFirst', encoding };
 }
 
-function place(
-  { db, catalog, workouts }: Core,
-  { candidates, matches }: Candidates,
-  choices: Choices,
-): Placement {
+function datesNeededBy({ candidates }: Candidates): IsoDate[] {
+  return unique(unique(candidates.map(({ workout }) => workout.date)).flatMap(datesAround));
+}
+
+function place({ db, catalog, workouts }: Core, prepared: Candidates, choices: Choices): Placement {
+  const { candidates, matches } = prepared;
   const matched = new Map(matches.map(({ exercise }) => [exercise.id, exercise]));
   const log = {
-    days: workouts.days(datesAround(candidates)),
-    ids: db.history?.flatMap((lines) => lines.map((line) => line.id)) ?? [],
+    days: workouts.days(datesNeededBy(prepared)),
+    lines: db.history?.flat() ?? [],
     imports: db.get('imports'),
     exerciseOf: (id: string) => matched.get(id) ?? catalog.exercise(id),
   };
@@ -69,7 +72,7 @@ async function previewOf(
   };
   const prepared = await prepareCandidates(batch.readings, choices, context, partOf(job, 0, 0.7).step);
   await db.loadHistory();
-  await loadDaysInSteps(db, datesAround(prepared.candidates), partOf(job, 0.7, 1));
+  await loadDaysInSteps(db, datesNeededBy(prepared), partOf(job, 0.7, 1));
   const { readings, refused } = batch;
   const totals = totalsIn(readings, zoneNamed(choices.zone));
   return { readings, refused, ...prepared, ...place(core, prepared, choices), answers, choices, totals };
@@ -122,7 +125,7 @@ export class ImportDraft {
 
   /** How many workouts saving would add or change. */
   get workoutCount(): number {
-    return this.preview.added.length + this.preview.replaced.length;
+    return this.preview.changeCount;
   }
 
   answer(answers: Partial<Answers>): Promise<void> {
@@ -164,32 +167,20 @@ export class ImportDraft {
   private change(): Change {
     const { db, clock } = this.core;
     // Placed once more, as a timer may have changed a day since the preview.
-    const { days, added, replaced, traces } = place(this.core, this.preview, this.choices);
-    const exercises = this.newExercisesIn(days);
+    const { daysToStore, held, changeCount } = place(this.core, this.preview, this.choices);
+    const [days, imports] = [daysToStore(), db.get('imports')];
+    const { matches, choices } = this.preview;
+    const { created, remembered } = libraryChangeOf(matches, choices.corrections, workoutsIn(days), imports);
     const record: ImportRecord = {
       id: this.id,
       importedAt: clock.now(),
       title: `${this.sources.join(', ')} · ${this.title}`,
-      workoutCount: added.length + replaced.length,
-      createdExerciseIds: exercises.map(({ id }) => id),
-      replaced,
-      traces: traces(),
-      corrections: this.preview.matches
-        .filter(({ key }) => this.preview.choices.corrections.has(key))
-        .map(({ key, exercise }) => ({ key, exerciseId: exercise.id })),
+      held,
+      changeCount,
+      createdExerciseIds: created.map(({ id }) => id),
+      matches: remembered,
     };
-    return {
-      days,
-      exercises: [...db.get('exercises'), ...exercises],
-      imports: [...db.get('imports'), record],
-    };
-  }
-
-  private newExercisesIn(days: Placement['days']): Exercise[] {
-    const used = new Set(workoutsIn(days).flatMap(({ entries }) => entries.map((entry) => entry.exerciseId)));
-    return unique(
-      this.preview.matches.flatMap(({ exercise, isNew }) => (isNew && used.has(exercise.id) ? exercise : [])),
-    );
+    return { days, exercises: [...db.get('exercises'), ...created], imports: [...imports, record] };
   }
 
   /** A later change cancels the work on an earlier one. */

@@ -97,7 +97,7 @@ describe('CSV', () => {
   const round = (value: number | null) => value && Number(value.toFixed(3));
   const essence = (of: TestApp, workouts: Workout[]) =>
     workouts.map(
-      ({ entries, importId: _importId, typeChosen: _typeChosen, finishedAt: _finishedAt, ...workout }) => ({
+      ({ entries, origin: _origin, typeChosen: _typeChosen, finishedAt: _finishedAt, ...workout }) => ({
         ...workout,
         entries: entries.map(({ exerciseId, notes, restSec, group, sets }) => ({
           ...{ name: of.catalog.exercise(exerciseId).name, notes, restSec, group: group?.kind },

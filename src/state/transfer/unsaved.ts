@@ -15,9 +15,7 @@ export function isBackupDue(core: Core): boolean {
   const { db } = core;
   const since = db.get('lastBackup')?.at ?? '';
   const lines = recentMonths(core).flatMap((month) => db.month(month) ?? []);
-  const logged = lines.filter(({ finishedAt, importId }) => !importId && finishedAt && finishedAt > since);
-  const imported = sumBy(db.get('imports'), (record) =>
-    record.importedAt > since ? record.workoutCount : 0,
-  );
+  const logged = lines.filter(({ finishedAt, records }) => !records && finishedAt && finishedAt > since);
+  const imported = sumBy(db.get('imports'), (record) => (record.importedAt > since ? record.changeCount : 0));
   return logged.length + imported >= WORTH_A_BACKUP;
 }

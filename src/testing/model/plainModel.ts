@@ -38,12 +38,12 @@ export const EMPTY_MODEL: Model = {
 /** Every weighted set has this many. */
 export const REPS = 5;
 
-export function plainOf({ date, name, status, importId, entries }: Workout): PlainWorkout {
+export function plainOf({ date, name, status, origin, entries }: Workout): PlainWorkout {
   return {
     date,
     name,
     status,
-    origin: importId ? 'import' : 'user',
+    origin: origin ? 'import' : 'user',
     entries: entries.map(({ exerciseId, sets }) => ({
       exerciseId,
       sets: sets.map(({ weightKg, done }) => ({ kg: weightKg, done })),
