@@ -173,3 +173,14 @@ export function strongLog(...rows: string[]): string {
 
 export const SQUATS = ['Squat (Barbell),1,100,5,0,0', 'Squat (Barbell),2,100,5,0,0'];
 export const GYM_VISIT = garminList(['Strength Training', '09:00', 0, '00:50:00']);
+
+export const DUATHLON = fitFile('2026-12-19T08:00:00Z', [
+  { sport: 1, laps: [[5000, 1200]] },
+  { sport: 2, laps: [[20_000, 2400]] },
+  { sport: 1, laps: [[2500, 600]] },
+]);
+export const DUATHLON_LEGS = garminList(
+  ['Running', '09:00', 5, '00:20:00'],
+  ['Cycling', '09:20', 20, '00:40:00'],
+  ['Running', '10:00', 2.5, '00:10:00'],
+);

@@ -1,4 +1,4 @@
-import { partition } from 'remeda';
+import { firstBy, partition } from 'remeda';
 import type { ExerciseLookup, Workout } from '../model';
 import type { Arrivals } from './arrivals';
 import {
@@ -6,6 +6,7 @@ import {
   isSameWorkout,
   misfitWithLogged,
   outlineOf,
+  overlapOf,
   type Outline,
   type Outlined,
 } from './duplicates';
@@ -27,7 +28,8 @@ export class Twins {
   of(arrival: Assembly, nearby: readonly Assembly[]): Assembly[] {
     const twins = nearby.filter((other) => this.mayJoin(arrival, other) && this.isSame(arrival, other));
     const [legs, wholes] = partition(twins, (twin) => isLegOf(this.outline(twin), this.outline(arrival)));
-    return wholes.length > 0 ? wholes.slice(0, 1) : legs;
+    const nearest = firstBy(wholes, [(whole) => this.overlap(arrival, whole), 'desc']);
+    return nearest ? [nearest] : legs;
   }
 
   /** What the user logged has no start to go by, or only when they tapped Start, until a file gives it one. */
@@ -41,9 +43,14 @@ export class Twins {
   private mayJoin(arrival: Assembly, other: Assembly): boolean {
     if (arrival.workout.status !== 'completed' || other.workout.status !== 'completed') return false;
     const isFromElsewhere = (step: Step): boolean => !arrival.steps.some((own) => this.shareFile(own, step));
-    return arrival.setsFrom === 'watch'
-      ? other.steps.some(isFromElsewhere)
-      : other.steps.every(isFromElsewhere);
+    if (other.steps.every(isFromElsewhere)) return true;
+    return (
+      arrival.setsFrom === 'watch' && other.steps.some(isFromElsewhere) && this.overlap(arrival, other) > 0
+    );
+  }
+
+  private overlap(a: Assembly, b: Assembly): number {
+    return overlapOf(this.outline(a), this.outline(b));
   }
 
   private shareFile(a: Step, b: Step): boolean {

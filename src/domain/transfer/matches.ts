@@ -12,9 +12,8 @@ import {
 import { nameKey } from '../text';
 import { clipName } from './clip';
 import type { ImportedEntry, Reading } from './imported';
-import { namesNoSport, sportNamed } from './sports';
+import { namesNoSport, OTHER_ACTIVITY, sportNamed } from './sports';
 
-const OTHER_ACTIVITY = 'other-activity';
 const UNNAMED = 'Unnamed exercise';
 const IMPORTED = ' (imported)';
 

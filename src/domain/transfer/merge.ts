@@ -1,7 +1,7 @@
 import { pick, pickBy } from 'remeda';
 import { OUTCOME_FIELDS, type ExerciseLookup, type Workout, type WrittenField } from '../model';
 import { joinNotes } from './clip';
-import { sportsDoneIn } from './duplicates';
+import { coversMore, outlineOf } from './duplicates';
 import { mergeEntries } from './mergeEntries';
 import type { Assembly } from './steps';
 
@@ -13,10 +13,11 @@ export function merge(kept: Assembly, other: Assembly, exerciseOf: ExerciseLooku
   const [ours, theirs] = [kept.workout, other.workout];
   const isImported = (field: WrittenField): boolean => !kept.ownFields.includes(field);
   const { entries, isOtherRicher } = mergeEntries(kept, other, exerciseOf);
+  const covers = (whole: Assembly, part: Assembly): boolean =>
+    coversMore(outlineOf(whole, exerciseOf), outlineOf(part, exerciseOf));
   // The name and the figures of a triathlon's swim are not the triathlon's.
-  const moreSports = sportsDoneIn(theirs, exerciseOf).size - sportsDoneIn(ours, exerciseOf).size;
-  const wasOneLeg = isOtherRicher && moreSports > 0;
-  const hasBetterName = !other.isUnnamed && (isOtherRicher || (kept.isUnnamed && moreSports >= 0));
+  const wasOneLeg = isOtherRicher && covers(other, kept);
+  const hasBetterName = !other.isUnnamed && (isOtherRicher || (kept.isUnnamed && !covers(kept, other)));
   const takesName = isImported('name') && (wasOneLeg || hasBetterName);
   const notes = joinNotes(ours.notes, theirs.notes);
 

@@ -1,11 +1,21 @@
 import { firstBy, unique } from 'remeda';
 import type { Entry, ExerciseLookup } from '../model';
+import { totalsOf } from '../summary/lines';
 import { allSets } from '../workout/entries';
 import { joinNotes } from './clip';
 import { entriesAfter, hasReps } from './completePlan';
+import { isShortOf } from './duplicates';
+import { OTHER_ACTIVITY } from './sports';
 import type { Assembly } from './steps';
 
-const hasDistance = ({ sets }: Entry): boolean => sets.some((set) => set.distanceM);
+const distanceOf = (entries: readonly Entry[]): number => totalsOf(allSets(entries)).distanceM;
+
+/** The whole distance beats a part of it, and then laps beat a total. A tie keeps the first. */
+function isFiner(second: readonly Entry[], first: readonly Entry[]): boolean {
+  const [firstM, secondM] = [distanceOf(first), distanceOf(second)];
+  if (isShortOf(secondM, firstM)) return false;
+  return isShortOf(firstM, secondM) || allSets(second).length > allSets(first).length;
+}
 
 /** What one record says was done. */
 interface Content {
@@ -40,14 +50,14 @@ function contentOf(assembly: Assembly, exerciseOf: ExerciseLookup): Content {
   };
 }
 
-/** What was typed into a gym log beats a watch's guesses, those beat laps, and laps a total. A tie keeps the first. */
+/** What was typed into a gym log beats a watch's guesses, and those beat an activity with no sets. */
 function richerOf(first: Content, second: Content): Content {
   return firstBy(
-    [first, second],
+    isFiner(second.entries, first.entries) ? [second, first] : [first, second],
     [({ isGymLog }) => isGymLog, 'desc'],
     [({ hasLifts }) => hasLifts, 'desc'],
     [({ sports }) => sports.length, 'desc'],
-    [({ entries }) => allSets(entries).length, 'desc'],
+    [({ entries }) => entries.some(({ exerciseId }) => exerciseId !== OTHER_ACTIVITY), 'desc'],
   );
 }
 
@@ -55,7 +65,7 @@ function richerOf(first: Content, second: Content): Content {
 function finerLeg(leg: Entry, kept: Content, other: Content): Entry {
   const [[ours, ...moreOurs], [theirs, ...moreTheirs]] = [kept.legsLike(leg), other.legsLike(leg)];
   if (!ours || !theirs || moreOurs.length + moreTheirs.length > 0) return leg;
-  const finer = firstBy([ours, theirs], [hasDistance, 'desc'], [({ sets }) => sets.length, 'desc']);
+  const finer = isFiner([theirs], [ours]) ? theirs : ours;
   const notes = joinNotes(ours.notes, theirs.notes);
   return notes === finer.notes ? finer : { ...finer, notes };
 }

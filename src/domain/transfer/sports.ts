@@ -1,5 +1,8 @@
 import { foldText } from './foldText';
 
+/** The exercise for an activity whose file names no sport. */
+export const OTHER_ACTIVITY = 'other-activity';
+
 const RUN =
   'run|jog|lauf|hardl|course|carrera|corr|corsa|lop|lob|juoks|bieg|beh|futas|kosu|бег|біг|ラン|跑|달리|러닝|lari';
 const RIDE =

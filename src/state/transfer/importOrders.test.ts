@@ -2,7 +2,16 @@ import type { Workout } from '@/domain/model';
 import { anEntry, aWorkout } from '@/testing/builders';
 import { doneIn, draftOf, importFiles, workoutsOf } from '@/testing/importing';
 import { openTestApp } from '@/testing/testApp';
-import { atOnce, fitFile, garminList, GYM_VISIT, SQUATS, strongLog } from '@/testing/transferFixtures';
+import {
+  atOnce,
+  DUATHLON,
+  DUATHLON_LEGS,
+  fitFile,
+  garminList,
+  GYM_VISIT,
+  SQUATS,
+  strongLog,
+} from '@/testing/transferFixtures';
 import { removeImport } from './removeImport';
 
 type Content = string | Uint8Array;
@@ -15,16 +24,6 @@ function ordersOf<T>(items: readonly T[]): T[][] {
 const START = '2026-12-19T08:00:00Z';
 const GUESSED_SETS = fitFile(START, [{ sport: 10, laps: [[0, 3000]], sets: Array(6).fill([10, 20, 28]) }]);
 const RUN_WITH_LAPS = fitFile(START, [{ sport: 1, laps: Array(2).fill([1000, 300]) }]);
-const DUATHLON = fitFile(START, [
-  { sport: 1, laps: [[5000, 1200]] },
-  { sport: 2, laps: [[20_000, 2400]] },
-  { sport: 1, laps: [[2500, 600]] },
-]);
-const DUATHLON_LEGS = garminList(
-  ['Running', '09:00', 5, '00:20:00'],
-  ['Cycling', '09:20', 20, '00:40:00'],
-  ['Running', '10:00', 2.5, '00:10:00'],
-);
 
 const CASES: { title: string; log?: Workout[]; files: Content[]; done: string[]; workout: object }[] = [
   {
