@@ -51,6 +51,12 @@ test.each([
   ['Jalón de tríceps con cuerda', 'rope-pushdown'],
   ['Rosca Scott (Máquina)', 'machine-preacher-curl'],
   ['Extensão de Tríceps na Polia (Máquina)', 'cable-triceps-extension'],
+  ['Barre au Front (Haltère)', 'dumbbell-skull-crusher'],
+  ['Écartés à la Poulie Basse', 'low-cable-fly'],
+  ['Vorgebeugtes Seitheben', 'reverse-fly'],
+  ['Remada Baixa', 'seated-cable-row'],
+  ['Jalón al Pecho Agarre Neutro', 'neutral-grip-lat-pulldown'],
+  ['Croci su Panca Inclinata', 'incline-dumbbell-fly'],
 ])('%s is %s', (name, id) => {
   expect(match(name)?.id).toBe(id);
 });
@@ -63,6 +69,7 @@ test.each([
   ['a lying lift done standing', 'Standing Dumbbell Fly'],
   ['a floor exercise done standing', 'Standing Leg Raise'],
   ['a seated machine done standing', 'Standing Hip Abduction'],
+  ['a bench lift whose bare name is a machine’s', 'Croci su Panca Piana'],
   ['a weight that its twin could not log', 'Weighted Run'],
   ['a plank in French that is another exercise in English', 'Planche'],
   ['a sport that only resembles one', 'Racquetball'],

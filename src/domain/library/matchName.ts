@@ -98,6 +98,7 @@ export function createNameMatcher(exercises: readonly Exercise[]): NameMatcher {
     if (!usual) return null;
     const contradicts =
       (movement.includes('standing') && !isDoneStanding(usual)) ||
+      (movement.includes('flat') && !equipment && usual.equipment === 'machine') ||
       (movement.includes('weighted') && !fieldsOf(usual).includes('weightKg'));
     return contradicts ? null : usual;
   };
