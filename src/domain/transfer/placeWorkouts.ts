@@ -1,4 +1,4 @@
-import { firstBy, partition, sortBy, unique } from 'remeda';
+import { partition, sortBy } from 'remeda';
 import type { Days, ExerciseLookup, ImportRecord, IsoDate, Workout } from '../model';
 import type { WorkoutLine } from '../summary/lines';
 import { sortArrivals } from './arrivals';
@@ -7,8 +7,8 @@ import { joinBestPairs } from './bestPairs';
 import { Board, datesAround } from './Board';
 import type { Candidate } from './candidates';
 import { misfitWithPlan } from './completePlan';
-import { sportsDoneIn } from './duplicates';
 import type { Source } from './imported';
+import { joinTwins } from './joinTwins';
 import type { Assembly, FileRecord } from './steps';
 import { Twins } from './Twins';
 
@@ -40,11 +40,6 @@ export interface Log {
 
 type Misfit = (arrival: Assembly, stored: Assembly) => number | undefined;
 
-/** Nothing in it is the user's or a gym log's, so it can vanish into another workout. */
-function isOnlyRecorded({ steps, workout }: Assembly): boolean {
-  return steps.every(({ kind }) => kind === 'watch') && !workout.categoryId && !workout.pinned;
-}
-
 /** Lays the files' workouts over the log: each joins its twin, completes a plan or is added. */
 export function placeWorkouts(
   candidates: readonly Candidate[],
@@ -66,33 +61,20 @@ export function placeWorkouts(
   }
 
   function place(record: FileRecord): void {
-    const { date, typeId, startedAt } = record.workout;
+    const { date, startedAt } = record.workout;
     const arrival = assemble([record], exerciseOf);
-    const found = twins.of(
-      arrival,
-      datesAround(date).flatMap((each) => board.on(each)),
-    );
-    const twin = firstBy(
-      found,
-      isOnlyRecorded,
-      (each) => !isOnlyRecorded(each) && each.workout.typeId !== typeId,
-    );
-    if (!twin) return board.add(arrival);
+    const nearby = datesAround(date).flatMap((each) => board.on(each));
+    const join = joinTwins(record, twins.of(arrival, nearby), exerciseOf);
+    if (!join) return board.add(arrival);
 
-    // Further legs vanish into the whole. Where the user has a hand in them they stay, and are not counted twice.
-    const legs = found.filter((each) => each !== twin);
-    const absorbs = legs.every((leg) => twin.setsFrom && isOnlyRecorded(leg));
-    const sportsApart = unique(legs.flatMap(({ workout }) => [...sportsDoneIn(workout, exerciseOf)]));
-    const steps = absorbs ? [record, ...legs.flatMap((leg) => leg.steps)] : [{ ...record, sportsApart }];
-    const joined = withSteps(twin, steps, exerciseOf);
-
+    const { host, joined, absorbed } = join;
     // Such as a workout that was renamed in the other app between two exports.
     const isRepeat =
-      joined.workout === twin.workout && twin.workout.origin && twin.workout.startedAt === startedAt;
+      joined.workout === host.workout && host.workout.origin && host.workout.startedAt === startedAt;
     if (isRepeat) alreadyThere += 1;
-    else if (!offer('duplicate', arrival, twin)) return board.add(arrival);
-    board.replace(twin, joined);
-    if (absorbs) for (const leg of legs) board.remove(leg);
+    else if (!offer('duplicate', arrival, host)) return board.add(arrival);
+    board.replace(host, joined);
+    for (const leg of absorbed) board.remove(leg);
   }
 
   function joinBestFits(date: IsoDate, kind: Pairing['kind'], misfit: Misfit): void {
