@@ -43,7 +43,7 @@ function phone(platform) {
     testMatch: ['**/*.test.tsx'],
     resolver: 'react-native-worklets/jest/resolver.js',
     setupFiles: ['react-native-gesture-handler/jestSetup.js', `${SET_UP}/nativeLibraries.ts`],
-    setupFilesAfterEnv: [...shared.setupFilesAfterEnv, `${SET_UP}/animations.ts`],
+    setupFilesAfterEnv: [...shared.setupFilesAfterEnv, `${SET_UP}/animations.ts`, `${SET_UP}/views.ts`],
     transform: { [SCRIPT_FILES]: transformer, '\\.mjs$': transformer },
     transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
       pattern.replace('(?!(', `(?!(${ES_MODULES}|`),

@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { addDays, formatDate, formatNearDate } from '@/domain/calendar';
 import type { IsoDate } from '@/domain/model';
+import { Box } from '@/ui/elements';
 import { Chip, ChipRow } from '@/ui/fields/Chip';
 import { PickerField } from '@/ui/fields/SelectField';
 import { lazyComponent } from '@/ui/lazyComponent';
@@ -35,9 +36,9 @@ function DateSheet({ title, date, onPick }: DateSheetProps): ReactElement {
           <Chip key={label} label={label} onPress={() => onPick(addDays(clock.today, days))} />
         ))}
       </ChipRow>
-      <View style={styles.calendar}>
+      <Box style={styles.calendar}>
         <Calendar date={date} weekStart={settings.current.weekStart} onPick={onPick} />
-      </View>
+      </Box>
     </Sheet>
   );
 }

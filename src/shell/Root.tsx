@@ -1,16 +1,12 @@
 import { preventAutoHideAsync } from 'expo-splash-screen';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { createAlerts } from '@/platform/alerts';
 import { device } from '@/platform/device';
 import { openKeyValueStore } from '@/platform/keyValue';
 import { createPurchaseService } from '@/platform/purchases';
 import type { Stores } from '@/state/Stores';
-import { preloadComponents } from '@/ui/lazyComponent';
 import { App } from './App';
 import { openStores } from './openStores';
-
-/** Long enough for the week to be painted first. */
-const PRELOAD_AFTER_MS = 400;
 
 async function openOnDevice(): Promise<Stores> {
   return openStores({
@@ -28,9 +24,5 @@ opening.catch(() => undefined);
 
 /** The app on the real device. */
 export function Root(): ReactElement {
-  useEffect(() => {
-    const timeout = setTimeout(() => void preloadComponents(), PRELOAD_AFTER_MS);
-    return () => clearTimeout(timeout);
-  }, []);
   return <App opening={opening} />;
 }

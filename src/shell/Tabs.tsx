@@ -4,13 +4,13 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Settings from 'lucide-react-native/icons/settings';
 import Target from 'lucide-react-native/icons/target';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { GoalsScreen } from '@/features/goals';
 import { LibraryScreen } from '@/features/library';
 import type { TabRoutes } from '@/features/routes';
 import { ResumeBar } from '@/features/session';
 import { SettingsScreen } from '@/features/settings';
 import { WeekScreen } from '@/features/week';
+import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
 import { columnStyle } from '@/ui/Screen';
 import { Tappable } from '@/ui/Tappable';
@@ -19,6 +19,7 @@ import { themedStyles } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { CrashBoundary } from './CrashBoundary';
 import { Scene } from './scenes';
+import { WarmUp } from './WarmUp';
 
 const Tab = createBottomTabNavigator<TabRoutes>();
 
@@ -32,9 +33,9 @@ const TABS = [
 function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.bar, { paddingBottom: insets.bottom }]}>
+    <Box style={[styles.bar, { paddingBottom: insets.bottom }]}>
       <ResumeBar />
-      <View role="tablist" aria-label="Sections" style={[columnStyle, styles.tabs]}>
+      <Box role="tablist" aria-label="Sections" style={[columnStyle, styles.tabs]}>
         {TABS.map(({ name, icon }, index) => {
           const isSelected = index === state.index;
           const tone = isSelected ? 'text' : 'muted';
@@ -56,26 +57,29 @@ function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactElement 
             </Tappable>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 
 export function Tabs(): ReactElement {
   return (
-    <Tab.Navigator
-      tabBar={(props) => <TabBar {...props} />}
-      screenOptions={{ headerShown: false }}
-      screenLayout={({ children }) => (
-        <Scene>
-          <CrashBoundary>{children}</CrashBoundary>
-        </Scene>
-      )}
-    >
-      {TABS.map(({ name, screen }) => (
-        <Tab.Screen key={name} name={name} component={screen} />
-      ))}
-    </Tab.Navigator>
+    <>
+      <Tab.Navigator
+        tabBar={(props) => <TabBar {...props} />}
+        screenOptions={{ headerShown: false }}
+        screenLayout={({ children }) => (
+          <Scene>
+            <CrashBoundary>{children}</CrashBoundary>
+          </Scene>
+        )}
+      >
+        {TABS.map(({ name, screen }) => (
+          <Tab.Screen key={name} name={name} component={screen} />
+        ))}
+      </Tab.Navigator>
+      <WarmUp />
+    </>
   );
 }
 

@@ -1,8 +1,9 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { NativeStackNavigationOptions } from '@react-navigation/native-stack';
 import { useLayoutEffect, type ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { onBrowserBack } from '@/platform/browserHistory';
+import { Box } from '@/ui/elements';
 import type { SceneProps } from './scenes';
 
 /** Left to itself, the stack would throw a covered screen's layout away. `Scene` hides it instead. */
@@ -20,7 +21,7 @@ export function Scene({ onBack, children }: SceneProps): ReactElement {
       return true;
     });
   }, [onBack]);
-  return <View style={[styles.scene, !useIsFocused() && styles.covered]}>{children}</View>;
+  return <Box style={[styles.scene, !useIsFocused() && styles.covered]}>{children}</Box>;
 }
 
 const styles = StyleSheet.create({

@@ -1,5 +1,6 @@
 import {
   action,
+  compareShallow,
   computed,
   computedStruct,
   makeObservable,
@@ -45,7 +46,7 @@ export class WeekStore {
       hasFailedToLoad: observableRef,
       firstDay: computed,
       dates: computed,
-      workouts: computed,
+      workouts: computed({ equals: compareShallow }),
       isLoaded: computed,
       isEmpty: computed,
       totals: computedStruct,

@@ -13,8 +13,8 @@ function looseTextIn(drawn: Drawn | string): string[] {
 
 /** Lets promises, lazy screens and timers run for a while. */
 export async function settle(ms = 200): Promise<void> {
-  await act(() => jest.advanceTimersByTimeAsync(ms));
-  await act(() => jest.advanceTimersByTimeAsync(0));
+  // React draws as each `act` ends, so a screen that loads in one starts its timers in the next.
+  for (const step of [0, ms, 0]) await act(() => jest.advanceTimersByTimeAsync(step));
   expect({ looseText: looseTextIn(screen.toJSON()) }).toEqual({ looseText: [] });
 }
 

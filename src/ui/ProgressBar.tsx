@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { clamp } from 'remeda';
+import { Box } from './elements';
 import { useTheme } from './theme';
 import { radius, type SportColors } from './tokens';
 
@@ -27,9 +28,9 @@ export function ProgressBar({ fraction, label, colors, height = 8 }: ProgressBar
       } as const)
     : { 'aria-hidden': true };
   return (
-    <View {...access} style={[styles.track, { height, backgroundColor: soft }]}>
-      <View style={[styles.bar, { width: `${percent}%`, backgroundColor: solid }]} />
-    </View>
+    <Box {...access} style={[styles.track, { height, backgroundColor: soft }]}>
+      <Box style={[styles.bar, { width: `${percent}%`, backgroundColor: solid }]} />
+    </Box>
   );
 }
 

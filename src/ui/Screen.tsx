@@ -1,8 +1,9 @@
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, View, type ScrollView } from 'react-native';
+import { StyleSheet, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from './Button';
+import { Box } from './elements';
 import type { Glyph } from './Icon';
 import { Row, Stack } from './layout';
 import { ScrollBody } from './ScrollBody';
@@ -42,7 +43,7 @@ export function Screen(props: ScreenProps): ReactElement {
   const safeArea = { paddingTop: insets.top, paddingLeft: insets.left, paddingRight: insets.right };
   const homeBar = { paddingBottom: onBack && !footer ? insets.bottom : 0 };
   return (
-    <View style={[useStyles().screen, safeArea, homeBar]}>
+    <Box style={[useStyles().screen, safeArea, homeBar]}>
       <Row gap="xs" style={[columnStyle, styles.header, onBack && styles.pushedHeader]}>
         {onBack && <IconButton label="Back" icon={backIcon} onPress={onBack} />}
         <Stack grow>
@@ -67,7 +68,7 @@ export function Screen(props: ScreenProps): ReactElement {
         </Stack>
       )}
       {footer}
-    </View>
+    </Box>
   );
 }
 
@@ -75,11 +76,11 @@ export function Screen(props: ScreenProps): ReactElement {
 export function Dock({ children, overTabs }: { children: ReactNode; overTabs?: boolean }): ReactElement {
   const { bottom } = useSafeAreaInsets();
   return (
-    <View style={[useStyles().dock, !overTabs && { paddingBottom: bottom }]}>
+    <Box style={[useStyles().dock, !overTabs && { paddingBottom: bottom }]}>
       <Stack gap="sm" style={[columnStyle, styles.dockContent]}>
         {children}
       </Stack>
-    </View>
+    </Box>
   );
 }
 

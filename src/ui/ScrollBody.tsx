@@ -1,6 +1,7 @@
 import { useCallback, useImperativeHandle, useRef } from 'react';
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { StyleSheet, View, type ScrollView, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type ScrollView, type StyleProp, type ViewStyle, type View } from 'react-native';
+import { Box } from './elements';
 import { KEYBOARD_DISMISS_MODE, KeyboardAwareScrollView } from './keyboard';
 import { RevealContext, useRevealer } from './reveal';
 
@@ -27,7 +28,7 @@ export function ScrollBody({ scrollRef, contentStyle, children }: ScrollBodyProp
   const reveal = useRevealer(frame, scrollBy);
 
   return (
-    <View ref={frame} collapsable={false} style={styles.frame}>
+    <Box ref={frame} style={styles.frame}>
       <KeyboardAwareScrollView
         ref={scroller as never}
         bottomOffset={ABOVE_KEYBOARD}
@@ -39,7 +40,7 @@ export function ScrollBody({ scrollRef, contentStyle, children }: ScrollBodyProp
       >
         <RevealContext value={reveal}>{children}</RevealContext>
       </KeyboardAwareScrollView>
-    </View>
+    </Box>
   );
 }
 

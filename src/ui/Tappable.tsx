@@ -1,34 +1,23 @@
 import { memo, useRef, type ReactElement } from 'react';
-import {
-  Pressable,
-  StyleSheet,
-  type GestureResponderEvent,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import { StyleSheet } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { PressTarget } from './elements';
+import type { PressTargetProps } from './elements/props';
 import { showError } from './toast';
 
 /** What a tap does. Until a promise that it returns has settled, further taps are ignored. */
 export type Action = () => unknown;
 
-export interface TappableProps extends Omit<PressableProps, 'onPress' | 'style'> {
+export interface TappableProps extends PressTargetProps {
   onPress: Action;
   /**
    * A browser changes screens at once, so the second half of a double tap would land on whatever takes this
    * control's place. This drops it, as a phone's transition does.
    */
   leavesScreen?: boolean;
-  style?: StyleProp<ViewStyle>;
 }
 
 let lastTapLeftScreen = false;
-
-/** A browser counts the clicks of a double tap in `detail`. */
-function isRepeatClick(event: GestureResponderEvent | undefined): boolean {
-  return ((event?.nativeEvent as { detail?: number } | undefined)?.detail ?? 0) > 1;
-}
 
 /** The base of every control: it shows the press, acts once on a double tap, and reports a failure. */
 export function Tappable({
@@ -41,8 +30,8 @@ export function Tappable({
 }: TappableProps): ReactElement {
   const isBusy = useRef(false);
 
-  function press(event: GestureResponderEvent | undefined): void {
-    if (isBusy.current || (lastTapLeftScreen && isRepeatClick(event))) return;
+  function press(isRepeat: boolean): void {
+    if (isBusy.current || (lastTapLeftScreen && isRepeat)) return;
     lastTapLeftScreen = leavesScreen;
     try {
       const result = onPress();
@@ -55,11 +44,11 @@ export function Tappable({
   }
 
   return (
-    <Pressable
+    <PressTarget
       role={role}
       disabled={disabled}
       onPress={press}
-      style={({ pressed }) => [style, pressed && styles.pressed, disabled && styles.disabled]}
+      style={[style, disabled && styles.disabled]}
       {...props}
     />
   );
@@ -75,4 +64,4 @@ export function redrawnByLooks<Props extends { onPress: Action }>(
   };
 }
 
-const styles = StyleSheet.create({ pressed: { opacity: 0.6 }, disabled: { opacity: 0.4 } });
+const styles = StyleSheet.create({ disabled: { opacity: 0.4 } });

@@ -1,15 +1,17 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { mapValues } from 'remeda';
+import { Span } from './elements';
+import type { SpanProps } from './elements/props';
 import { FONT_FAMILY } from './font';
 import { paint } from './paint';
-import { useTheme } from './theme';
+import { themedStyles } from './theme';
 import { typography, type Colors } from './tokens';
 
 /** Large text grows to this before it stops, so that a row of figures still fits a phone. */
 export const MAX_FONT_SCALE = 1.6;
 
-export interface TextProps extends NativeTextProps {
+export interface TextProps extends SpanProps {
   variant?: keyof typeof typography;
   tone?: keyof Colors;
   /** A sport's colour, in place of a tone. */
@@ -28,13 +30,13 @@ export const Text = memo(function Text({
   style,
   ...props
 }: TextProps): ReactElement {
-  const { colors } = useTheme();
+  const tones = useTones();
   return (
-    <NativeText
+    <Span
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       style={[
         textStyles[variant],
-        paint('color', color ?? colors[tone]),
+        color ? paint('color', color) : tones[tone],
         tabular && styles.tabular,
         center && styles.center,
         style,
@@ -52,6 +54,8 @@ export function Heading({ variant = 'strong', ...props }: TextProps): ReactEleme
 export const textStyles = StyleSheet.create(
   mapValues(typography, (style) => ({ ...style, fontFamily: FONT_FAMILY })),
 );
+
+const useTones = themedStyles(({ colors }) => mapValues(colors, (color) => ({ color })));
 
 const styles = StyleSheet.create({
   tabular: { fontVariant: ['tabular-nums'] },

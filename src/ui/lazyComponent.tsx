@@ -9,7 +9,7 @@ const loaders: (() => Promise<unknown>)[] = [];
 export function lazyComponent<Props extends object>(
   load: () => Promise<ComponentType<Props>>,
   { preload = true } = {},
-): ComponentType<Props> {
+): (props: Props) => ReactNode {
   let loaded: ComponentType<Props> | undefined;
   const loadOnce = async (): Promise<ComponentType<Props>> => (loaded ??= await load());
   if (preload) loaders.push(loadOnce);

@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useEffect, useRef, type RefObject } from 'react';
 import type { View } from 'react-native';
+import { heightUnderToast } from './toast';
 import { space } from './tokens';
 
 /** Room above a revealed view for whatever names it. */
@@ -14,16 +15,15 @@ export function useRevealer(
   scrollBy: (points: number) => void,
 ): (view: View) => void {
   return useCallback(
-    (view) =>
-      frame.current?.measureInWindow((_x, frameTop, _width, frameHeight) =>
-        view.measureInWindow((_left, top, _viewWidth, height) => {
-          const tooLow = top + height + space.xl - (frameTop + frameHeight);
-          // A view that is taller than the frame shows its top.
-          const by =
-            tooLow > 0 ? Math.min(tooLow, top - frameTop) : Math.min(0, top - ABOVE_REVEALED - frameTop);
-          if (by !== 0 && height > 0) scrollBy(by);
-        }),
-      ),
+    (view) => {
+      if (!frame.current) return;
+      const room = frame.current.getBoundingClientRect();
+      const { top, bottom, height } = view.getBoundingClientRect();
+      const tooLow = bottom + Math.max(space.xl, heightUnderToast()) - room.bottom;
+      // A view that is taller than the frame shows its top.
+      const by = tooLow > 0 ? Math.min(tooLow, top - room.top) : Math.min(0, top - ABOVE_REVEALED - room.top);
+      if (by !== 0 && height > 0) scrollBy(by);
+    },
     [frame, scrollBy],
   );
 }

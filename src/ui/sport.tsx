@@ -17,8 +17,9 @@ import Ball from 'lucide-react-native/icons/volleyball';
 import Waves from 'lucide-react-native/icons/waves-horizontal';
 import Zap from 'lucide-react-native/icons/zap';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { SportIcon, WorkoutType } from '@/domain/model';
+import { Box } from './elements';
 import { Icon, type Glyph } from './Icon';
 import { useTheme } from './theme';
 
@@ -56,9 +57,9 @@ export const SportBadge = memo(function SportBadge({ type, size = 40, solid }: S
   const sport = sports[type.color];
   const shape = { width: size, height: size, borderRadius: size * 0.28 };
   return (
-    <View style={[styles.badge, shape, { backgroundColor: solid ? sport.solid : sport.soft }]}>
+    <Box style={[styles.badge, shape, { backgroundColor: solid ? sport.solid : sport.soft }]}>
       <Icon glyph={SPORT_GLYPHS[type.icon]} size={size / 2} color={solid ? colors.inverse : sport.solid} />
-    </View>
+    </Box>
   );
 });
 

@@ -1,11 +1,12 @@
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, View } from 'react-native';
+import { FlatList } from 'react-native';
 import { once } from 'remeda';
 import { applyFilter, isFiltering, NO_FILTER, stillIn } from '@/domain/library/browse';
 import type { Browsable, Filter, Section } from '@/domain/library/browse';
 import type { Preferred, Search } from '@/domain/library/search';
 import { Button } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import { ChipRow } from '@/ui/fields/Chip';
 import { SearchField } from '@/ui/fields/TextField';
 import { KEYBOARD_DISMISS_MODE } from '@/ui/keyboard';
@@ -84,9 +85,9 @@ export function Browser<T extends Browsable>(props: BrowserProps<T>): ReactEleme
 
   return (
     <Stack grow gap="xs">
-      <View style={{ paddingHorizontal: inset }}>
+      <Box style={{ paddingHorizontal: inset }}>
         <SearchField label={`Search ${noun}`} value={text} onChangeText={fromTop(setText)} />
-      </View>
+      </Box>
       <ChipRow inset={inset}>
         <FilterChips items={items} filter={filter} onChange={fromTop(setFilter)} />
         {chips}

@@ -1,12 +1,13 @@
 import Check from 'lucide-react-native/icons/check';
 import X from 'lucide-react-native/icons/x';
 import { memo } from 'react';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { problemWithPace } from '@/domain/pace';
 import { describeSet } from '@/domain/workout/describe';
 import { describeSetExtras, type SetRow } from '@/domain/workout/setRows';
 import { haptics } from '@/platform/haptics';
 import { IconButton } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import { FieldError } from '@/ui/fields/Input';
 import { NumberInput, useProblems } from '@/ui/fields/NumberField';
 import { Icon } from '@/ui/Icon';
@@ -59,8 +60,8 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
   const lastBelow = !hasLastColumn && lastTime;
   const extras = describeSetExtras(set, exercise, units);
   return (
-    <View ref={line} collapsable={false} style={styles.line}>
-      <View style={columnStyles.row}>
+    <Box ref={line} style={styles.line}>
+      <Box style={columnStyles.row}>
         <Tappable
           aria-label={`${name} options`}
           style={[columnStyles.mark, styles.tall]}
@@ -71,7 +72,7 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
           </Text>
         </Tappable>
         {hasLastColumn && (
-          <View style={columnStyles.last}>
+          <Box style={columnStyles.last}>
             <Text
               variant={exercise.measure === 'strength' ? 'caption' : 'small'}
               tone="muted"
@@ -80,7 +81,7 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
               {lastTime?.replace(' · ', '\n') || '–'}
             </Text>
             {recordMark}
-          </View>
+          </Box>
         )}
         {fields.map(({ field, name: amountName, schema, format, size }) => (
           <NumberInput
@@ -133,7 +134,7 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
             onPress={() => removeSet(set.id)}
           />
         )}
-      </View>
+      </Box>
       {(extras !== '' || lastBelow || (recordMark && !hasLastColumn)) && (
         <Row wrap style={styles.below}>
           {!hasLastColumn && recordMark}
@@ -150,7 +151,7 @@ export const SetLine = memo(function SetLine(props: SetLineProps) {
         </Row>
       )}
       <FieldError message={problems.first ?? (isTyping ? null : paceProblem)} />
-    </View>
+    </Box>
   );
 });
 

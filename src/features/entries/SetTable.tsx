@@ -3,7 +3,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { observer } from 'mobx-react-lite';
 import { memo, useEffect } from 'react';
-import { View } from 'react-native';
 import type { Entry, Exercise } from '@/domain/model';
 import { describeRecord, type NewRecord } from '@/domain/progress/records';
 import { warmUpRamp, withWarmUps } from '@/domain/session/warmUps';
@@ -11,6 +10,7 @@ import { addSet } from '@/domain/workout/editSets';
 import { setRows } from '@/domain/workout/setRows';
 import { isWorkingSet } from '@/domain/workout/sets';
 import { Button } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import { Row, Stack } from '@/ui/layout';
 import { Text } from '@/ui/Text';
 import { showError } from '@/ui/toast';
@@ -31,7 +31,7 @@ interface SetTableProps {
 
 const Headings = memo(function Headings({ columns, hasTicks }: { columns: Columns; hasTicks: boolean }) {
   return (
-    <View aria-hidden style={columnStyles.row}>
+    <Box aria-hidden style={columnStyles.row}>
       <Text variant="small" tone="muted" center style={columnStyles.mark}>
         Set
       </Text>
@@ -48,7 +48,7 @@ const Headings = memo(function Headings({ columns, hasTicks }: { columns: Column
       <Text variant="small" tone="muted" center style={columnStyles.end}>
         {hasTicks ? 'Done' : ''}
       </Text>
-    </View>
+    </Box>
   );
 });
 

@@ -1,8 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import Tags from 'lucide-react-native/icons/tags';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import { Segmented } from '@/ui/fields/Segmented';
 import { Icon } from '@/ui/Icon';
 import { Divider } from '@/ui/layout';
@@ -61,9 +62,9 @@ export function LibraryScreen(): ReactElement {
         )
       }
     >
-      <View style={styles.segments}>
+      <Box style={styles.segments}>
         <Segmented tabs label="Library" options={SEGMENTS} value={segment} onChange={setSegment} />
-      </View>
+      </Box>
       {segment === 'exercises' ? (
         <ExerciseBrowser
           onCard

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
 import { sportColorSchema, sportIconSchema, type WorkoutType } from '@/domain/model';
+import { Box } from '@/ui/elements';
 import { Field } from '@/ui/fields/Input';
 import { Row } from '@/ui/layout';
 import { SportBadge } from '@/ui/sport';
@@ -56,7 +56,7 @@ export function LookFields({ look, onChange }: { look: Look; onChange: (look: Lo
         label="Colour"
         options={sportColorSchema.options}
         value={look.color}
-        draw={(color) => <View style={[styles.dot, { backgroundColor: sports[color].solid }]} />}
+        draw={(color) => <Box style={[styles.dot, { backgroundColor: sports[color].solid }]} />}
         onChange={(color) => onChange({ ...look, color })}
       />
       <Swatches

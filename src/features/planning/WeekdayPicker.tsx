@@ -1,7 +1,8 @@
 import { observer } from 'mobx-react-lite';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { range } from 'remeda';
 import { WEEKDAY_NAMES } from '@/domain/calendar';
+import { Box } from '@/ui/elements';
 import { Field } from '@/ui/fields/Input';
 import { SHEET_PADDING } from '@/ui/overlay/Sheet';
 import { Tappable } from '@/ui/Tappable';
@@ -23,7 +24,7 @@ export const WeekdayPicker = observer(function WeekdayPicker({ value, error, onC
   const overhang = Math.max(0, SHEET_PADDING + (7 * TOUCH_SIZE - useWindowDimensions().width) / 2);
   return (
     <Field label="Training days" error={error}>
-      <View role="group" aria-label="Training days" style={[styles.days, { marginHorizontal: -overhang }]}>
+      <Box role="group" aria-label="Training days" style={[styles.days, { marginHorizontal: -overhang }]}>
         {range(0, 7).map((offset) => {
           const weekday = (weekStart + offset) % 7;
           const name = WEEKDAY_NAMES[weekday] ?? '';
@@ -43,7 +44,7 @@ export const WeekdayPicker = observer(function WeekdayPicker({ value, error, onC
             </Tappable>
           );
         })}
-      </View>
+      </Box>
     </Field>
   );
 });

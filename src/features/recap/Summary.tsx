@@ -1,12 +1,13 @@
 import Trophy from 'lucide-react-native/icons/trophy';
 import X from 'lucide-react-native/icons/x';
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { Workout } from '@/domain/model';
 import { figuresOf } from '@/domain/recap/figures';
 import { recordsSetIn } from '@/domain/recap/records';
 import type { ExerciseSummaries } from '@/domain/summary/exerciseSummaries';
 import { IconButton } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
 import { Card, Row, Stack } from '@/ui/layout';
 import { useReveal } from '@/ui/reveal';
@@ -30,7 +31,7 @@ export const Summary = observer(function Summary({ workout, bestsBefore }: Summa
   const figures = figuresOf(workout, catalog.exercise, unitSystem);
   return (
     <Card role="region" aria-label="Workout summary" gap="md">
-      <View ref={essentials} collapsable={false} style={styles.essentials}>
+      <Box ref={essentials} style={styles.essentials}>
         <Row gap="md">
           <SportBadge type={catalog.type(workout.typeId)} solid />
           <Stack grow>
@@ -57,7 +58,7 @@ export const Summary = observer(function Summary({ workout, bestsBefore }: Summa
         )}
         <MoveToToday workout={workout} />
         <EffortScale value={workout.effort} onChange={(effort) => recap.rate(workout.id, effort)} />
-      </View>
+      </Box>
       {recordsSetIn(workout, bestsBefore, catalog.exercise, unitSystem).map(({ exercise, label, value }) => (
         <Row key={exercise}>
           <Icon glyph={Trophy} size={18} tone="warning" />

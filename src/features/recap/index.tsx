@@ -4,7 +4,7 @@ import { lazyComponent } from '@/ui/lazyComponent';
 import { openOverlay } from '@/ui/overlay/overlays';
 import { useStores } from '../useStores';
 
-const Summary = lazyComponent(async () => (await import('./Summary')).Summary);
+export const Summary = lazyComponent(async () => (await import('./Summary')).Summary);
 const LogPlannedSheet = lazyComponent(async () => (await import('./LogPlannedSheet')).LogPlannedSheet);
 const QuickLogSheet = lazyComponent(async () => (await import('./QuickLogSheet')).QuickLogSheet);
 

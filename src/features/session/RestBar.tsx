@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite';
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import type { RestTimer } from '@/domain/model';
 import { Button } from '@/ui/Button';
 import { Row, Stack } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
@@ -9,7 +8,7 @@ import { Text } from '@/ui/Text';
 import { useTheme } from '@/ui/theme';
 import { space } from '@/ui/tokens';
 import { useStores } from '../useStores';
-import { useRestLeft } from './clocks';
+import { useRestLeft, type RestSpan } from './clocks';
 
 const STEP_SEC = 15;
 
@@ -24,7 +23,7 @@ const Controls = memo(function Controls() {
   );
 });
 
-export const RestBar = observer(function RestBar({ timer }: { timer: RestTimer }) {
+export const RestBar = observer(function RestBar({ timer }: { timer: RestSpan }) {
   const { rest } = useStores();
   const { colors } = useTheme();
   const { clock, fraction } = useRestLeft(timer);

@@ -2,6 +2,7 @@ import { useIsFocused } from '@react-navigation/native';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import type { RestTimer } from '@/domain/model';
 import { describeProgress } from '@/domain/workout/describe';
 import { Icon } from '@/ui/Icon';
@@ -36,7 +37,7 @@ export const ResumeBar = observer(function ResumeBar() {
   const liftToasts = useToastsAbove(workout !== undefined);
   if (!workout) return null;
   return (
-    <Stack gap="xs" style={[columnStyle, styles.frame]} onLayout={liftToasts}>
+    <View style={[columnStyle, styles.frame]} onLayout={liftToasts}>
       <RestBanner />
       <Tappable
         aria-label={`Resume ${workout.name}`}
@@ -55,12 +56,12 @@ export const ResumeBar = observer(function ResumeBar() {
         {rest.timer && <RestLeft timer={rest.timer} />}
         <Icon glyph={ChevronUp} tone="inverse" />
       </Tappable>
-    </Stack>
+    </View>
   );
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  frame: { paddingHorizontal: space.sm, paddingTop: space.sm },
+  frame: { gap: space.xs, paddingHorizontal: space.sm, paddingTop: space.sm },
   bar: {
     minHeight: 52,
     flexDirection: 'row',

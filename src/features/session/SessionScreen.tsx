@@ -8,7 +8,7 @@ import { focusOf } from '@/domain/session/focus';
 import { describeProgress } from '@/domain/workout/describe';
 import { allSets } from '@/domain/workout/entries';
 import { useKeepAwake } from '@/platform/keepAwake';
-import { BelowTheFold, useShownCount } from '@/ui/belowTheFold';
+import { BelowTheFold, useHasPainted } from '@/ui/belowTheFold';
 import { Button } from '@/ui/Button';
 import { useProblems } from '@/ui/fields/NumberField';
 import { ProblemsContext } from '@/ui/fields/problems';
@@ -18,7 +18,7 @@ import { Dock, Screen } from '@/ui/Screen';
 import { showToast } from '@/ui/toast';
 import { AddExerciseButton, EntryCard, useWorkoutEditor } from '../entries';
 import { PlayerDock } from '../player';
-import type { ScreenProps } from '../routes';
+import { useNavigator, type ScreenProps } from '../routes';
 import { useLeaveWhen, useProblemGuard } from '../useLeaveGuard';
 import { useStores } from '../useStores';
 import { useWorkoutActions } from '../workout';
@@ -79,15 +79,18 @@ const WorkoutExtras = memo(function WorkoutExtras({ id, notes }: Pick<Workout, '
   );
 });
 
-export const SessionScreen = observer(function SessionScreen({ navigation, route }: ScreenProps<'Session'>) {
+export const SessionScreen = observer(function SessionScreen({
+  route,
+}: Pick<ScreenProps<'Session'>, 'route'>) {
   const { id } = route.params;
   const { workouts, player, week } = useStores();
+  const navigator = useNavigator();
   const workout = workouts.get(id);
   const isLive = workout?.status === 'in_progress';
   const editor = useWorkoutEditor(id, true);
   const problems = useProblems();
   const finish = useFinish(id);
-  const shownCount = useShownCount(SCREENFUL);
+  const shownCount = useHasPainted() ? Infinity : SCREENFUL;
   useKeepAwake(isLive);
   useProblemGuard(isLive ? problems.first : null);
   useLeaveWhen(!isLive);
@@ -120,7 +123,7 @@ export const SessionScreen = observer(function SessionScreen({ navigation, route
         </>
       }
       backIcon={ChevronDown}
-      onBack={navigation.goBack}
+      onBack={navigator.goBack}
       actions={
         <Button
           leavesScreen

@@ -17,8 +17,10 @@ export function Elapsed({ workout }: { workout: Workout }): ReactElement {
   return <>{formatClock(firstDurationSec ?? clockSeconds(workout, instantOf(now), catalog.exercise))}</>;
 }
 
+export type RestSpan = Pick<RestTimer, 'startedAt' | 'endsAt'>;
+
 /** What is left of a rest: on the clock, and as a share of the whole. */
-export function useRestLeft({ startedAt, endsAt }: RestTimer): { clock: string; fraction: number } {
+export function useRestLeft({ startedAt, endsAt }: RestSpan): { clock: string; fraction: number } {
   const leftMs = Math.max(0, Date.parse(endsAt) - useNow(REDRAW_MS));
   return {
     clock: formatClock(Math.ceil(leftMs / 1000)),

@@ -1,7 +1,8 @@
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { chunk, sumBy } from 'remeda';
 import { describeSportTotal, formatSportTotal, shareDone, type SportTotal } from '@/domain/week/sportTotals';
+import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
 import { Row, Stack } from '@/ui/layout';
 import { ProgressBar } from '@/ui/ProgressBar';
@@ -30,7 +31,7 @@ const Total = observer(function Total({ total, isInGrid }: { total: SportTotal; 
   const { name, icon, color } = useStores().catalog.type(total.typeId);
   const colors = useTheme().sports[color];
   return (
-    <View
+    <Box
       accessible
       role="img"
       aria-label={`${name}: ${describeSportTotal(total)}`}
@@ -43,7 +44,7 @@ const Total = observer(function Total({ total, isInGrid }: { total: SportTotal; 
         </Text>
       </Row>
       <ProgressBar fraction={shareDone(total)} colors={colors} height={4} />
-    </View>
+    </Box>
   );
 });
 

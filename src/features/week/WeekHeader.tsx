@@ -4,10 +4,10 @@ import ClipboardPaste from 'lucide-react-native/icons/clipboard-paste';
 import Copy from 'lucide-react-native/icons/copy';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { formatWeek } from '@/domain/calendar';
 import { weekCaption } from '@/domain/week/caption';
 import { IconButton } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
 import { themedStyles } from '@/ui/theme';
@@ -29,7 +29,7 @@ const Arrow = observer(function Arrow({ weeks }: { weeks: 1 | -1 }) {
   const drag = useDrag();
   const isHovered = drag.hover?.weeks === weeks;
   return (
-    <View ref={drag.landmark(weeks > 0 ? 'next' : 'previous')} collapsable={false}>
+    <Box ref={drag.landmark(weeks > 0 ? 'next' : 'previous')}>
       <IconButton
         label={weeks > 0 ? 'Next week' : 'Previous week'}
         icon={weeks > 0 ? ChevronRight : ChevronLeft}
@@ -37,7 +37,7 @@ const Arrow = observer(function Arrow({ weeks }: { weeks: 1 | -1 }) {
         style={[drag.lifted && styles.inviting, isHovered && styles.hovered]}
         onPress={() => week.turn(weeks)}
       />
-    </View>
+    </Box>
   );
 });
 
@@ -55,7 +55,7 @@ const Title = observer(function Title() {
   }
 
   return (
-    <View role="heading" aria-level={1} style={styles.heading}>
+    <Box role="heading" aria-level={1} style={styles.heading}>
       <Tappable
         aria-label={`${caption}, ${title}. Go to date`}
         style={[styles.title, isCramped && styles.oneLine]}
@@ -72,7 +72,7 @@ const Title = observer(function Title() {
           {title}
         </Text>
       </Tappable>
-    </View>
+    </Box>
   );
 });
 
@@ -81,16 +81,16 @@ export function WeekHeader(): ReactElement {
   const { isCramped } = useWeekLayout();
   const { copy, paste } = useWeekClipboard();
   return (
-    <View style={[styles.header, isCramped && styles.stacked]}>
+    <Box style={[styles.header, isCramped && styles.stacked]}>
       <Title />
-      <View style={styles.tools}>
+      <Box style={styles.tools}>
         <Arrow weeks={-1} />
         <Arrow weeks={1} />
         <IconButton label="Copy week" icon={Copy} onPress={copy} />
         <IconButton label="Paste week" icon={ClipboardPaste} onPress={paste} />
         <WeekMenuButton />
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Box } from '@/ui/elements';
 import { Stack } from '@/ui/layout';
 import { Banner, EmptyState } from '@/ui/notices';
 import { columnStyle } from '@/ui/Screen';
@@ -53,15 +53,15 @@ export function WeekScreen(): ReactElement {
   const { top, left, right } = useSafeAreaInsets();
   const move = useMove();
   return (
-    <View style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+    <Box style={[styles.screen, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <DragSurface header={<WeekHeader />} onDrop={(dropped) => void move(dropped).catch(showError)}>
-        <View style={styles.content}>
+        <Box style={styles.content}>
           <SportTotals />
           <Board />
           <BelowBoard />
-        </View>
+        </Box>
       </DragSurface>
-    </View>
+    </Box>
   );
 }
 

@@ -1,11 +1,12 @@
-import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import type { ScrollView } from 'react-native';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 import type { AnimatedRef } from 'react-native-reanimated';
 import Sortable from 'react-native-sortables';
 import type { Entry } from '@/domain/model';
 import { reorderEntry } from '@/domain/workout/groups';
 import { haptics } from '@/platform/haptics';
-import { useShownCount } from '@/ui/belowTheFold';
+import { useHasPainted } from '@/ui/belowTheFold';
+import { Stack } from '@/ui/layout';
 import { space } from '@/ui/tokens';
 import { AddExerciseButton, EntryCard, type EntriesEditor } from '../entries';
 import { useStores } from '../useStores';
@@ -33,20 +34,20 @@ export function SortableEntries({
   const offerUndo = useUndo();
   const [pickedId, setPickedId] = useState<string>();
   const openId = (entries.find(({ id }) => id === pickedId) ?? entries[0])?.id;
-  const shownCount = useShownCount(SCREENFUL);
-  const shown = useMemo(() => entries.slice(0, shownCount), [entries, shownCount]);
+  const isSortable = useHasPainted();
   const renderItem = useCallback(
     ({ item }: { item: Entry }) => (
       <EntryCard
+        key={item.id}
         editor={editor}
         entry={item}
         isOpen={item.id === openId}
         isCompleted={isCompleted}
         onOpen={setPickedId}
-        Handle={Sortable.Handle}
+        Handle={isSortable ? Sortable.Handle : undefined}
       />
     ),
-    [editor, openId, isCompleted],
+    [editor, openId, isCompleted, isSortable],
   );
 
   function drop({ key, fromIndex, toIndex }: { key: string; fromIndex: number; toIndex: number }): void {
@@ -63,10 +64,16 @@ export function SortableEntries({
 
   return (
     <>
-      {entries.length > 0 && (
+      {entries.length > 0 && !isSortable && (
+        // The grid takes as long to set up as its cards, so the first frame shows a still picture of them.
+        <Stack gap="sm" aria-disabled style={styles.still}>
+          {entries.slice(0, SCREENFUL).map((item) => renderItem({ item }))}
+        </Stack>
+      )}
+      {entries.length > 0 && isSortable && (
         <Sortable.Grid
           customHandle
-          data={shown}
+          data={entries}
           renderItem={renderItem}
           rowGap={space.sm}
           scrollableRef={scrollRef}
@@ -83,7 +90,11 @@ export function SortableEntries({
           onDragEnd={drop}
         />
       )}
-      {entries.length <= shownCount && <AddExerciseButton editor={editor} onAdded={setPickedId} />}
+      {(isSortable || entries.length <= SCREENFUL) && (
+        <AddExerciseButton editor={editor} onAdded={setPickedId} />
+      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ still: { pointerEvents: 'none' } });

@@ -18,7 +18,7 @@ import { Dock, Screen } from '@/ui/Screen';
 import { DateField } from '../dates';
 import { CategoryField, TypeField } from '../kindFields';
 import { pickTemplate, useSaveAsTemplate } from '../library';
-import type { ScreenProps } from '../routes';
+import { useNavigator, type ScreenProps } from '../routes';
 import { useLeaveWhen, useProblemGuard } from '../useLeaveGuard';
 import { useStores } from '../useStores';
 import { ResultFields } from './ResultFields';
@@ -33,11 +33,14 @@ const STATUSES: Record<WorkoutStatus, { label: string; start: string }> = {
   completed: { label: 'Completed', start: 'Reopen' },
 };
 
-export const WorkoutScreen = observer(function WorkoutScreen({ navigation, route }: ScreenProps<'Workout'>) {
+export const WorkoutScreen = observer(function WorkoutScreen({
+  route,
+}: Pick<ScreenProps<'Workout'>, 'route'>) {
   const { session, newId } = useStores();
   const { workout, isStored, isDeleted, isNamed, editor, save, rename, moveTo } = useWorkoutDraft(
     route.params,
   );
+  const navigator = useNavigator();
   const actions = useWorkoutActions();
   const saveAsTemplate = useSaveAsTemplate();
   const problems = useProblems();
@@ -65,7 +68,7 @@ export const WorkoutScreen = observer(function WorkoutScreen({ navigation, route
     <Screen
       title={route.params.id ? 'Workout' : 'New workout'}
       subtitle={joinDetails(formatDate(workout.date, 'weekdayAndDay'), isStored && status.label)}
-      onBack={navigation.goBack}
+      onBack={navigator.goBack}
       scrollRef={scrollRef}
       actions={
         isStored && (

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '../elements';
 import { Row } from '../layout';
 import { Text } from '../Text';
 import { space } from '../tokens';
@@ -21,11 +22,11 @@ export function Legend({ items }: { items: readonly LegendItem[] }): ReactElemen
           {dashed ? (
             <Row gap="xxs">
               {[0, 1, 2].map((dash) => (
-                <View key={dash} style={[styles.dash, { backgroundColor: color }]} />
+                <Box key={dash} style={[styles.dash, { backgroundColor: color }]} />
               ))}
             </Row>
           ) : (
-            <View style={[styles.swatch, { backgroundColor: color }]} />
+            <Box style={[styles.swatch, { backgroundColor: color }]} />
           )}
           <Text variant="small" tone="muted" style={styles.label}>
             {label}

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Box } from '../elements';
 import { Icon, type Glyph } from '../Icon';
 import { paint } from '../paint';
 import { Tappable, type TappableProps } from '../Tappable';
@@ -24,12 +25,12 @@ export function Chip({ label, icon, isOn, style, ...props }: ChipProps): ReactEl
       style={[styles.target, style]}
       {...props}
     >
-      <View style={[styles.chip, paint('backgroundColor', isOn ? colors.text : colors.fill)]}>
+      <Box style={[styles.chip, paint('backgroundColor', isOn ? colors.text : colors.fill)]}>
         {icon && <Icon glyph={icon} size={15} tone={tone} />}
         <Text variant="label" tone={tone} numberOfLines={1}>
           {label}
         </Text>
-      </View>
+      </Box>
     </Tappable>
   );
 }

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../elements';
 import { Tappable } from '../Tappable';
 import { MAX_FONT_SCALE, Text } from '../Text';
 import { themedStyles } from '../theme';
@@ -21,7 +21,7 @@ export function Segmented<T>({ label, options, value, onChange, tabs }: Segmente
   const styles = useStyles();
   const isCrowded = options.length > 2;
   return (
-    <View role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
+    <Box role={tabs ? 'tablist' : 'radiogroup'} aria-label={label} style={styles.track}>
       {options.map((option) => {
         const isChosen = option.value === value;
         return (
@@ -44,7 +44,7 @@ export function Segmented<T>({ label, options, value, onChange, tabs }: Segmente
           </Tappable>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

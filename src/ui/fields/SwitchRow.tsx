@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { Box } from '../elements';
 import { Stack } from '../layout';
 import { Tappable } from '../Tappable';
 import { Text } from '../Text';
@@ -32,9 +32,9 @@ export function SwitchRow({ label, detail, value, onChange }: SwitchRowProps): R
           </Text>
         ) : null}
       </Stack>
-      <View style={[styles.track, value && styles.trackOn]}>
-        <View style={styles.thumb} />
-      </View>
+      <Box style={[styles.track, value && styles.trackOn]}>
+        <Box style={styles.thumb} />
+      </Box>
     </Tappable>
   );
 }

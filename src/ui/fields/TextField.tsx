@@ -1,8 +1,9 @@
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IconButton } from '../Button';
+import { Box } from '../elements';
 import { Icon } from '../Icon';
 import { space, TOUCH_SIZE } from '../tokens';
 import { Field, Input, type InputProps } from './Input';
@@ -24,7 +25,7 @@ export function SearchField(
   props: InputProps & { value: string; onChangeText: (text: string) => void },
 ): ReactElement {
   return (
-    <View style={styles.search}>
+    <Box style={styles.search}>
       <Input
         placeholder={props.label}
         autoCapitalize="none"
@@ -33,9 +34,9 @@ export function SearchField(
         style={styles.input}
         {...props}
       />
-      <View style={styles.icon}>
+      <Box style={styles.icon}>
         <Icon glyph={Search} size={18} tone="muted" />
-      </View>
+      </Box>
       {props.value !== '' && (
         <IconButton
           label="Clear search"
@@ -45,7 +46,7 @@ export function SearchField(
           onPress={() => props.onChangeText('')}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,5 +1,6 @@
 import { observer } from 'mobx-react-lite';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from '@/ui/elements';
 import { useHintedIds } from '../../planning';
 import { useStores } from '../../useStores';
 import { useWeekLayout } from '../useWeekLayout';
@@ -11,12 +12,12 @@ export const Board = observer(function Board() {
   const { boardPadding } = useWeekLayout();
   const hintedIds = useHintedIds(week.firstDay);
   return (
-    <View style={[styles.board, { paddingHorizontal: boardPadding }]}>
+    <Box style={[styles.board, { paddingHorizontal: boardPadding }]}>
       {week.dates.map((date, position) => (
         // Keyed by position, so that a turn of the week keeps the columns, their cards' views and the focus.
         <DayColumn key={position} date={date} isSelected={date === week.selectedDate} hintedIds={hintedIds} />
       ))}
-    </View>
+    </Box>
   );
 });
 

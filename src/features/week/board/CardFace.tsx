@@ -5,11 +5,12 @@ import Play from 'lucide-react-native/icons/play';
 import SkipForward from 'lucide-react-native/icons/skip-forward';
 import { observer } from 'mobx-react-lite';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { clamp } from 'remeda';
 import type { Workout } from '@/domain/model';
 import { standingOf, type Standing } from '@/domain/week/standing';
 import { describeWorkout } from '@/domain/workout/describe';
+import { Box } from '@/ui/elements';
 import { Icon, type Glyph } from '@/ui/Icon';
 import { paint } from '@/ui/paint';
 import { SPORT_GLYPHS } from '@/ui/sport';
@@ -75,13 +76,13 @@ const WideBody = observer(function WideBody({ workout, color }: { workout: Worko
       <Text variant="label" color={color} numberOfLines={3}>
         {workout.name}
       </Text>
-      <View style={styles.list}>
+      <Box style={styles.list}>
         {listed.map(({ id, exerciseId }) => (
           <Text key={id} variant="small" color={color} numberOfLines={1}>
             {catalog.exercise(exerciseId).name}
           </Text>
         ))}
-      </View>
+      </Box>
       <Text variant="tiny" color={color}>
         {describeWorkout(workout, catalog.exercise, settings.current.unitSystem)}
       </Text>
@@ -100,7 +101,7 @@ export const CardFace = observer(function CardFace({ workout }: { workout: Worko
   const mark = MARKS[standing] ?? (workout.pinned && Pin);
 
   return (
-    <View
+    <Box
       style={[
         styles.card,
         isWide && styles.wideCard,
@@ -109,10 +110,10 @@ export const CardFace = observer(function CardFace({ workout }: { workout: Worko
         paint('borderColor', edge),
       ]}
     >
-      <View style={styles.icons}>
+      <Box style={styles.icons}>
         <Icon glyph={SPORT_GLYPHS[type.icon]} size={isWide ? 18 : 15} color={ink} />
         {mark && <Icon glyph={mark} size={isWide ? 16 : 13} color={ink} strokeWidth={2.6} />}
-      </View>
+      </Box>
       {isWide ? (
         <WideBody workout={workout} color={ink} />
       ) : (
@@ -123,7 +124,7 @@ export const CardFace = observer(function CardFace({ workout }: { workout: Worko
           </Text>
         </>
       )}
-    </View>
+    </Box>
   );
 });
 

@@ -1,9 +1,9 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { observer } from 'mobx-react-lite';
 import { memo, useMemo } from 'react';
-import { View } from 'react-native';
 import { dateInWeek, formatDate, weekdayOf } from '@/domain/calendar';
 import type { IsoDate } from '@/domain/model';
+import { Box } from '@/ui/elements';
 import { Icon } from '@/ui/Icon';
 import { Tappable } from '@/ui/Tappable';
 import { Text } from '@/ui/Text';
@@ -33,11 +33,11 @@ const ColumnHead = observer(function ColumnHead({ date, isSelected }: DayProps) 
       <Text variant="small" tone={isSelected ? 'text' : 'muted'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
         {formatDate(date, 'shortWeekday')}
       </Text>
-      <View style={[styles.number, isToday && styles.today]}>
+      <Box style={[styles.number, isToday && styles.today]}>
         <Text variant="strong" tone={isToday ? 'inverse' : 'text'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
           {formatDate(date, 'dayNumber')}
         </Text>
-      </View>
+      </Box>
     </Tappable>
   );
 });
@@ -79,21 +79,20 @@ export const DayColumn = observer(function DayColumn({ date, isSelected, hintedI
   const { isWide } = useWeekLayout();
   const ref = usePlace(useMemo(() => ({ kind: 'day', date }), [date]));
   return (
-    <View
+    <Box
       ref={ref}
       role="group"
       aria-label={formatDate(date, 'full')}
-      collapsable={false}
       style={[styles.column, isSelected && styles.selected]}
     >
       <ColumnHead date={date} isSelected={isSelected} />
-      <View style={[styles.cards, isWide && styles.wideCards]}>
+      <Box style={[styles.cards, isWide && styles.wideCards]}>
         {week.day(date)?.map((workout, slot) => (
           <WorkoutCard key={slot} workout={workout} isHinted={hintedIds.has(workout.id)} />
         ))}
-      </View>
+      </Box>
       <ColumnFoot weekday={weekdayOf(date)} dayName={formatDate(date, 'weekday')} />
-    </View>
+    </Box>
   );
 });
 

@@ -1,9 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import type { Workout } from '@/domain/model';
 import { countOf } from '@/domain/text';
 import { standingOf } from '@/domain/week/standing';
+import { Box } from '@/ui/elements';
 import { Tappable } from '@/ui/Tappable';
 import { themedStyles } from '@/ui/theme';
 import { radius } from '@/ui/tokens';
@@ -38,12 +38,12 @@ export const WorkoutCard = observer(function WorkoutCard({ workout, isHinted }: 
   }
 
   return (
-    <View ref={ref} collapsable={false} style={isLifted && LIFTED_STYLE}>
+    <Box ref={ref} style={isLifted && LIFTED_STYLE}>
       <Tappable aria-label={facts.filter(Boolean).join(', ')} style={styles.card} onPress={press} {...handle}>
         <CardFace workout={workout} />
-        {isHinted && <View style={styles.hintDot} />}
+        {isHinted && <Box style={styles.hintDot} />}
       </Tappable>
-    </View>
+    </Box>
   );
 });
 

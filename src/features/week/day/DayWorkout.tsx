@@ -2,7 +2,6 @@ import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import Play from 'lucide-react-native/icons/play';
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import { capitalize } from 'remeda';
 import type { Workout } from '@/domain/model';
 import { describeLogged } from '@/domain/recap/logDone';
@@ -10,6 +9,7 @@ import { withUnitsAttached } from '@/domain/text';
 import { nextStepFor, standingOf, type Standing } from '@/domain/week/standing';
 import { describeEntry, describeWorkout } from '@/domain/workout/describe';
 import { Button, IconButton } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import { Row, Stack } from '@/ui/layout';
 import { SportBadge } from '@/ui/sport';
 import { Tappable } from '@/ui/Tappable';
@@ -67,13 +67,7 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
   const hasNextStep = workout.status === 'planned' || workout.status === 'in_progress';
 
   return (
-    <View
-      ref={ref}
-      collapsable={false}
-      role="group"
-      aria-label={workout.name}
-      style={[styles.card, isLifted && LIFTED_STYLE]}
-    >
+    <Box ref={ref} role="group" aria-label={workout.name} style={[styles.card, isLifted && LIFTED_STYLE]}>
       <Row gap="xxs" style={styles.header}>
         <Tappable style={styles.title} onPress={() => open(workout)} {...handle}>
           {!(isCramped && hasNextStep) && (
@@ -103,9 +97,9 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
         />
       </Row>
       {isStacked && hasNextStep && (
-        <View style={styles.stackedStep}>
+        <Box style={styles.stackedStep}>
           <NextStepButton workout={workout} />
-        </View>
+        </Box>
       )}
       {workout.entries.map((entry, position) => {
         const exercise = catalog.exercise(entry.exerciseId);
@@ -119,7 +113,7 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
           />
         );
       })}
-    </View>
+    </Box>
   );
 });
 

@@ -1,8 +1,8 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
-import { View } from 'react-native';
 import type { WorkoutRef } from '@/domain/model';
 import type { EntryDestination } from '@/domain/week/moveExercise';
+import { Box } from '@/ui/elements';
 import { lazyComponent } from '@/ui/lazyComponent';
 import { openOverlay } from '@/ui/overlay/overlays';
 import { Tappable } from '@/ui/Tappable';
@@ -15,6 +15,9 @@ import { useMove } from '../useMove';
 import { Grip } from './Grip';
 
 const MoveExerciseSheet = lazyComponent(async () => (await import('./MoveExerciseSheet')).MoveExerciseSheet);
+
+/** The line above a row stops this short of the card's edges. */
+const INSET = 14;
 
 interface ExerciseRowProps {
   workout: WorkoutRef;
@@ -44,8 +47,7 @@ export const ExerciseRow = observer(function ExerciseRow({
   }
 
   return (
-    <View ref={ref} collapsable={false} style={[styles.row, isLifted && LIFTED_STYLE]}>
-      <View style={styles.rule} />
+    <Box ref={ref} style={[styles.row, isLifted && LIFTED_STYLE]}>
       <Tappable aria-label={`Move ${name} to…`} style={styles.grip} onPress={moveTo} {...handle}>
         <Grip />
       </Tappable>
@@ -55,14 +57,19 @@ export const ExerciseRow = observer(function ExerciseRow({
           {summary}
         </Text>
       </Tappable>
-    </View>
+    </Box>
   );
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  row: { flexDirection: 'row', paddingRight: 14 },
-  rule: { position: 'absolute', top: 0, left: 14, right: 14, height: 1, backgroundColor: colors.line },
-  grip: { width: TOUCH_SIZE, minHeight: TOUCH_SIZE, alignItems: 'center', justifyContent: 'center' },
+  row: { flexDirection: 'row', marginHorizontal: INSET, borderTopWidth: 1, borderTopColor: colors.line },
+  grip: {
+    marginLeft: -INSET,
+    width: TOUCH_SIZE,
+    minHeight: TOUCH_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   texts: {
     flex: 1,
     flexDirection: 'row',

@@ -1,8 +1,9 @@
 import { observer } from 'mobx-react-lite';
 import { useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { formatDate, formatNearDate } from '@/domain/calendar';
 import { Button } from '@/ui/Button';
+import { Box } from '@/ui/elements';
 import { Row } from '@/ui/layout';
 import { Heading, Text } from '@/ui/Text';
 import { space, TOUCH_SIZE } from '@/ui/tokens';
@@ -41,7 +42,7 @@ export const SelectedDay = observer(function SelectedDay() {
   const ref = usePlace(useMemo(() => ({ kind: 'day', date }), [date]));
   const workouts = week.day(date);
   return (
-    <View ref={ref} role="region" aria-label="Selected day" style={styles.workouts}>
+    <Box ref={ref} role="region" aria-label="Selected day" style={styles.workouts}>
       {workouts?.map((workout, slot) => (
         <DayWorkout key={slot} workout={workout} />
       ))}
@@ -50,7 +51,7 @@ export const SelectedDay = observer(function SelectedDay() {
           Rest day. Tap + to plan something.
         </Text>
       )}
-    </View>
+    </Box>
   );
 });
 

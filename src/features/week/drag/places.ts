@@ -1,7 +1,8 @@
 import { computed } from 'mobx';
 import { useLayoutEffect, useMemo, useRef, type RefObject } from 'react';
-import type { PressableProps, View } from 'react-native';
+import type { View } from 'react-native';
 import { isSamePlace, type Draggable, type Place } from '@/domain/week/dropZones';
+import type { TappableProps } from '@/ui/Tappable';
 import { useDrag } from './DragState';
 
 const LIFT_AFTER_MS = 280;
@@ -20,7 +21,7 @@ export function usePlace(place: Place): RefObject<View | null> {
 interface DraggableView {
   ref: RefObject<View | null>;
   /** For each control that picks it up. */
-  handle: Pick<PressableProps, 'onLongPress' | 'delayLongPress'>;
+  handle: Pick<TappableProps, 'onLongPress' | 'delayLongPress'>;
   isLifted: boolean;
 }
 
