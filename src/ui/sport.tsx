@@ -21,6 +21,7 @@ import { StyleSheet } from 'react-native';
 import type { SportIcon, WorkoutType } from '@/domain/model';
 import { Box } from './elements';
 import { Icon, type Glyph } from './Icon';
+import { paint } from './paint';
 import { useTheme } from './theme';
 
 export const SPORT_GLYPHS: Record<SportIcon, Glyph> = {
@@ -57,7 +58,7 @@ export const SportBadge = memo(function SportBadge({ type, size = 40, solid }: S
   const sport = sports[type.color];
   const shape = { width: size, height: size, borderRadius: size * 0.28 };
   return (
-    <Box style={[styles.badge, shape, { backgroundColor: solid ? sport.solid : sport.soft }]}>
+    <Box style={[styles.badge, shape, paint('backgroundColor', solid ? sport.solid : sport.soft)]}>
       <Icon glyph={SPORT_GLYPHS[type.icon]} size={size / 2} color={solid ? colors.inverse : sport.solid} />
     </Box>
   );
