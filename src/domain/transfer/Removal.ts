@@ -8,7 +8,7 @@ import { holds } from './holdings';
 import { stepsOf, withOrigin } from './origin';
 import { recordLinesOf } from './recordLines';
 import { regroup } from './regroup';
-import { isRecord, type Step } from './steps';
+import { hasEditOf, isRecord, type Step } from './steps';
 
 /** What becomes of a workout that the import holds. It is kept as it is if other imports hold all the same. */
 type Fate = 'deleted' | 'reverted' | 'kept';
@@ -35,7 +35,7 @@ export class Removal {
     if (!records.some(({ serial }) => holds(this.removed, serial))) return undefined;
     const going = records.filter(({ serial }) => this.releases(serial));
     if (going.length === 0) return 'kept';
-    // A workout has the id of its first step, so one with no record's id began as the user's own.
+    // A workout keeps the id that it began with, so one with no record's id began as the user's own.
     return going.length === records.length && records.some((record) => record.id === id)
       ? 'deleted'
       : 'reverted';
@@ -80,7 +80,8 @@ export class Removal {
       if (!types.some(({ id }) => id === workout.typeId)) workout = { ...workout, typeId: stored.typeId };
       if (workout.status === 'planned')
         workout = { ...omit(workout, OUTCOME_FIELDS), startedAt: null, finishedAt: null };
-      return withOrigin(workout, group);
+      // Legs that come apart all stay on the day that the user moved their whole to.
+      return { ...withOrigin(workout, group), ...(hasEditOf('date', steps) && { date: stored.date }) };
     });
   }
 }

@@ -1,4 +1,5 @@
 import { firstBy, partition } from 'remeda';
+import { secondsBetween } from '../calendar';
 import type { ExerciseLookup, Workout } from '../model';
 import type { Arrivals } from './arrivals';
 import {
@@ -7,13 +8,26 @@ import {
   misfitWithLogged,
   outlineOf,
   overlapOf,
+  shareSportDone,
   type Outline,
   type Outlined,
 } from './duplicates';
-import { isRecord, type Assembly, type FileRecord, type Step } from './steps';
+import { isEdit, isRecord, type Assembly, type FileRecord, type Step } from './steps';
 
 const timedRecordsOf = ({ steps }: Assembly): FileRecord[] =>
   steps.filter(isRecord).filter(({ workout }) => workout.startedAt);
+
+/** It is completed, or was and has been reopened. */
+const wasFinished = ({ status, finishedAt }: Workout): boolean =>
+  status === 'completed' || (status === 'in_progress' && finishedAt !== null);
+
+/** An only record is stored as its workout, whose duration shrinks when a leg is moved out. Its end does not. */
+function asRecorded({ workout, kind }: FileRecord): Outlined {
+  const { startedAt, finishedAt } = workout;
+  const durationSec = startedAt && finishedAt && secondsBetween(startedAt, finishedAt);
+  const hasShrunk = durationSec && durationSec > (workout.durationSec ?? 0);
+  return { workout: hasShrunk ? { ...workout, durationSec } : workout, setsFrom: kind };
+}
 
 /** Finds the workouts that an arrival is another record of. */
 export class Twins {
@@ -24,12 +38,13 @@ export class Twins {
     private readonly exerciseOf: ExerciseLookup,
   ) {}
 
-  /** The one workout that is the same, or else the several that are its legs. */
+  /** The nearest workout that is the same, and those that are legs of the arrival which that one lacks. */
   of(arrival: Assembly, nearby: readonly Assembly[]): Assembly[] {
     const twins = nearby.filter((other) => this.mayJoin(arrival, other) && this.isSame(arrival, other));
     const [legs, wholes] = partition(twins, (twin) => isLegOf(this.outline(twin), this.outline(arrival)));
     const nearest = firstBy(wholes, [(whole) => this.overlap(arrival, whole), 'desc']);
-    return nearest ? [nearest] : legs;
+    if (!nearest) return legs;
+    return [nearest, ...legs.filter((leg) => !shareSportDone(this.outline(leg), this.outline(nearest)))];
   }
 
   /** What the user logged has no start to go by, or only when they tapped Start, until a file gives it one. */
@@ -41,16 +56,16 @@ export class Twins {
 
   /** Two workouts of one file are not one, but several rows of an activity list may be what another file has whole. */
   private mayJoin(arrival: Assembly, other: Assembly): boolean {
-    if (arrival.workout.status !== 'completed' || other.workout.status !== 'completed') return false;
+    if (!wasFinished(arrival.workout) || !wasFinished(other.workout)) return false;
     const isFromElsewhere = (step: Step): boolean => !arrival.steps.some((own) => this.shareFile(own, step));
-    if (other.steps.every(isFromElsewhere)) return true;
-    return (
-      arrival.setsFrom === 'watch' && other.steps.some(isFromElsewhere) && this.overlap(arrival, other) > 0
-    );
+    // An edit may bear the id of a record that was removed and now comes again.
+    const sources = other.steps.filter((step) => !isEdit(step));
+    if (sources.every(isFromElsewhere)) return true;
+    return arrival.setsFrom === 'watch' && sources.some(isFromElsewhere) && this.overlap(arrival, other) > 0;
   }
 
-  private overlap(a: Assembly, b: Assembly): number {
-    return overlapOf(this.outline(a), this.outline(b));
+  private overlap(arrival: Assembly, other: Assembly): number {
+    return Math.max(...this.outlinesOf(other).map((each) => overlapOf(this.outline(arrival), each)));
   }
 
   private shareFile(a: Step, b: Step): boolean {
@@ -58,10 +73,13 @@ export class Twins {
     return [...(this.files.get(a.workout.id) ?? [])].some((file) => others?.has(file));
   }
 
-  /** A workout is also known by its records' times, which its own may differ from. */
   private isSame(arrival: Assembly, other: Assembly): boolean {
-    const records = timedRecordsOf(other).map(({ workout, kind }) => ({ workout, setsFrom: kind }));
-    return [other, ...records].some((each) => isSameWorkout(this.outline(arrival), this.outline(each)));
+    return this.outlinesOf(other).some((each) => isSameWorkout(this.outline(arrival), each));
+  }
+
+  /** A workout is also known by its records' times, which its own may differ from. */
+  private outlinesOf(assembly: Assembly): Outline[] {
+    return [assembly, ...timedRecordsOf(assembly).map(asRecorded)].map((each) => this.outline(each));
   }
 
   private outline(subject: Outlined): Outline {

@@ -1,9 +1,10 @@
 import { omit, pick } from 'remeda';
-import { WRITTEN_FIELDS, type ExerciseLookup, type Workout } from '../model';
+import { WRITTEN_FIELDS, type ExerciseLookup, type Workout, type WrittenField } from '../model';
 import { allSets } from '../workout/entries';
+import { measuredSeconds } from '../workout/timing';
 import { completePlan } from './completePlan';
 import { merge } from './merge';
-import { isRecord, type Assembly, type FileRecord, type Step } from './steps';
+import { isEdit, isRecord, type Assembly, type Edit, type FileRecord, type Step } from './steps';
 
 const isUnlogged = ({ entries }: Workout): boolean => !allSets(entries).some((set) => set.done);
 
@@ -25,16 +26,28 @@ function startWith(step: Step, exerciseOf: ExerciseLookup): Assembly {
   return { workout: step.workout, steps, ownFields: WRITTEN_FIELDS.filter((field) => step.workout[field]) };
 }
 
+/** An edit may outlive the record that it was made on, and must then make sense on what is left. */
+function fieldsToTake({ fields, workout: edited }: Edit, { status, durationSec }: Workout): WrittenField[] {
+  // Having been reopened does not make a plan begun.
+  if (!fields.includes('entries'))
+    return fields.filter((field) => field !== 'status' || status !== 'planned');
+  const withSets: WrittenField[] = [...fields, 'status', 'typeId'];
+  const setsLastLonger = measuredSeconds(edited.entries) > (durationSec ?? Infinity);
+  return setsLastLonger ? [...withSets, 'durationSec'] : withSets;
+}
+
+function withEdit(assembly: Assembly, edit: Edit): Assembly {
+  return {
+    ...assembly,
+    workout: withFieldsOf(edit.workout, fieldsToTake(edit, assembly.workout), assembly.workout),
+    ownFields: [...assembly.ownFields, ...edit.fields],
+    ...(edit.fields.includes('entries') && { setsFrom: undefined, plan: undefined }),
+  };
+}
+
 function apply(assembly: Assembly, step: Step, exerciseOf: ExerciseLookup): Assembly {
+  if (isEdit(step)) return withEdit(assembly, step);
   const { workout, ownFields } = assembly;
-  if (step.kind === 'edit') {
-    return {
-      ...assembly,
-      workout: withFieldsOf(step.workout, step.fields, workout),
-      ownFields: [...ownFields, ...step.fields],
-      ...(step.fields.includes('entries') && { setsFrom: undefined, plan: undefined }),
-    };
-  }
   const record = startWith(step, exerciseOf);
   if (workout.status === 'planned') {
     return {
@@ -60,7 +73,11 @@ export function withSteps(assembly: Assembly, steps: readonly Step[], exerciseOf
 }
 
 /** Makes a workout from its steps. Importing adds a step and removing takes one out, so the two always agree. */
-export function assemble([first, ...rest]: readonly Step[], exerciseOf: ExerciseLookup): Assembly {
-  if (!first) throw new Error('A workout needs a step.');
-  return withSteps(startWith(first, exerciseOf), rest, exerciseOf);
+export function assemble(steps: readonly Step[], exerciseOf: ExerciseLookup): Assembly {
+  const base = steps.find((step) => !isEdit(step));
+  if (!base) throw new Error('Edits alone make no workout.');
+  const start = startWith(base, exerciseOf);
+  if (base === steps[0]) return withSteps(start, steps.slice(1), exerciseOf);
+  // The edits of a removed record are laid on the next one, which then adds to them as it did when it came.
+  return withSteps({ ...start, steps: [] }, steps, exerciseOf);
 }

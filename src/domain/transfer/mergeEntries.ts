@@ -4,9 +4,9 @@ import { totalsOf } from '../summary/lines';
 import { allSets } from '../workout/entries';
 import { joinNotes } from './clip';
 import { entriesAfter, hasReps } from './completePlan';
-import { isShortOf } from './duplicates';
+import { isShortOf, sportsDoneIn } from './duplicates';
 import { OTHER_ACTIVITY } from './sports';
-import type { Assembly } from './steps';
+import { isRecord, type Assembly } from './steps';
 
 const distanceOf = (entries: readonly Entry[]): number => totalsOf(allSets(entries)).distanceM;
 
@@ -71,7 +71,10 @@ function finerLeg(leg: Entry, kept: Content, other: Content): Entry {
 }
 
 function missingFrom(base: Content, rest: Content, exerciseOf: ExerciseLookup): Entry[] {
-  const knownSports = [...base.sports, base.assembly.workout.typeId, 'other'];
+  const { workout, steps } = base.assembly;
+  // A sport that an earlier record had and the workout lacks was deleted or moved out.
+  const recorded = steps.filter(isRecord).flatMap((record) => [...sportsDoneIn(record.workout, exerciseOf)]);
+  const knownSports = [...base.sports, ...recorded, workout.typeId, 'other'];
   return rest.entries.filter((entry) =>
     rest.legs.includes(entry)
       ? !base.isVague && !knownSports.includes(exerciseOf(entry.exerciseId).typeId)

@@ -4,15 +4,11 @@ import { fingerprintOf } from './fingerprint';
 import { isRecord, type Step } from './steps';
 
 function editOf(workout: Workout, changed: readonly WrittenField[]): Step {
-  const changesSets = changed.includes('entries');
-  const fields = [...changed];
-  // Logged sets do not go back to being a plan, and a workout that is under way keeps its clock.
-  if (changesSets) fields.push('status');
-  if (workout.status === 'in_progress') fields.push('startedAt');
   return {
     kind: 'edit',
-    fields: unique(fields),
-    workout: changesSets ? workout : { ...workout, entries: [] },
+    // A workout that is under way keeps its clock.
+    fields: unique(workout.status === 'in_progress' ? [...changed, 'startedAt' as const] : changed),
+    workout: changed.includes('entries') ? workout : { ...workout, entries: [] },
   };
 }
 

@@ -5,7 +5,15 @@ export type Step = OriginStep & { workout: Workout };
 
 export type FileRecord = Extract<Step, { serial: number }>;
 
+export type Edit = Extract<Step, { kind: 'edit' }>;
+
 export const isRecord = (step: Step): step is FileRecord => 'serial' in step;
+
+export const isEdit = (step: Step): step is Edit => step.kind === 'edit';
+
+export function hasEditOf(field: WrittenField, steps: readonly Step[]): boolean {
+  return steps.some((step) => isEdit(step) && step.fields.includes(field));
+}
 
 /** A workout with the steps that made it, and what they say may give way to a better record. */
 export interface Assembly {
