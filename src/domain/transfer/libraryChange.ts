@@ -1,4 +1,4 @@
-import { unique } from 'remeda';
+import { omit, unique } from 'remeda';
 import { removeById, upsert } from '../lists';
 import type { Exercise, ImportRecord, Workout } from '../model';
 import type { WorkoutLine } from '../summary/lines';
@@ -25,7 +25,9 @@ export function libraryChangeOf(
   const created = unique(kept.flatMap(({ exercise, isNew }) => (isNew ? exercise : [])));
   return {
     // A watch's guess that gave way to a gym log is not worth a place in the pickers.
-    created: created.map((exercise) => (shown.has(exercise.id) ? exercise : { ...exercise, archived: true })),
+    created: created.map((exercise) =>
+      shown.has(exercise.id) ? omit(exercise, ['archived']) : { ...exercise, archived: true },
+    ),
     remembered: kept
       .filter(({ key, exercise }) => corrections.has(key) || !exercise.isBuiltIn)
       .filter(({ key, exercise }) => earlier.get(key) !== exercise.id)

@@ -33,7 +33,7 @@ interface Usage {
 
 export interface Match extends Pick<Usage, 'key' | 'name' | 'isActivity' | 'sets'> {
   exercise: Exercise;
-  /** The exercise is made by this import. */
+  /** This import makes the exercise, or takes it from the archive. */
   isNew: boolean;
   /** A sport that was not recognised, which the user is asked about. */
   isUnknownSport: boolean;
@@ -44,6 +44,8 @@ export type Corrections = ReadonlyMap<string, string | null>;
 
 export interface MatchContext {
   exercises: readonly Exercise[];
+  /** They match no name, but one is taken up again sooner than its namesake is made. */
+  archived?: readonly Exercise[];
   types?: readonly WorkoutType[];
   /** Earlier imports, whose matches still hold. */
   imports?: readonly ImportRecord[];
@@ -120,7 +122,7 @@ export function matchExercises(
   corrections: Corrections,
   context: MatchContext,
 ): Match[] {
-  const { types = [], imports = [] } = context;
+  const { archived = [], types = [], imports = [] } = context;
   // It indexes the whole library, which a watch's file seldom needs.
   const nameMatcher = once(() => createNameMatcher(context.exercises));
   const byId = new Map(context.exercises.map((exercise) => [exercise.id, exercise]));
@@ -156,7 +158,10 @@ export function matchExercises(
     const name = byName.get(nameKey(plain))?.isBuiltIn
       ? clipName(plain, LIMITS.nameLength - IMPORTED.length) + IMPORTED
       : plain;
-    const exercise = byName.get(nameKey(name)) ?? customExercise(usage, name, typeIdOf(usage), context);
+    const exercise =
+      byName.get(nameKey(name)) ??
+      archived.find((each) => nameKey(each.name) === nameKey(name) && each.measure === measureOf(usage)) ??
+      customExercise(usage, name, typeIdOf(usage), context);
     byName.set(nameKey(name), exercise);
     return exercise;
   }

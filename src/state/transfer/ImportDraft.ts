@@ -1,5 +1,6 @@
 import { makeObservable, observableRef, runInAction } from 'mobx';
 import { unique } from 'remeda';
+import { upsert } from '@/domain/lists';
 import type { ImportRecord, IsoDate } from '@/domain/model';
 import { countOf } from '@/domain/text';
 import { datesAround } from '@/domain/transfer/Board';
@@ -67,6 +68,7 @@ async function previewOf(
     importId,
     now: clock.now(),
     exercises: catalog.exercises,
+    archived: db.get('exercises').filter(({ archived }) => archived),
     types: catalog.types,
     imports: db.get('imports'),
   };
@@ -180,7 +182,7 @@ export class ImportDraft {
       createdExerciseIds: created.map(({ id }) => id),
       matches: remembered,
     };
-    return { days, exercises: [...db.get('exercises'), ...created], imports: [...imports, record] };
+    return { days, exercises: created.reduce(upsert, db.get('exercises')), imports: [...imports, record] };
   }
 
   /** A later change cancels the work on an earlier one. */

@@ -157,6 +157,18 @@ test('an exercise that gave way to a richer record is in no picker, and has its 
   expect(await doneIn(app)).toEqual([['Przysiad 1']]);
 });
 
+test('an exercise that keeps giving way is made once, and reaches the pickers with a workout that shows it', async () => {
+  const polish = strongLog('Przysiad,1,100,5,0,0');
+  await importFiles(app, strongLog(...SQUATS));
+  for (const name of ['Nogi', 'Trening']) await importFiles(app, polish.replace('Legs', name));
+  expect(app.db.get('exercises')).toMatchObject([{ archived: true }]);
+  await importFiles(app, polish.replace('12-19', '12-21'));
+  expect(app.catalog.exercises.filter(({ isBuiltIn }) => !isBuiltIn)).toEqual(app.db.get('exercises'));
+
+  for (const { id } of app.db.get('imports')) await removeImport(app, id, atOnce);
+  expect(app.db.get('exercises')).toEqual([]);
+});
+
 test('a renamed exercise and a corrected match hold for the next export, after the first is removed', async () => {
   const draft = await draftOf(app, STRONG);
   await finished(draft.correct(draft.preview.matches[0]!.key, 'front-squat'));
