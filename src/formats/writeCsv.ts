@@ -2,6 +2,7 @@ import Papa from 'papaparse';
 import { unique } from 'remeda';
 import type { Entry, ExerciseLookup, SetRecord, UnitSystem, Workout } from '@/domain/model';
 import { fromStored, roundTo, unitsFor, type Unit, type Units } from '@/domain/units';
+import { repsOf } from '@/domain/workout/sets';
 import { CSV_COLUMNS, NEEDS_ESCAPE, type CsvColumn } from './csvColumns';
 import { forEachInSteps, type Job } from './job';
 
@@ -27,7 +28,7 @@ function setCells(set: SetRecord, index: number, units: Units): Cells {
     Done: set.done ? 'yes' : 'no',
     Weight: inUnit(set.weightKg, units.weight),
     'Weight unit': set.weightKg === null ? null : units.weight,
-    Reps: set.reps,
+    Reps: repsOf(set),
     Distance: inUnit(set.distanceM, units.distance),
     'Distance unit': set.distanceM === null ? null : units.distance,
     Seconds: set.durationSec,

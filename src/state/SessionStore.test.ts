@@ -150,6 +150,14 @@ describe('a template’s range of 8 to 12 reps', () => {
     expect(app.session.current?.entries[0]?.sets).toMatchObject([{ reps: 11 }, { reps: 8 }]);
   });
 
+  test('is logged as 8 where there is no last time', async () => {
+    const app = await openTestApp();
+    await app.workouts.add([aWorkout(TODAY, [ranged(100)], { id: 'workout' })]);
+    app.session.start('workout');
+    app.session.finish('workout', { tickRest: true });
+    expect(app.db.workout('workout')?.entries[0]?.sets).toMatchObject([{ reps: 8 }, { reps: 8 }]);
+  });
+
   test('counts as 8 in the planned volume', async () => {
     const app = await openTestApp();
     await app.workouts.add([aWorkout(TODAY, [ranged(100)])]);

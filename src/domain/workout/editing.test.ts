@@ -95,6 +95,12 @@ test('a swap leaves done sets with their exercise, and gives the rest the new on
   ]);
 });
 
+test('a swap for an exercise with no history leaves a range’s reps for Start to fill', () => {
+  const entry = anEntry('squat', [{ repRange: { min: 8, max: 12 } }]);
+  const swap = { from: exercise('squat'), to: exercise('deadlift'), lastTime: [] };
+  expect(swapExercise(entry, swap, randomUUID)).toMatchObject([{ sets: [{ reps: null }] }]);
+});
+
 test('an exercise that is swapped into a superset takes up the rounds that are left', () => {
   const group = { id: 'pair', kind: 'superset' as const };
   const [bench, row] = ['bench-press', 'barbell-row'].map((id) =>

@@ -25,11 +25,11 @@ test('typed values stay, and last time’s warm-ups do not lead up to them', () 
   ]);
 });
 
-test('a rep range starts from last time’s reps at last time’s weight, and else from its low end', () => {
+test('a rep range starts from last time’s reps at last time’s weight, and else stays open', () => {
   const range = { repRange: { min: 8, max: 12 } };
   expect(filled(range, range, { ...range, weightKg: 85 })).toEqual([
     [80, 12],
     [80, 10],
-    [85, 8],
+    [85, null],
   ]);
 });

@@ -30,7 +30,7 @@ export function withBlanksFilled(entry: Entry, lastTime: readonly SetRecord[]): 
     return {
       ...set,
       weightKg: set.weightKg ?? model?.weightKg ?? null,
-      reps: set.reps ?? (repRange ? clamp(model?.reps ?? 0, repRange) : null),
+      reps: set.reps ?? (repRange && model?.reps ? clamp(model.reps, repRange) : null),
     };
   });
   return { ...entry, sets };

@@ -130,6 +130,12 @@ describe('CSV', () => {
     },
   );
 
+  test('a planned range of reps is written as its low end', async () => {
+    await app.workouts.add([aWorkout('2027-01-09', [anEntry('squat', [{ repRange: { min: 8, max: 12 } }])])]);
+    const { text } = await csvFile(app, atOnce);
+    expect(Papa.parse(text.trim(), { header: true }).data.at(-1)).toMatchObject({ Reps: '8' });
+  });
+
   test('users’ text never becomes a formula, and comes back as it was', async () => {
     const texts = [
       '=SUM(A1)',
