@@ -33,7 +33,7 @@ export const importRecordSchema = z.object({
   importedAt: instantSchema,
   /** The file's name, or the apps that several files came from. */
   title: z.string(),
-  /** The serials of its files' workouts, new or not. A whole history exported again takes a range or two. */
+  /** The serials of its files' workouts, new or not. Those that one import first brought make one range. */
   held: z.array(z.object({ first: serialSchema, last: serialSchema })),
   /** How many workouts it added or changed. */
   changeCount: z.int().min(0),

@@ -139,5 +139,8 @@ export type Days = Readonly<Record<string, readonly Workout[]>>;
 export const workoutRefSchema = workoutSchema.pick({ id: true, date: true });
 export type WorkoutRef = z.infer<typeof workoutRefSchema>;
 
-export const clipboardSchema = z.object({ sourceWeekStart: dateSchema, workouts: z.array(workoutSchema) });
+export const clipboardSchema = z.object({
+  sourceWeekStart: dateSchema,
+  workouts: z.array(plainWorkoutSchema),
+});
 export type WeekClipboard = z.infer<typeof clipboardSchema>;

@@ -17,7 +17,9 @@ export function workoutsInWeek(days: Days, firstDay: IsoDate): Workout[] {
 }
 
 export function copyWeek(days: Days, firstDay: IsoDate): WeekClipboard {
-  return { sourceWeekStart: firstDay, workouts: workoutsInWeek(days, firstDay) };
+  // Launch reads the clipboard, and no paste needs the records that imports keep.
+  const workouts = workoutsInWeek(days, firstDay).map(({ origin: _origin, ...workout }) => workout);
+  return { sourceWeekStart: firstDay, workouts };
 }
 
 /** What a replacing paste deletes. Skipped, started and completed workouts are history, and stay. */

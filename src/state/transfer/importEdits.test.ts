@@ -33,6 +33,16 @@ async function moveOut(position: number, date = '2026-12-19') {
   await app.week.moveExercise({ workout, entryId: workout.entries[position]!.id }, { date });
 }
 
+test('copies of an imported workout are the user’s own, and outlast the import', async () => {
+  const id = await importFiles(app, strongLog('Przysiad,1,100,5,0,0'), GYM_VISIT);
+  await app.workouts.duplicate(await first(), '2027-01-07');
+  await app.clipboard.copy('2026-12-14');
+  expect(app.clipboard.contents?.workouts[0]).not.toHaveProperty('origin');
+  await app.clipboard.paste({ firstDay: '2027-01-11', mode: 'append', basis: 'planned' });
+  await removeImport(app, id, atOnce);
+  expect(await doneIn(app)).toEqual([['Przysiad 0'], ['Przysiad 0']]);
+});
+
 describe('once the import that an edit was made on is removed', () => {
   test('the run that a later import added to the edited sets stays', async () => {
     const id = await importFiles(app, strongLog(...SQUATS));
