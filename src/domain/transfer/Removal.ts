@@ -1,14 +1,14 @@
-import { difference, omit } from 'remeda';
+import { difference, dropWhile, omit } from 'remeda';
 import { OUTCOME_FIELDS, WRITTEN_FIELDS } from '../model';
 import type { ExerciseLookup, ImportRecord, Workout, WorkoutType } from '../model';
 import type { WorkoutLine } from '../summary/lines';
 import { assemble, withFieldsOf } from './assemble';
-import { sportsDoneIn } from './duplicates';
+import { isSameWorkout, outlineOf, sportsDoneIn, type Outline, type Outlined } from './duplicates';
 import { holds } from './holdings';
 import { stepsOf, withOrigin } from './origin';
 import { recordLinesOf } from './recordLines';
 import { regroup } from './regroup';
-import { hasEditOf, isRecord, type Step } from './steps';
+import { hasEditOf, isRecord, type FileRecord, type Step } from './steps';
 
 /** What becomes of a workout that the import holds. It is kept as it is if other imports hold all the same. */
 type Fate = 'deleted' | 'reverted' | 'kept';
@@ -17,6 +17,12 @@ export type FateCounts = Partial<Record<Fate, number>>;
 interface Library {
   exercise: ExerciseLookup;
   types: readonly WorkoutType[];
+}
+
+/** A workout as it was, and the sports that the removal takes from it. */
+interface Loss {
+  workout: Workout;
+  sports: string[];
 }
 
 /** Takes out of the log the records that only one import holds. */
@@ -45,15 +51,15 @@ export class Removal {
   leftOf(day: readonly Workout[]): Workout[] {
     const sportsIn = (workouts: readonly Workout[]): string[] =>
       workouts.flatMap((workout) => [...sportsDoneIn(workout, this.library.exercise)]);
-    const lostSports: string[] = [];
+    const losses: Loss[] = [];
     const left = day.flatMap((workout) => {
       if (!recordLinesOf(workout)?.some(({ serial }) => this.releases(serial))) return workout;
       const steps = stepsOf(workout).filter((step) => !isRecord(step) || !this.releases(step.serial));
       const rebuilt = this.rebuild(workout, steps);
-      lostSports.push(...difference(sportsIn([workout]), sportsIn(rebuilt)));
+      losses.push({ workout, sports: difference(sportsIn([workout]), sportsIn(rebuilt)) });
       return rebuilt;
     });
-    return left.flatMap((workout) => this.withLegsBack(workout, lostSports));
+    return left.flatMap((workout) => this.withLegsBack(workout, losses));
   }
 
   private releases(serial: number): boolean {
@@ -61,14 +67,22 @@ export class Removal {
   }
 
   /** A record counts its legs again once the workouts that stood for them are gone. */
-  private withLegsBack(workout: Workout, lostSports: readonly string[]): Workout[] {
-    const isLost = (sport: string): boolean => lostSports.includes(sport);
-    if (!workout.origin?.steps.some((step) => 'serial' in step && step.sportsApart?.some(isLost)))
-      return [workout];
-    const steps = stepsOf(workout).map((step) =>
-      isRecord(step) ? { ...step, sportsApart: step.sportsApart?.filter((sport) => !isLost(sport)) } : step,
+  private withLegsBack(workout: Workout, losses: readonly Loss[]): Workout[] {
+    const outline = (subject: Outlined): Outline => outlineOf(subject, this.library.exercise);
+    const lostBy = (record: FileRecord): string[] =>
+      (record.sportsApart ?? []).filter((sport) =>
+        losses.some((loss) => loss.sports.includes(sport) && isSameWorkout(outline(loss), outline(record))),
+      );
+    const steps = stepsOf(workout);
+    if (!steps.filter(isRecord).some((record) => lostBy(record).length > 0)) return [workout];
+    return this.rebuild(
+      workout,
+      steps.map((step) =>
+        isRecord(step) && step.sportsApart
+          ? { ...step, sportsApart: difference(step.sportsApart, lostBy(step)) }
+          : step,
+      ),
     );
-    return this.rebuild(workout, steps);
   }
 
   private rebuild(stored: Workout, steps: readonly Step[]): Workout[] {
@@ -81,7 +95,8 @@ export class Removal {
       if (workout.status === 'planned')
         workout = { ...omit(workout, OUTCOME_FIELDS), startedAt: null, finishedAt: null };
       // Legs that come apart all stay on the day that the user moved their whole to.
-      return { ...withOrigin(workout, group), ...(hasEditOf('date', steps) && { date: stored.date }) };
+      const sinceJoining = dropWhile(steps, (step) => !group.includes(step));
+      return { ...withOrigin(workout, group), ...(hasEditOf('date', sinceJoining) && { date: stored.date }) };
     });
   }
 }

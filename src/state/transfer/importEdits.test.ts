@@ -111,6 +111,13 @@ describe('without the file that joined them, a race’s legs', () => {
   });
 });
 
+test('a leg that was moved before the join takes no other leg with it', async () => {
+  await importFiles(app, DUATHLON_LEGS);
+  await app.workouts.move((await first()).id, '2026-12-20');
+  await removeImport(app, await importFiles(app, DUATHLON), atOnce);
+  expect((await workoutsOf(app)).map(({ date }) => date)).toEqual(['2026-12-19', '2026-12-19', '2026-12-20']);
+});
+
 describe('another app’s record counts nothing twice', () => {
   test('in a workout that is reopened', async () => {
     await importFiles(app, strongLog(...SQUATS));

@@ -137,7 +137,7 @@ test('an edit and a move outlast the removal of the import that came before them
   ]);
 });
 
-test('a gym log’s run counts again once the leg that stood for it is removed', async () => {
+test('a gym log’s run counts again once the leg that stood for it is removed, and not the day’s other run', async () => {
   await app.workouts.add([
     aWorkout('2026-12-19', [anEntry('run', [{ distanceM: 2000 }])], { typeId: 'running' }),
     aWorkout('2026-12-19', [anEntry('squat', [{ reps: 5 }])]),
@@ -145,6 +145,8 @@ test('a gym log’s run counts again once the leg that stood for it is removed',
   const legs = garminList(['Running', '09:00', 2, '00:10:00'], ['Strength Training', '09:11', 0, '00:45:00']);
   const id = await importFiles(app, legs);
   await importFiles(app, strongLog('Running,1,0,0,2,600', ...SQUATS));
+  await removeImport(app, await importFiles(app, garminList(['Running', '18:00', 8, '00:40:00'])), atOnce);
+  expect(await doneIn(app)).toEqual([['Run 1'], ['Squat 2']]);
   await removeImport(app, id, atOnce);
   expect(await doneIn(app)).toEqual([['Run 0'], ['Run 1', 'Squat 2']]);
 });
