@@ -76,9 +76,9 @@ export function problemWithSets(entries: readonly Entry[], exerciseOf: ExerciseL
   return isUnticked ? 'Tick at least one set.' : problemWithPaces(entries, exerciseOf);
 }
 
-/** Two digits in the field are seconds, where a whole workout's were surely meant as minutes. */
-export function problemWithTotalTime(durationSec: number | undefined): string | null {
-  return durationSec && durationSec < 100
+/** Two digits typed in the field are seconds, where a whole workout's were surely meant as minutes. */
+export function problemWithTotalTime({ durationSec, entries }: Workout): string | null {
+  return durationSec && durationSec < 100 && durationSec !== secondsOnTheClock(entries)
     ? `That is too short for a workout. ${adviceOnMinutes(durationSec)}`
     : null;
 }

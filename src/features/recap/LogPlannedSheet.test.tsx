@@ -96,6 +96,13 @@ describe('the total time', () => {
     expect(app.db.day('2027-01-06')).toMatchObject([{ durationSec: 1200 }]);
   });
 
+  test('of a one-minute test is not taken for a slip', async () => {
+    const group = { id: 'amrap', kind: 'amrap' as const, seconds: 60 };
+    const app = await logging([anEntry('push-up', [{ reps: 40 }], { group })]);
+    await tap('Save');
+    expect(app.db.day('2027-01-06')).toMatchObject([{ status: 'completed', durationSec: 60 }]);
+  });
+
   test('of an EMOM and its warm-up follows the ticks, until it is typed', async () => {
     const cleans = times(10, () => ({ reps: 3 }));
     await logging([

@@ -47,7 +47,7 @@ export const LogPlannedSheet = observer(function LogPlannedSheet({ planned }: { 
       : [];
   const isTimedBySet = only !== undefined && catalog.exercise(only.entry.exerciseId).measure !== 'strength';
   const dateProblem = problemWithDate(draft.date, clock.today);
-  const timeProblem = isTimedBySet ? null : problemWithTotalTime(draft.durationSec);
+  const timeProblem = isTimedBySet ? null : problemWithTotalTime(draft);
   const refusal = problemWithSets(entries, catalog.exercise) ?? timeProblem;
   const typing = useTyping(editor, only?.entry.id ?? '', only?.set.id ?? '');
 
