@@ -53,18 +53,11 @@ export function convertedFormat(
   };
 }
 
-/** A set's field has no room for more, and a figure that is rounded misleads less than one that is cut off. */
-const MOST_DIGITS = 6;
-
-function fitted(value: number): number {
-  return Number.isInteger(value) ? value : Number(value.toPrecision(MOST_DIGITS));
-}
-
 /** Typed in `unit`, and stored in kilograms or metres. */
 export function unitFormat(unit: Unit): NumberFormat {
   return convertedFormat(
     typedFormat(unit),
-    (stored) => fitted(fieldValue(stored, unit)),
+    (stored) => fieldValue(stored, unit),
     (typed) => toStored(typed, unit),
   );
 }
