@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import type { WorkoutTemplate } from '@/domain/model';
 import { addExercise, button, field } from './support/flows';
 import { seed } from './support/seed';
-import { expect, expectAccessible, openApp, test } from './support/test';
+import { expect, expectAccessible, openApp, pauseClock, test } from './support/test';
 
 const FIVE_TEMPLATES = ['One', 'Two', 'Three', 'Four', 'Five'].map((name): WorkoutTemplate => ({
   id: name,
@@ -30,7 +30,7 @@ test('a draft survives the Paywall, and is saved once PRO is on', async ({ page 
   await button(page, /^Mine Five/).click();
   await expect(button(page, 'Delete template')).toBeVisible();
   // Undo is on offer for only a few seconds, so time moves by hand until it is taken.
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
+  await pauseClock(page);
   await button(page, 'Delete template').click();
   await button(page, 'New template').click();
   await expect(async () => {

@@ -5,7 +5,7 @@ import type { Workout } from '@/domain/model';
 import { aCompletedWorkout, anEntry, aWorkout } from '@/testing/builders';
 
 import { seed } from './support/seed';
-import { expect, expectAccessible, openApp, test, TODAY } from './support/test';
+import { expect, expectAccessible, openApp, pauseClock, test, TODAY } from './support/test';
 import { card, cards, column, drag, finger, lift, mouse, pointIn } from './support/week';
 
 const [TUESDAY, THURSDAY, FRIDAY] = ['2027-01-05', '2027-01-07', '2027-01-08'];
@@ -70,7 +70,7 @@ for (const [input, pointerOn] of [
       const arrow = await pointIn(button(page, 'Next week'));
       await lift(pointer, card(page, TODAY, 'Leg day'));
       // The test moves the clock itself, so that the week turns once however slow the machine is.
-      await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
+      await pauseClock(page);
       await pointer.move(arrow);
       await page.clock.runFor(100);
       await expect(page.getByText('Hold for the next week')).toBeVisible();
@@ -104,7 +104,7 @@ for (const [input, pointerOn] of [
       await openWith(page, legDay(FRIDAY));
       const pointer = await pointerOn(page);
       const start = await pointIn(card(page, FRIDAY, 'Leg day'));
-      await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
+      await pauseClock(page);
       for (const path of [[-40, 20, 19, 18], [-200]]) {
         await pointer.down(start);
         for (const offset of path) await pointer.move({ ...start, x: start.x + offset });
@@ -145,7 +145,7 @@ test('a swipe up that starts on a card scrolls', async ({ page }) => {
   await openWith(page, ...twentyOn(THURSDAY));
   const pointer = await finger(page);
   const start = await pointIn(card(page, THURSDAY, 'No 7'));
-  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
+  await pauseClock(page);
   await pointer.down(start);
   await pointer.move({ ...start, y: start.y - 400 });
   await pointer.up();

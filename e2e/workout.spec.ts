@@ -2,7 +2,7 @@ import type { Page } from '@playwright/test';
 import { aCompletedWorkout, anEntry, aWorkout } from '../src/testing/builders';
 import { addExercise, button, doneBox, field, fillSet, planWorkout } from './support/flows';
 import { seed } from './support/seed';
-import { expect, expectAccessible, openApp, test, TODAY } from './support/test';
+import { expect, expectAccessible, openApp, pauseClock, test, TODAY } from './support/test';
 
 const column = (page: Page, day: string) =>
   page.getByRole('group', { name: new RegExp(`^${day} \\d+ January 2027$`) });
@@ -134,7 +134,7 @@ test.describe('from a fresh install', () => {
   test('the rest counts down, moves by 15 s, survives a reload and is skipped', async ({ page }) => {
     await planWorkout(page, legDay);
     await button(page, 'Start').click();
-    await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
+    await pauseClock(page);
     await doneBox(page, 1).click();
     await expect(page.getByRole('timer')).toHaveText('1:30');
     await button(page, '+15 s').click();

@@ -40,6 +40,11 @@ export async function openApp(page: Page) {
   await expect(page.getByRole('button', { name: 'Next week' })).toBeVisible();
 }
 
+/** Stops the page's clock, for a test that moves it by itself. */
+export async function pauseClock(page: Page) {
+  await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
+}
+
 export async function expectAccessible(page: Page) {
   const { violations } = await new AxeBuilder({ page }).analyze();
   const found = violations.flatMap(({ id, nodes }) =>

@@ -2,7 +2,7 @@
  * Plain DOM elements with React Native's styles. react-native-web's own View, Text and Pressable set up
  * layout, touch and hover tracking for each element, which a screen would pay for hundreds of times.
  */
-import type { MouseEvent, PointerEvent, ReactElement } from 'react';
+import type { KeyboardEvent, MouseEvent, PointerEvent, ReactElement, SyntheticEvent } from 'react';
 import { unstable_createElement as createElement } from 'react-native-web';
 import './elements.css';
 import { watchForHold } from './longPress.web';
@@ -35,6 +35,16 @@ export function Span({
   return createElement('span', { ...props, style: [linesStyle(numberOfLines), style] });
 }
 
+/** A browser clicks a button again and again while Enter is held. */
+function dropRepeatedEnter(event: KeyboardEvent): void {
+  if (event.repeat && event.key === 'Enter') event.preventDefault();
+}
+
+const keep = (event: SyntheticEvent): void => event.stopPropagation();
+
+/** A swipe around the control cannot take over a press whose moves it never hears of. */
+const UNCANCELABLE = { onMouseMove: keep, onTouchMove: keep };
+
 export function PressTarget({
   style,
   onPress,
@@ -48,7 +58,9 @@ export function PressTarget({
     // Without it, Safari gives a button no focus.
     tabIndex: 0,
     ...props,
+    ...(cancelable === false && UNCANCELABLE),
     style: [PRESS_TARGET, style],
+    onKeyDown: dropRepeatedEnter,
     onClick: (event: MouseEvent) => onPress(event.detail > 1),
     onPointerDown: onLongPress && ((event: PointerEvent) => watchForHold(event, delayLongPress, onLongPress)),
   });

@@ -3,6 +3,8 @@ import type { PointerEvent as ReactPointerEvent } from 'react';
 /** A finger that has gone further is scrolling or swiping. */
 const SLOP = 10;
 
+const INTERRUPTIONS = ['pointerup', 'pointercancel', 'wheel', 'keydown'];
+
 let press: AbortController | undefined;
 
 function swallow(event: Event): void {
@@ -14,10 +16,14 @@ function swallow(event: Event): void {
 export function watchForHold(down: ReactPointerEvent, delayMs: number, onHeld: () => void): void {
   press?.abort();
   if (!down.isPrimary || down.button !== 0) return;
+  const held = down.currentTarget;
   const watching = (press = new AbortController());
   const options = { signal: watching.signal, capture: true };
+  // A key's or a screen reader's click counts no presses in `detail`.
+  const endsHold = (click: MouseEvent): boolean => click.detail > 0 && held.contains(click.target as Node);
   const timer = setTimeout(() => {
-    addEventListener('click', swallow, { ...options, once: true });
+    if (!held.isConnected) return;
+    addEventListener('click', (click) => endsHold(click) && swallow(click), { ...options, once: true });
     onHeld();
   }, delayMs);
   const giveUp = (): void => clearTimeout(timer);
@@ -26,8 +32,8 @@ export function watchForHold(down: ReactPointerEvent, delayMs: number, onHeld: (
 
   watching.signal.addEventListener('abort', giveUp);
   addEventListener('pointermove', (move) => hasStrayed(move) && giveUp(), options);
-  for (const end of ['pointerup', 'pointercancel']) addEventListener(end, giveUp, options);
-  // A drag ends in no click, so the wait for one lasts until the next input.
-  for (const next of ['pointerdown', 'keydown']) addEventListener(next, () => watching.abort(), options);
-  if (down.pointerType === 'touch') addEventListener('contextmenu', swallow, options);
+  for (const interruption of INTERRUPTIONS) addEventListener(interruption, giveUp, options);
+  addEventListener('contextmenu', down.pointerType === 'mouse' ? giveUp : swallow, options);
+  // A drag ends in no click, so the wait for one lasts until the next press.
+  addEventListener('pointerdown', () => watching.abort(), options);
 }
