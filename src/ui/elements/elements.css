@@ -35,6 +35,8 @@
 }
 
 :where(.span) {
+  /* A Hebrew or Arabic name reads from the right. */
+  unicode-bidi: plaintext;
   text-align: start;
   white-space: pre-wrap;
   overflow-wrap: break-word;
@@ -54,4 +56,10 @@
 :where(.few-lines) {
   display: -webkit-box;
   -webkit-box-orient: vertical;
+}
+
+/* A note's field grows with its text. */
+:where(textarea) {
+  field-sizing: content;
+  max-height: 40vh;
 }

@@ -41,7 +41,7 @@ export const WorkoutCard = observer(function WorkoutCard({ workout, isHinted }: 
     <Box ref={ref} style={isLifted && LIFTED_STYLE}>
       <Tappable aria-label={facts.filter(Boolean).join(', ')} style={styles.card} onPress={press} {...handle}>
         <CardFace workout={workout} />
-        {isHinted && <Box style={styles.hintDot} />}
+        {isHinted && <Box style={[styles.hintDot, workout.status === 'completed' && styles.onSolid]} />}
       </Tappable>
     </Box>
   );
@@ -58,4 +58,5 @@ const useStyles = themedStyles(({ colors }) => ({
     borderRadius: radius.round,
     backgroundColor: colors.warning,
   },
+  onSolid: { backgroundColor: colors.warningSoft },
 }));
