@@ -251,6 +251,7 @@ test('@faults in the editor, the last of twenty exercises is dragged to the top 
     .toBeGreaterThan(150);
   await page.mouse.up();
   await expect(page.getByText('Exercise moved')).toBeVisible();
+  await expect(deadlift).toHaveAttribute('aria-expanded', 'false');
   await openApp(page);
   await expect(page.getByRole('region', { name: 'Selected day' })).toContainText(
     /Deadlift.*1 × 20.*Squat.*1 × 1/,

@@ -27,6 +27,11 @@ import { RecordMark } from './RecordMark';
 import { SetTable } from './SetTable';
 import { useEntryMenu } from './useEntryMenu';
 
+/** A card in a `Handle` lifts after this, and the press then no longer opens it. */
+export const LIFT_AFTER_MS = 300;
+
+const LIFTABLE = { delayLongPress: LIFT_AFTER_MS, onLongPress: (): void => undefined };
+
 interface EntryCardProps {
   editor: EntriesEditor;
   entry: Entry;
@@ -73,7 +78,7 @@ export const EntryCard = observer(function EntryCard(props: EntryCardProps) {
   if (!isOpen) {
     return (
       <Handle>
-        <Tappable aria-expanded={false} onPress={() => onOpen(entry.id)}>
+        <Tappable aria-expanded={false} onPress={() => onOpen(entry.id)} {...(props.Handle && LIFTABLE)}>
           <Card style={styles.closed}>
             <Stack grow>
               {entry.group && <GroupLabel group={entry.group} />}

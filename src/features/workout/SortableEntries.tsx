@@ -8,11 +8,10 @@ import { haptics } from '@/platform/haptics';
 import { useHasPainted } from '@/ui/belowTheFold';
 import { Stack } from '@/ui/layout';
 import { space } from '@/ui/tokens';
-import { AddExerciseButton, EntryCard, type EntriesEditor } from '../entries';
+import { AddExerciseButton, EntryCard, LIFT_AFTER_MS, type EntriesEditor } from '../entries';
 import { useStores } from '../useStores';
 import { useUndo } from '../useUndo';
 
-const HOLD_MS = 300;
 /** The first card is open, so two reach the foot of a phone. */
 const SCREENFUL = 2;
 
@@ -77,7 +76,7 @@ export function SortableEntries({
           renderItem={renderItem}
           rowGap={space.sm}
           scrollableRef={scrollRef}
-          dragActivationDelay={HOLD_MS}
+          dragActivationDelay={LIFT_AFTER_MS}
           activeItemScale={1.03}
           inactiveItemOpacity={0.8}
           enableActiveItemSnap={false}

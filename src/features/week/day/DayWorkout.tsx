@@ -120,14 +120,7 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
 const useStyles = themedStyles(({ colors }) => ({
   card: { backgroundColor: colors.surface, borderRadius: radius.lg, paddingVertical: space.xxs },
   header: { paddingLeft: 14, paddingVertical: space.md },
-  title: {
-    flex: 1,
-    minHeight: TOUCH_SIZE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 10,
-    marginRight: space.xs,
-  },
+  title: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 10 },
   details: { fontSize: 13 },
   stackedStep: { paddingHorizontal: 14, paddingBottom: space.md },
 }));
