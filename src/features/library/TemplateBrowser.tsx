@@ -3,7 +3,7 @@ import { useCallback, type ReactElement } from 'react';
 import { templateSections } from '@/domain/library/sections';
 import { createTemplateSearch } from '@/domain/library/templateSearch';
 import type { WorkoutTemplate } from '@/domain/model';
-import { joinDetails } from '@/domain/text';
+import { joinDetails, withUnitsAttached } from '@/domain/text';
 import { describeWorkout } from '@/domain/workout/describe';
 import { Browser, BrowserRow } from '../browse';
 import { useStores } from '../useStores';
@@ -38,7 +38,7 @@ export const TemplateBrowser = observer(function TemplateBrowser({
           item={template}
           details={joinDetails(
             catalog.category(template.categoryId)?.name,
-            describeWorkout(template, catalog.exercise, unitSystem),
+            withUnitsAttached(describeWorkout(template, catalog.exercise, unitSystem)),
           )}
           onPress={() => onPress(template)}
         />

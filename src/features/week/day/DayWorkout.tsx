@@ -74,7 +74,7 @@ export const DayWorkout = observer(function DayWorkout({ workout }: { workout: W
             <SportBadge type={catalog.type(workout.typeId)} solid={standing === 'done'} />
           )}
           <Stack grow>
-            <Text variant="strong" numberOfLines={2}>
+            <Text variant="strong" numberOfLines={2} style={styles.name}>
               {workout.name}
             </Text>
             <Text variant="caption" tone="muted" style={styles.details}>
@@ -121,6 +121,7 @@ const useStyles = themedStyles(({ colors }) => ({
   card: { backgroundColor: colors.surface, borderRadius: radius.lg, paddingVertical: space.xxs },
   header: { paddingLeft: 14, paddingVertical: space.md },
   title: { flex: 1, minHeight: TOUCH_SIZE, flexDirection: 'row', alignItems: 'center', gap: 10 },
+  name: { marginRight: space.xs },
   details: { fontSize: 13 },
   stackedStep: { paddingHorizontal: 14, paddingBottom: space.md },
 }));
