@@ -42,17 +42,19 @@ test.describe('a control', () => {
     });
   }
 
-  test('dims while it is pressed, and does nothing if the press ends elsewhere', async ({ page }) => {
-    await openApp(page);
-    const goals = page.getByRole('tab', { name: 'Goals' });
-    const pointer = mouse(page);
-    await pointer.down(await pointIn(goals));
-    await expect(goals).toHaveCSS('opacity', '0.6');
-    await pointer.move({ x: 5, y: 600 });
-    await pointer.up();
-    await expect(goals).toHaveCSS('opacity', '1');
-    await expect(goals).toHaveAttribute('aria-selected', 'false');
-  });
+  for (const [input, pointerOn] of Object.entries({ finger, mouse })) {
+    test(`dims under a ${input}, and does nothing if the press ends elsewhere`, async ({ page }) => {
+      await openApp(page);
+      const goals = page.getByRole('tab', { name: 'Goals' });
+      const pointer = await pointerOn(page);
+      await pointer.down(await pointIn(goals));
+      await expect(goals).toHaveCSS('opacity', '0.6');
+      await pointer.move({ x: 5, y: 600 });
+      await pointer.up();
+      await expect(goals).toHaveCSS('opacity', '1');
+      await expect(goals).toHaveAttribute('aria-selected', 'false');
+    });
+  }
 
   test('in a toast keeps a press that slips, which would otherwise swipe the toast away', async ({
     page,

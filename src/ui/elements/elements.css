@@ -26,7 +26,7 @@
   touch-action: manipulation;
 }
 
-:where(.press-target:active) {
+:where(.press-target:active, .press-target[data-touched]) {
   opacity: 0.6;
 }
 

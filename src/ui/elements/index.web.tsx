@@ -7,6 +7,7 @@ import { unstable_createElement as createElement } from 'react-native-web';
 import './elements.css';
 import { watchForHold } from './longPress.web';
 import type { BoxProps, PressTargetProps, SpanProps } from './props';
+import { showTouch } from './touchFeedback.web';
 
 const classes = (names: string): object => ({ $$css: true, names });
 
@@ -62,6 +63,9 @@ export function PressTarget({
     style: [PRESS_TARGET, style],
     onKeyDown: dropRepeatedEnter,
     onClick: (event: MouseEvent) => onPress(event.detail > 1),
-    onPointerDown: onLongPress && ((event: PointerEvent) => watchForHold(event, delayLongPress, onLongPress)),
+    onPointerDown: (event: PointerEvent) => {
+      showTouch(event);
+      if (onLongPress) watchForHold(event, delayLongPress, onLongPress);
+    },
   });
 }
