@@ -64,7 +64,7 @@ export function SortableEntries({
   return (
     <>
       {entries.length > 0 && !isSortable && (
-        // The grid takes as long to set up as its cards, so the first frame shows a still picture of them.
+        // The grid is slow to set up, so the first frame shows a still picture of its cards.
         <Stack gap="sm" aria-disabled style={styles.still}>
           {entries.slice(0, SCREENFUL).map((item) => renderItem({ item }))}
         </Stack>
